@@ -1,0 +1,39 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import { FILTERS, type Counts, type Filter, type Status } from '@/libs/project';
+
+import { projects } from './schema';
+
+const now = sql.placeholder('now');
+
+/** The value of the placeholder that every definition here reads. */
+export const currentTime = () => ({ now: new Date().toISOString() });
+
+export const untrashed = sql`${projects.deletedAt} is null`;
+export const unfinished = sql`${projects.done} = 0`;
+
+/** The one definition of each filter, behind tiles, chips, lists, search and the status badge. */
+export const FILTER_CONDITIONS: Record<Filter, SQL> = {
+  all: sql`true`,
+  completed: sql`${projects.done} = 1`,
+  urgent: sql`${unfinished} and ${projects.priority} = 'urgent'`,
+  overdue: sql`${unfinished} and ${projects.deadline} < ${now}`,
+};
+
+export const upcoming = sql`${unfinished} and ${projects.deadline} >= ${now}`;
+
+export const status = sql<Status>`case
+  when ${FILTER_CONDITIONS.completed} then 'completed'
+  when ${FILTER_CONDITIONS.overdue} then 'overdue'
+  else 'active' end`;
+
+export type CountColumns = [all: number, completed: number, urgent: number, overdue: number];
+
+export const countColumns = sql.join(
+  FILTERS.map((filter) => sql`count(*) filter (where ${FILTER_CONDITIONS[filter]})`),
+  sql`, `,
+);
+
+export function toCounts([all, completed, urgent, overdue]: CountColumns): Counts {
+  return { all, completed, urgent, overdue };
+}

@@ -1,0 +1,103 @@
+import { sql } from 'drizzle-orm';
+
+import type { Filter, ProjectSummary } from '@/libs/project';
+import { spellAsIn } from '@/libs/search/highlight';
+import { splitPhrase, WORDS } from '@/libs/search/query';
+
+import type { Database } from './database';
+import { untrashed } from './filters';
+import { readProjects } from './lists';
+import { projects } from './schema';
+import { compiled } from './statements';
+import { categoryName, FIRST_PAGE } from './summaries';
+import { holdsTerm, termValues } from './terms';
+import type { VocabularyCache } from './vocabulary';
+
+type Suggestion = { text: string; isUnderFilter: boolean };
+
+export type NearMisses = {
+  /** The words of the phrase, and the projects under the filter that hold them all. */
+  words: string[];
+  closeRows: ProjectSummary[];
+  closeCountInAll: number;
+  suggestion: Suggestion | null;
+};
+
+const selectAnyHolder = compiled<[], [1]>(
+  () => sql`
+    select 1 from ${projects} indexed by projects_search
+    where ${untrashed} and ${holdsTerm(0)} limit 1`,
+);
+
+/**
+ * Finds the project that holds the likeliest reading of every word, and returns its text.
+ * The shape is the number of readings of each word; the readings themselves are the terms.
+ */
+const selectBestHolder = compiled<number[], [searchText: string, original: string]>((...sizes) => {
+  let term = 0;
+  const costs = sizes.map((size) => {
+    const choices = Array.from(
+      { length: size },
+      (_, cost) => sql`when ${holdsTerm(term++)} then ${sql.raw(String(cost))}`,
+    );
+    return sql`case ${sql.join(choices, sql` `)} end`;
+  });
+  const holdsEveryWord = costs.map((cost) => sql`${cost} is not null`);
+  return sql`
+    select ${projects.searchText},
+      concat_ws(' ', ${projects.name}, ${projects.clientName}, ${categoryName}, ${projects.notes})
+    from ${projects} where ${projects.seq} = (
+      select ${projects.seq} from ${projects} indexed by projects_search
+      where ${untrashed} and ${sql.join(holdsEveryWord, sql` and `)}
+      order by ${sql.join(costs, sql` + `)} limit 1)`;
+});
+
+/** Corrects each word that no project holds, such that one project holds the result. */
+async function correct(database: Database, vocabulary: VocabularyCache, phrase: string) {
+  const words = [...new Set(phrase.match(WORDS))];
+  const readings: string[][] = [];
+  for (const word of words) {
+    const holders = await database.read(({ run }) => selectAnyHolder(run, [], termValues([word])));
+    const options = holders.length > 0 ? [word] : (await vocabulary.get()).corrections(word);
+    if (options.length === 0) return null;
+    readings.push(options);
+  }
+  if (words.every((word, index) => readings[index]?.[0] === word)) return null;
+
+  const sizes = readings.map((options) => options.length);
+  const [holder] = await database.read(({ run }) =>
+    selectBestHolder(run, sizes, termValues(readings.flat())),
+  );
+  if (!holder) return null;
+  const [searchText, original] = holder;
+  const chosen = new Map(
+    words.map((word, index) => [word, readings[index]?.find((one) => searchText.includes(one))]),
+  );
+  const folded = phrase.replace(WORDS, (word) => chosen.get(word) ?? word);
+  return { folded, text: spellAsIn(original, folded) };
+}
+
+function readHolders(database: Database, filter: Filter, terms: string[]) {
+  return readProjects(database, { filter, order: 'best', terms }, FIRST_PAGE);
+}
+
+/** What to offer when nothing under `filter` holds `phrase`. */
+export async function readNearMisses(
+  database: Database,
+  vocabulary: VocabularyCache,
+  filter: Filter,
+  phrase: string,
+): Promise<NearMisses> {
+  const words = splitPhrase(phrase);
+  // Whatever holds the phrase holds its words, so this count covers both kinds of match.
+  const { rows, counts } = await readHolders(database, filter, words);
+  const misses = { words, closeRows: rows, closeCountInAll: counts.all, suggestion: null };
+  if (counts.all > 0) return misses;
+
+  const correction = await correct(database, vocabulary, phrase);
+  if (!correction) return misses;
+  // Punctuation is left as typed, and may be what keeps the phrase from matching.
+  const leadsTo = (await readHolders(database, filter, splitPhrase(correction.folded))).counts;
+  if (leadsTo.all === 0) return misses;
+  return { ...misses, suggestion: { text: correction.text, isUnderFilter: leadsTo[filter] > 0 } };
+}

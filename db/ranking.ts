@@ -1,0 +1,72 @@
+import { sql } from 'drizzle-orm';
+
+import type { Filter } from '@/libs/project';
+
+import type { Session } from './database';
+import {
+  countColumns,
+  currentTime,
+  FILTER_CONDITIONS,
+  toCounts,
+  untrashed,
+  type CountColumns,
+} from './filters';
+import { projects } from './schema';
+import { compiled } from './statements';
+import { summaryColumn, toSummaries, type Page, type SummaryRow } from './summaries';
+import { holdsTerms, NOTES_RANK, rankOfTerms, termValues } from './terms';
+
+// A hit is one number: a project's `seq` followed by the digits of its rank.
+const worstRank = (termCount: number) => NOTES_RANK * termCount;
+const rankDigits = (termCount: number) => String(worstRank(termCount)).length;
+
+// The one scan. The index already has the order within a rank, and SQLite keeps a subquery's
+// order for `group_concat`. Sorting by rank in SQL too would double the cost of a broad query.
+const scan = compiled<[Filter, number], [string | null, ...CountColumns]>(
+  (filter, termCount) => sql`
+    select group_concat(hit) filter (where ${FILTER_CONDITIONS[filter]}), ${countColumns}
+    from (
+      select ${projects.done} as done, ${projects.priority}, ${projects.deadline},
+        ${projects.seq} * ${sql.raw(String(10 ** rankDigits(termCount)))}
+          + ${rankOfTerms(termCount)} as hit
+      from ${projects} indexed by projects_search
+      where ${untrashed} and ${holdsTerms(termCount)}
+      order by ${projects.done}, ${projects.deadline}, ${projects.seq}
+    ) as ${projects}`,
+);
+
+const selectInOrder = compiled<[number], SummaryRow>(
+  (termCount) => sql`
+    select ${summaryColumn(termCount)}
+    from json_each(${sql.placeholder('seqs')}) as wanted
+    cross join ${projects} on ${projects.seq} = wanted.value
+    order by wanted.key`,
+);
+
+/** Walks the hits one rank at a time with native string search, and stops when the page is full. */
+function cutPage(hitList: string, termCount: number, { offset, limit }: Page): string[] {
+  const hits = `${hitList},`;
+  const seqs: string[] = [];
+  let toSkip = offset;
+  for (let rank = 0; rank <= worstRank(termCount); rank++) {
+    const ending = `${String(rank).padStart(rankDigits(termCount), '0')},`;
+    for (let at = hits.indexOf(ending); at >= 0; at = hits.indexOf(ending, at + ending.length)) {
+      if (toSkip-- > 0) continue;
+      if (seqs.push(hits.slice(hits.lastIndexOf(',', at) + 1, at)) === limit) return seqs;
+    }
+  }
+  return seqs;
+}
+
+export async function readRankedPage(
+  { run }: Session,
+  filter: Filter,
+  terms: readonly string[],
+  page: Page,
+) {
+  const values = { ...currentTime(), ...termValues(terms) };
+  const [[hits, ...counts] = [null, 0, 0, 0, 0]] = await scan(run, [filter, terms.length], values);
+  const seqs = hits && `[${cutPage(hits, terms.length, page).join()}]`;
+  const rows = seqs ? await selectInOrder(run, [terms.length], { ...values, seqs }) : [];
+  return { rows: toSummaries(rows), counts: toCounts(counts) };
+}

@@ -1,0 +1,91 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { PRIORITIES } from '@/libs/project';
+
+export const categories = sqliteTable('categories', {
+  id: text('id').primaryKey(),
+  name: text('name').notNull(),
+  foldedName: text('folded_name').notNull().unique(),
+  createdAt: text('created_at').notNull(),
+});
+
+const untrashed = sql`deleted_at is null`;
+
+export const projects = sqliteTable(
+  'projects',
+  {
+    /** Creation order: the tie-break of every list, and a short key for search hits. */
+    seq: integer('seq').primaryKey(),
+    id: text('id').notNull().unique(),
+    name: text('name').notNull(),
+    clientName: text('client_name'),
+    categoryId: text('category_id').references(() => categories.id),
+    priority: text('priority', { enum: PRIORITIES }).notNull(),
+    deadline: text('deadline').notNull(),
+    reminderOffsetMin: integer('reminder_offset_min'),
+    notificationId: text('notification_id'),
+    completedAt: text('completed_at'),
+    deletedAt: text('deleted_at'),
+    createdAt: text('created_at').notNull(),
+    updatedAt: text('updated_at').notNull(),
+
+    /** The folded name, with the start of each word marked. */
+    markedName: text('marked_name').notNull(),
+    foldedClient: text('folded_client').notNull(),
+    foldedCategory: text('folded_category').notNull(),
+    // Long text comes last, so that reading any other column never passes over it.
+    notes: text('notes').notNull(),
+    foldedNotes: text('folded_notes').notNull(),
+
+    done: integer('done').generatedAlwaysAs(sql`completed_at is not null`),
+    priorityOrder: integer('priority_order').generatedAlwaysAs(
+      sql`case priority when 'urgent' then 0 when 'high' then 1 else 2 end`,
+    ),
+    /** Epoch milliseconds; null when there is nothing to remind of. */
+    remindAt: integer('remind_at').generatedAlwaysAs(
+      sql`case when completed_at is null and deleted_at is null then (unixepoch(deadline) - reminder_offset_min * 60) * 1000 end`,
+    ),
+    /** All four fields. A query never holds a line break, so no match spans two. */
+    searchText: text('search_text').generatedAlwaysAs(
+      sql`replace(marked_name, char(1), '') || char(10) || folded_client || char(10) || folded_category || char(10) || folded_notes`,
+    ),
+  },
+  (table) => {
+    const listOrder = [table.done, table.deadline, table.seq, table.priority] as const;
+    const { markedName, foldedClient, foldedCategory, searchText } = table;
+    return [
+      index('projects_by_deadline')
+        .on(...listOrder)
+        .where(untrashed),
+      index('projects_by_priority')
+        .on(table.done, table.priorityOrder, table.deadline)
+        .where(untrashed),
+      index('projects_by_update').on(table.updatedAt).where(untrashed),
+      // Holds all that a search reads, in tie-break order: one pass, with no sort and no look-ups.
+      index('projects_search')
+        .on(...listOrder, markedName, foldedClient, foldedCategory, searchText)
+        .where(untrashed),
+      index('projects_in_trash')
+        .on(table.deletedAt)
+        .where(sql`deleted_at is not null`),
+      index('projects_by_category').on(table.categoryId),
+      index('projects_by_reminder')
+        .on(table.remindAt)
+        .where(sql`remind_at is not null`),
+      index('projects_by_notification')
+        .on(table.notificationId)
+        .where(sql`notification_id is not null`),
+    ];
+  },
+);
+
+export const settings = sqliteTable('settings', {
+  /** Always 1: the table has a single row. */
+  id: integer('id').primaryKey(),
+  schemaVersion: integer('schema_version').notNull(),
+  remindersEnabled: integer('reminders_enabled', { mode: 'boolean' }).notNull().default(true),
+  defaultReminderOffsetMin: integer('default_reminder_offset_min').default(1440),
+  permissionAsked: integer('permission_asked', { mode: 'boolean' }).notNull().default(false),
+  exactAlarmsOffered: integer('exact_alarms_offered', { mode: 'boolean' }).notNull().default(false),
+});

@@ -1,0 +1,48 @@
+export const PRIORITIES = ['normal', 'high', 'urgent'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const PRIORITY_LABELS: Record<Priority, string> = {
+  normal: 'Normal',
+  high: 'High',
+  urgent: 'Urgent',
+};
+
+export type Status = 'active' | 'overdue' | 'completed';
+
+export const FILTERS = ['all', 'completed', 'urgent', 'overdue'] as const;
+export type Filter = (typeof FILTERS)[number];
+export type Counts = Record<Filter, number>;
+
+export const SORTS = ['deadline', 'priority', 'updated'] as const;
+export type Sort = (typeof SORTS)[number];
+/** Best match exists only during a search. */
+export type Order = Sort | 'best';
+
+/** What a person enters about a project, cleaned and checked. */
+export type ProjectInput = {
+  name: string;
+  clientName: string | null;
+  categoryName: string | null;
+  priority: Priority;
+  deadline: string;
+  notes: string;
+  reminderOffsetMin: number | null;
+};
+
+export type Project = ProjectInput & {
+  id: string;
+  status: Status;
+  completedAt: string | null;
+  deletedAt: string | null;
+  createdAt: string;
+  updatedAt: string;
+};
+
+/** The part of a project that a list row shows. */
+export type ProjectSummary = Pick<
+  Project,
+  'id' | 'name' | 'clientName' | 'categoryName' | 'priority' | 'deadline' | 'status'
+> & {
+  /** The notes, when a search term was found nowhere else. */
+  matchedNotes: string | null;
+};

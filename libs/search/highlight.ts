@@ -1,0 +1,89 @@
+import { fold, foldLetters } from './fold';
+import { WORDS } from './query';
+
+export type Segment = { text: string; matched: boolean };
+type Range = { start: number; end: number };
+
+// A character and all that folding may merge into it: marks, joiners, kana voicing, Hangul jamo.
+const LETTERS =
+  /[^][\p{M}\p{Default_Ignorable_Code_Point}\uFF9E\uFF9F\u1160-\u11FF\u3131-\u318E\uFFA1-\uFFDC]*/gu;
+const EXCERPT_LEAD = 16;
+const EXCERPT_TAIL = 80;
+
+/** Folds `text`, noting for each folded position where its letter starts and ends in `text`. */
+function foldWithPositions(text: string) {
+  const seen = new Map<string, string>();
+  const starts: number[] = [];
+  const ends: number[] = [];
+  let folded = '';
+  let position = 0;
+  let afterSpace = true;
+  for (const letter of text.match(LETTERS) ?? []) {
+    let piece = seen.get(letter);
+    if (piece === undefined) seen.set(letter, (piece = foldLetters(letter).replace(/\s+/g, ' ')));
+    if (afterSpace && piece[0] === ' ') piece = piece.slice(1);
+    if (piece) afterSpace = piece[piece.length - 1] === ' ';
+    for (let unit = 0; unit < piece.length; unit++) {
+      starts.push(position);
+      ends.push(position + letter.length);
+    }
+    folded += piece;
+    position += letter.length;
+  }
+  return { folded, starts, ends };
+}
+
+/** Where the folded `terms` occur in `text`, in order, with overlaps merged. */
+export function findMatches(text: string, terms: readonly string[]): Range[] {
+  if (terms.length === 0) return [];
+  const { folded, starts, ends } = foldWithPositions(text);
+  const found: Range[] = [];
+  for (const term of terms) {
+    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
+      found.push({ start: starts[at] ?? 0, end: ends[at + term.length - 1] ?? 0 });
+    }
+  }
+  const merged: Range[] = [];
+  for (const range of found.sort((a, b) => a.start - b.start)) {
+    const last = merged[merged.length - 1];
+    if (last && range.start <= last.end) last.end = Math.max(last.end, range.end);
+    else merged.push(range);
+  }
+  return merged;
+}
+
+export function highlight(text: string, terms: readonly string[]): Segment[] {
+  const segments: Segment[] = [];
+  let position = 0;
+  for (const { start, end } of findMatches(text, terms)) {
+    segments.push({ text: text.slice(position, start), matched: false });
+    segments.push({ text: text.slice(start, end), matched: true });
+    position = end;
+  }
+  segments.push({ text: text.slice(position), matched: false });
+  return segments.filter((segment) => segment.text !== '');
+}
+
+/** One line of `notes` that opens a few words before the first match, so a narrow row shows it. */
+export function excerpt(notes: string, terms: readonly string[]): string {
+  const line = notes.replace(/\s+/g, ' ').trim();
+  const { start, end } = findMatches(line, terms)[0] ?? { start: 0, end: 0 };
+  const before = line.slice(0, start).match(LETTERS) ?? [];
+  const after = line.slice(end).match(LETTERS) ?? [];
+  const lead =
+    before.length > EXCERPT_LEAD
+      ? `…${before.slice(-EXCERPT_LEAD).join('').replace(/^\S* /, '')}`
+      : before.join('');
+  const tail = after.slice(0, EXCERPT_TAIL).join('') + (after.length > EXCERPT_TAIL ? '…' : '');
+  return lead + line.slice(start, end) + tail;
+}
+
+/** Undoes what folding lost ("lumiere", "οδοσ") by spelling each word as `text` does. */
+export function spellAsIn(text: string, foldedPhrase: string): string {
+  const { folded, starts, ends } = foldWithPositions(text);
+  return foldedPhrase.replace(WORDS, (word) => {
+    const at = folded.indexOf(word);
+    const spelling = text.slice(starts[at], ends[at + word.length - 1]).toLowerCase();
+    return at >= 0 && fold(spelling) === word ? spelling : word;
+  });
+}
