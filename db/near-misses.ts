@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import type { Filter, ProjectSummary } from '@/libs/project';
+import type { Filter } from '@/libs/project';
 import { spellAsIn } from '@/libs/search/highlight';
 import { splitPhrase, WORDS } from '@/libs/search/query';
 
@@ -12,16 +12,6 @@ import { compiled } from './statements';
 import { categoryName, FIRST_PAGE } from './summaries';
 import { holdsTerm, termValues } from './terms';
 import type { VocabularyCache } from './vocabulary';
-
-type Suggestion = { text: string; isUnderFilter: boolean };
-
-export type NearMisses = {
-  /** The words of the phrase, and the projects under the filter that hold them all. */
-  words: string[];
-  closeRows: ProjectSummary[];
-  closeCountInAll: number;
-  suggestion: Suggestion | null;
-};
 
 const selectAnyHolder = compiled<[], [1]>(
   () => sql`
@@ -77,27 +67,25 @@ async function correct(database: Database, vocabulary: VocabularyCache, phrase: 
   return { folded, text: spellAsIn(original, folded) };
 }
 
-function readHolders(database: Database, filter: Filter, terms: string[]) {
-  return readProjects(database, { filter, order: 'best', terms }, FIRST_PAGE);
+/**
+ * A page of the projects that hold every word of `phrase`, in any order and any field.
+ * Whatever holds the phrase holds its words, so the counts include any exact matches.
+ */
+export async function readCloseMatches(database: Database, filter: Filter, phrase: string) {
+  const terms = splitPhrase(phrase);
+  return { terms, ...(await readProjects(database, { filter, order: 'best', terms }, FIRST_PAGE)) };
 }
 
-/** What to offer when nothing under `filter` holds `phrase`. */
-export async function readNearMisses(
+/** "Did you mean …?" for a phrase that has no match or close match under any filter. */
+export async function readSuggestion(
   database: Database,
   vocabulary: VocabularyCache,
   filter: Filter,
   phrase: string,
-): Promise<NearMisses> {
-  const words = splitPhrase(phrase);
-  // Whatever holds the phrase holds its words, so this count covers both kinds of match.
-  const { rows, counts } = await readHolders(database, filter, words);
-  const misses = { words, closeRows: rows, closeCountInAll: counts.all, suggestion: null };
-  if (counts.all > 0) return misses;
-
+) {
   const correction = await correct(database, vocabulary, phrase);
-  if (!correction) return misses;
+  if (!correction) return null;
   // Punctuation is left as typed, and may be what keeps the phrase from matching.
-  const leadsTo = (await readHolders(database, filter, splitPhrase(correction.folded))).counts;
-  if (leadsTo.all === 0) return misses;
-  return { ...misses, suggestion: { text: correction.text, isUnderFilter: leadsTo[filter] > 0 } };
+  const { counts } = await readCloseMatches(database, filter, correction.folded);
+  return counts.all > 0 ? { text: correction.text, isUnderFilter: counts[filter] > 0 } : null;
 }

@@ -1,0 +1,55 @@
+import { atom } from 'jotai';
+
+import type { Filter, Order, Sort } from '@/libs/project';
+import { toPhrase } from '@/libs/search/query';
+
+const DEBOUNCE_MS = 200;
+
+export const filterAtom = atom<Filter>('all');
+
+const typedTextAtom = atom('');
+const appliedPhraseAtom = atom('');
+const debounceTimerAtom = atom<ReturnType<typeof setTimeout> | undefined>(undefined);
+const listSortAtom = atom<Sort>('deadline');
+const searchOrderAtom = atom<Order>('best');
+
+/** The folded phrase being searched for, which trails the field by the debounce. */
+export const phraseAtom = atom((get) => get(appliedPhraseAtom));
+
+/** Searches at once for the given text, or for what is in the field. */
+export const searchNowAtom = atom(null, (get, set, text: string = get(typedTextAtom)) => {
+  clearTimeout(get(debounceTimerAtom));
+  const phrase = toPhrase(text);
+  set(typedTextAtom, text);
+  set(appliedPhraseAtom, phrase);
+  if (phrase === '') set(searchOrderAtom, 'best');
+});
+
+/** The text in the search field. Writing it searches after a pause in typing. */
+export const searchTextAtom = atom(
+  (get) => get(typedTextAtom),
+  (get, set, text: string) => {
+    if (toPhrase(text) === '') return set(searchNowAtom, text);
+    clearTimeout(get(debounceTimerAtom));
+    set(typedTextAtom, text);
+    set(
+      debounceTimerAtom,
+      setTimeout(() => set(searchNowAtom), DEBOUNCE_MS),
+    );
+  },
+);
+
+/** A sort picked during a search lasts for that search; the list keeps its own. */
+export const orderAtom = atom(
+  (get): Order => get(get(phraseAtom) ? searchOrderAtom : listSortAtom),
+  (get, set, order: Order) => {
+    if (get(phraseAtom)) set(searchOrderAtom, order);
+    else if (order !== 'best') set(listSortAtom, order);
+  },
+);
+
+/** Shows everything under one filter, with no search. */
+export const showFilterAtom = atom(null, (_, set, filter: Filter) => {
+  set(searchNowAtom, '');
+  set(filterAtom, filter);
+});

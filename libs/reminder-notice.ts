@@ -1,0 +1,31 @@
+import { formatDateTime, type DateStyle } from './dates';
+import { reminderTime } from './reminder-offset';
+
+export type ReminderFacts = {
+  deadline: string | null;
+  offsetMin: number | null;
+  isCompleted: boolean;
+  isTrashed: boolean;
+  remindersEnabled: boolean;
+  isBlocked: boolean;
+};
+
+export type ReminderNotice = { willRing: boolean; text: string };
+
+/** When a chosen reminder will ring, or why it will not. Null when there is nothing to say. */
+export function describeReminder(
+  facts: ReminderFacts,
+  now: number,
+  style: DateStyle,
+): ReminderNotice | null {
+  const silent = (text: string) => ({ willRing: false, text });
+  if (facts.offsetMin === null) return null;
+  if (facts.isTrashed) return silent('Will not ring: the project is in Trash');
+  if (facts.isCompleted) return silent('Will not ring: the project is completed');
+  const fireAt = facts.deadline === null ? null : reminderTime(facts.deadline, facts.offsetMin);
+  if (fireAt !== null && fireAt <= now) return silent('Reminder time has passed');
+  if (facts.isBlocked) return silent('Will not ring: notifications are not allowed. See Settings.');
+  if (!facts.remindersEnabled) return silent('Will not ring: reminders are off in Settings');
+  if (fireAt === null) return null;
+  return { willRing: true, text: `Reminds you ${formatDateTime(fireAt, now, style)}` };
+}

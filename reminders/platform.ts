@@ -1,0 +1,1 @@
+export { createPhoneReminders as createReminderPlatform } from './phone';

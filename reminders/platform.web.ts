@@ -1,0 +1,1 @@
+export { createBrowserReminders as createReminderPlatform } from './browser';
