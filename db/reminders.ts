@@ -30,7 +30,8 @@ const selectAtTimes = compiled<[], [projectId: string, fireAt: number]>(
 );
 
 const selectOne = compiled<[], [string]>(
-  () => sql`select ${reminderColumn} from ${projects} where ${projects.id} = ${sql.placeholder('id')}`,
+  () =>
+    sql`select ${reminderColumn} from ${projects} where ${projects.id} = ${sql.placeholder('id')}`,
 );
 
 /** The soonest reminders of unfinished, untrashed projects. */

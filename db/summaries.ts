@@ -4,7 +4,7 @@ import type { ProjectSummary } from '@/libs/project';
 
 import { status } from './filters';
 import { categories, projects } from './schema';
-import { notesIfTheyExplainTheMatch } from './terms';
+import { matchedNotes } from './terms';
 
 export type Page = { offset: number; limit: number };
 
@@ -26,7 +26,7 @@ export function summaryColumn(termCount: number): SQL {
     'priority', ${projects.priority},
     'deadline', ${projects.deadline},
     'status', ${status},
-    'matchedNotes', ${notesIfTheyExplainTheMatch(termCount)})`;
+    'matchedNotes', ${matchedNotes(termCount)})`;
 }
 
 export function toSummaries(rows: SummaryRow[]): ProjectSummary[] {

@@ -58,8 +58,13 @@ export function rankOfTerms(termCount: number): SQL {
   return sql.join(forEachTerm(termCount, rankOfTerm), sql` + `);
 }
 
-export function notesIfTheyExplainTheMatch(termCount: number): SQL {
+/** JSON of the notes and the first term that only they hold, or null if there is no such term. */
+export function matchedNotes(termCount: number): SQL {
   if (termCount === 0) return sql`null`;
-  const ranks = sql.join(forEachTerm(termCount, rankOfTerm), sql`, `);
-  return sql`case when ${sql.raw(String(NOTES_RANK))} in (${ranks}) then ${projects.notes} end`;
+  const cases = forEachTerm(
+    termCount,
+    (index) => sql`when ${rankOfTerm(index)}
+      then json_object('text', ${projects.notes}, 'term', ${value('term', index)})`,
+  );
+  return sql`case ${sql.raw(String(NOTES_RANK))} ${sql.join(cases, sql` `)} end`;
 }

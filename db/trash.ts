@@ -7,7 +7,12 @@ import { untrashed } from './filters';
 import { projects } from './schema';
 import type { Page } from './summaries';
 
-export type TrashedProject = { id: string; name: string; clientName: string | null; deletedAt: string };
+export type TrashedProject = {
+  id: string;
+  name: string;
+  clientName: string | null;
+  deletedAt: string;
+};
 
 const trashed = isNotNull(projects.deletedAt);
 

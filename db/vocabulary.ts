@@ -32,7 +32,7 @@ const selectSlice = compiled<[], Slice>(
 
 async function buildVocabulary(database: Database): Promise<Vocabulary> {
   const vocabulary = new Vocabulary();
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const [slice] = await database.read(({ run }) => selectSlice(run, [], { after }));
     if (!slice || slice[0] === null) return vocabulary;
     vocabulary.add(slice[1], WordSource.nameOrClient);

@@ -33,3 +33,11 @@ export async function refreshStored(): Promise<void> {
   queryClient.setQueriesData({ queryKey: PAGED }, joinPages);
   await queryClient.invalidateQueries({ queryKey: [STORED] });
 }
+
+/** Calls `listener` when a screen keeps old data because reading the new failed. */
+export function onRefreshFailure(listener: () => void) {
+  return queryClient.getQueryCache().subscribe((event) => {
+    const hasFailed = event.type === 'updated' && event.action.type === 'error';
+    if (hasFailed && event.query.state.data !== undefined) listener();
+  });
+}

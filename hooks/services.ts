@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 
 import { openDatabase, type Database } from '@/db/database';
 import { NewerDatabaseError } from '@/db/migrate';
+import { requestPersistence } from '@/db/persistence';
 import { cacheVocabulary, type VocabularyCache } from '@/db/vocabulary';
 import { createContentLookup } from '@/reminders/content';
 import { createReminderPlatform } from '@/reminders/platform';
@@ -20,6 +21,7 @@ export type LaunchProblem = 'newer-version' | 'open-elsewhere' | 'unreadable';
 
 async function openServices(): Promise<Services> {
   const database = await openDatabase();
+  requestPersistence();
   const platform = createReminderPlatform(createContentLookup(database, readDateStyle));
   const reminders = new ReminderService(database, platform, readDateStyle);
   return { database, vocabulary: cacheVocabulary(database), reminders };

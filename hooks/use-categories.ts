@@ -7,5 +7,6 @@ import { useServices } from './services';
 
 export function useCategories() {
   const { database } = useServices();
-  return useQuery({ queryKey: [STORED, 'categories'], queryFn: () => readCategories(database) }).data;
+  return useQuery({ queryKey: [STORED, 'categories'], queryFn: () => readCategories(database) })
+    .data;
 }

@@ -13,6 +13,13 @@ export const FILTERS = ['all', 'completed', 'urgent', 'overdue'] as const;
 export type Filter = (typeof FILTERS)[number];
 export type Counts = Record<Filter, number>;
 
+export const FILTER_LABELS: Record<Filter, string> = {
+  all: 'All',
+  completed: 'Completed',
+  urgent: 'Urgent',
+  overdue: 'Overdue',
+};
+
 export const SORTS = ['deadline', 'priority', 'updated'] as const;
 export type Sort = (typeof SORTS)[number];
 /** Best match exists only during a search. */
@@ -43,6 +50,6 @@ export type ProjectSummary = Pick<
   Project,
   'id' | 'name' | 'clientName' | 'categoryName' | 'priority' | 'deadline' | 'status'
 > & {
-  /** The notes, when a search term was found nowhere else. */
-  matchedNotes: string | null;
+  /** The notes, and the search term that was found only there. */
+  matchedNotes: { text: string; term: string } | null;
 };

@@ -10,7 +10,11 @@ export type ReminderFacts = {
   isBlocked: boolean;
 };
 
-export type ReminderNotice = { willRing: boolean; text: string };
+export type ReminderNotice = { willRing: boolean; tone: 'note' | 'warning'; text: string };
+
+function silent(text: string, tone: ReminderNotice['tone'] = 'warning'): ReminderNotice {
+  return { willRing: false, tone, text };
+}
 
 /** When a chosen reminder will ring, or why it will not. Null when there is nothing to say. */
 export function describeReminder(
@@ -18,14 +22,17 @@ export function describeReminder(
   now: number,
   style: DateStyle,
 ): ReminderNotice | null {
-  const silent = (text: string) => ({ willRing: false, text });
   if (facts.offsetMin === null) return null;
-  if (facts.isTrashed) return silent('Will not ring: the project is in Trash');
-  if (facts.isCompleted) return silent('Will not ring: the project is completed');
+  if (facts.isTrashed) return silent('Will not ring: the project is in Trash', 'note');
+  if (facts.isCompleted) return silent('Will not ring: the project is completed', 'note');
   const fireAt = facts.deadline === null ? null : reminderTime(facts.deadline, facts.offsetMin);
   if (fireAt !== null && fireAt <= now) return silent('Reminder time has passed');
   if (facts.isBlocked) return silent('Will not ring: notifications are not allowed. See Settings.');
   if (!facts.remindersEnabled) return silent('Will not ring: reminders are off in Settings');
   if (fireAt === null) return null;
-  return { willRing: true, text: `Reminds you ${formatDateTime(fireAt, now, style)}` };
+  return {
+    willRing: true,
+    tone: 'note',
+    text: `Reminds you ${formatDateTime(fireAt, now, style)}`,
+  };
 }

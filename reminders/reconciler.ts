@@ -74,7 +74,8 @@ export class Reconciler {
   private async takeStock(attempt: Attempt): Promise<string[]> {
     const pending = await this.platform.device.listPending();
     if (!this.mustRearm) return pending;
-    if (!(await attempt(() => this.platform.scheduler.cancelAll().then(() => true)))) return pending;
+    if (!(await attempt(() => this.platform.scheduler.cancelAll().then(() => true))))
+      return pending;
     this.mustRearm = false;
     for (const id of pending) this.owed.add(id);
     return [];

@@ -1,0 +1,44 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/icon';
+import { colors, sizes, typography } from '@/constants/theme';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
+
+const TABS = [
+  { name: 'index', title: 'Dashboard', icon: 'grid' },
+  { name: 'projects', title: 'Projects', icon: 'list' },
+  { name: 'trash', title: 'Trash', icon: 'trash-2' },
+] as const;
+
+export default function TabsLayout() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.tab,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: sizes.tabBar + bottom, borderTopWidth: 0 },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarButtonTestID: `tab-${title.toLowerCase()}`,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} color={focused ? 'accent' : 'secondary'} size={22} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

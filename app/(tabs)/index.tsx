@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CountTiles } from '@/components/dashboard/count-tiles';
+import { DueSoon } from '@/components/dashboard/due-soon';
+import { AddButton } from '@/components/projects/add-button';
+import { NoProjects } from '@/components/projects/no-projects';
+import { IconButton } from '@/components/ui/button';
+import { screenStyles, TabScreen } from '@/components/ui/screen';
+import { ADD_BUTTON_CLEARANCE } from '@/constants/theme';
+import { useDashboard } from '@/hooks/use-dashboard';
+
+export default function DashboardScreen() {
+  const dashboard = useDashboard();
+  return (
+    <TabScreen
+      title="Dashboard"
+      action={
+        <IconButton
+          label="Settings"
+          icon="settings"
+          size={24}
+          onPress={() => router.navigate('/settings')}
+        />
+      }
+    >
+      {dashboard && (
+        <ScrollView contentContainerStyle={[screenStyles.content, styles.content]}>
+          <CountTiles counts={dashboard.counts} />
+          {dashboard.counts.all === 0 ? (
+            <NoProjects title="No projects yet" />
+          ) : (
+            <DueSoon projects={dashboard.dueSoon} />
+          )}
+        </ScrollView>
+      )}
+      <AddButton />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0, paddingBottom: ADD_BUTTON_CLEARANCE },
+});

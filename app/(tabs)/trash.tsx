@@ -1,0 +1,16 @@
+import { EmptyTrashButton } from '@/components/trash/empty-trash-button';
+import { TrashList } from '@/components/trash/trash-list';
+import { TabScreen } from '@/components/ui/screen';
+import { useTrash } from '@/hooks/use-trash';
+
+export default function TrashScreen() {
+  const { loaded, loadMore } = useTrash();
+  return (
+    <TabScreen
+      title="Trash"
+      action={loaded && loaded.total > 0 && <EmptyTrashButton count={loaded.total} />}
+    >
+      {loaded && <TrashList rows={loaded.rows} loadMore={loadMore} />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { Provider as AtomProvider } from 'jotai';
+
+import { BackgroundWork } from '@/components/shell/background-work';
+import { Frame } from '@/components/shell/frame';
+import { LaunchGate } from '@/components/shell/launch-gate';
+import { SnackbarHost } from '@/components/ui/snackbar';
+import { queryClient } from '@/hooks/query-client';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
+
+// Puts the tabs beneath any screen opened by a link, so that Back has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <Frame>
+      <QueryClientProvider client={queryClient}>
+        <AtomProvider>
+          <LaunchGate>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="editor" options={{ presentation: 'modal' }} />
+            </Stack>
+            <SnackbarHost />
+            <BackgroundWork />
+          </LaunchGate>
+        </AtomProvider>
+      </QueryClientProvider>
+    </Frame>
+  );
+}

@@ -1,0 +1,96 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+
+import { fieldStyles } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, spacing } from '@/constants/theme';
+import { todayAtom } from '@/hooks/clock';
+import { dateStyleAtom } from '@/hooks/date-style';
+import { formatDayWithYear, formatTime } from '@/libs/dates';
+import { fromFields, toDateField, toTimeField } from '@/libs/draft';
+
+import type { DeadlineInputsProps } from './deadline-inputs.types';
+
+type Mode = 'date' | 'time';
+
+export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInputsProps) {
+  const style = useAtomValue(dateStyleAtom);
+  const today = new Date(useAtomValue(todayAtom));
+  const [expanded, setExpanded] = useState<Mode | null>(null);
+  const value = fromFields(date || toDateField(today), time);
+
+  // Each picker sets its own half, so changing the date keeps the time.
+  const pick = (mode: Mode) => (_: unknown, picked: Date) =>
+    onChange(mode === 'date' ? { date: toDateField(picked) } : { time: toTimeField(picked) });
+
+  function open(mode: Mode) {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      const is24Hour = style.uses24Hours ?? undefined;
+      return DateTimePickerAndroid.open({ mode, value, is24Hour, onValueChange: pick(mode) });
+    }
+    // The calendar opens with today selected, and reports no tap on the selected day.
+    if (mode === 'date' && !date) onChange({ date: toDateField(today) });
+    setExpanded(expanded === mode ? null : mode);
+  }
+
+  const dateText = date ? formatDayWithYear(value, style) : 'Choose a date';
+  const timeText = formatTime(value, style);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Touchable
+          aria-label="Deadline date"
+          aria-valuetext={dateText}
+          style={[fieldStyles.box, styles.input, styles.date, isInvalid && fieldStyles.invalid]}
+          onPress={() => open('date')}
+        >
+          <Icon name="calendar" color="secondary" size={18} />
+          <Text color={date ? 'text' : 'placeholder'} style={styles.text}>
+            {dateText}
+          </Text>
+        </Touchable>
+        <Touchable
+          aria-label="Deadline time"
+          aria-valuetext={timeText}
+          style={[fieldStyles.box, styles.input]}
+          onPress={() => open('time')}
+        >
+          <Icon name="clock" color="secondary" size={18} />
+          <Text>{timeText}</Text>
+        </Touchable>
+      </View>
+      {expanded && (
+        <DateTimePicker
+          key={expanded}
+          testID="deadline-picker"
+          mode={expanded}
+          display={expanded === 'date' ? 'inline' : 'spinner'}
+          themeVariant="dark"
+          accentColor={colors.accent}
+          value={value}
+          onValueChange={pick(expanded)}
+          style={styles.picker}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  input: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.sm,
+  },
+  date: { flexGrow: 1, flexShrink: 1 },
+  text: { flexShrink: 1 },
+  picker: { alignSelf: 'center' },
+});

@@ -1,0 +1,49 @@
+import type { CSSProperties } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
+import { DEADLINE_YEARS } from '@/libs/validation';
+
+import type { DeadlineInputsProps } from './deadline-inputs.types';
+
+export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInputsProps) {
+  return (
+    <View style={styles.row}>
+      <input
+        type="date"
+        aria-label="Deadline date"
+        aria-invalid={isInvalid}
+        min={`${DEADLINE_YEARS.first}-01-01`}
+        max={`${DEADLINE_YEARS.last}-12-31`}
+        value={date}
+        onChange={(event) => onChange({ date: event.target.value })}
+        style={{ ...input, flexGrow: 1, borderColor: isInvalid ? colors.danger : colors.input }}
+      />
+      <input
+        type="time"
+        aria-label="Deadline time"
+        value={time}
+        onChange={(event) => onChange({ time: event.target.value })}
+        style={input}
+      />
+    </View>
+  );
+}
+
+const input: CSSProperties = {
+  ...typography.body,
+  boxSizing: 'border-box',
+  minHeight: sizes.touch,
+  maxWidth: '100%',
+  backgroundColor: colors.input,
+  borderColor: colors.input,
+  borderRadius: radius.input,
+  borderStyle: 'solid',
+  borderWidth: 1,
+  color: colors.text,
+  paddingInline: spacing.md,
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

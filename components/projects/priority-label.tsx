@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { colors, radius, spacing } from '@/constants/theme';
+import { PRIORITY_LABELS, type Priority } from '@/libs/project';
+
+const PRIORITY_COLORS = { normal: 'secondary', high: 'high', urgent: 'warning' } as const;
+
+export function PriorityLabel({ priority }: { priority: Priority }) {
+  const color = PRIORITY_COLORS[priority];
+  return (
+    <View style={styles.label}>
+      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+      <Text variant="caption" color={color}>
+        {PRIORITY_LABELS[priority]}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+});

@@ -1,0 +1,74 @@
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PagedList } from '@/components/ui/paged-list';
+import { Heading } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import type { ProjectList as LoadedList } from '@/hooks/use-project-list';
+import type { ProjectSummary } from '@/libs/project';
+
+import { NoMatches } from './no-matches';
+import { NoProjects } from './no-projects';
+import { ProjectRow } from './project-row';
+import { useProjectActions } from './use-project-actions';
+
+type GroupHeading = { id: string; heading: string };
+type Item = ProjectSummary | GroupHeading;
+
+const COMPLETED: GroupHeading = { id: 'completed', heading: 'Completed' };
+const CLOSE_MATCHES: GroupHeading = { id: 'close', heading: 'Close matches' };
+
+function toItems({ view, rows, close }: LoadedList): Item[] {
+  if (close?.rows.length) return [CLOSE_MATCHES, ...close.rows];
+  const isGrouped =
+    view.filter === 'all' && (view.order === 'deadline' || view.order === 'priority');
+  const start = isGrouped ? rows.findIndex((row) => row.status === 'completed') : -1;
+  return start < 0 ? rows : [...rows.slice(0, start), COMPLETED, ...rows.slice(start)];
+}
+
+const itemType = (item: Item) => ('heading' in item ? 'heading' : 'project');
+
+export function ProjectList({ list, loadMore }: { list: LoadedList; loadMore: () => void }) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const actions = useProjectActions();
+  const items = useMemo(() => toItems(list), [list]);
+  const { view, counts, total } = list;
+  const terms = list.close?.terms ?? view.terms;
+
+  useLayoutEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [view.key],
+  );
+
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<Item>) =>
+      'heading' in item ? (
+        <Heading level={2} variant="section" style={styles.heading}>
+          {item.heading}
+        </Heading>
+      ) : (
+        <ProjectRow project={item} terms={terms} actions={actions} />
+      ),
+    [terms, actions],
+  );
+
+  const hasNoProjects = counts.all === 0 && view.phrase === '';
+  const emptyState = hasNoProjects ? <NoProjects title="No projects" /> : <NoMatches list={list} />;
+
+  return (
+    <PagedList
+      ref={listRef}
+      testID="project-list"
+      data={items}
+      renderItem={renderItem}
+      getItemType={itemType}
+      onEndReached={loadMore}
+      ListHeaderComponent={total === 0 ? emptyState : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,0 +1,70 @@
+import { useAtomValue } from 'jotai';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { todayAtom } from '@/hooks/clock';
+import { dateStyleAtom } from '@/hooks/date-style';
+import { formatDeadline } from '@/libs/dates';
+import type { ProjectSummary } from '@/libs/project';
+import { excerpt } from '@/libs/search/highlight';
+
+import { Highlighted } from './highlighted';
+import { PriorityLabel } from './priority-label';
+
+const NAME_COLORS = { active: 'text', overdue: 'danger', completed: 'secondary' } as const;
+
+type Props = { project: ProjectSummary; terms: readonly string[] };
+
+export const ProjectRowText = memo(function ProjectRowText({ project, terms }: Props) {
+  const { name, clientName, categoryName, matchedNotes, status } = project;
+  const deadline = formatDeadline(
+    project.deadline,
+    useAtomValue(todayAtom),
+    useAtomValue(dateStyleAtom),
+  );
+  // During a search nothing is cut short, since the match could be in the part that is cut.
+  const lines = terms.length > 0 ? undefined : 2;
+
+  return (
+    <>
+      <Text variant="title" color={NAME_COLORS[status]} numberOfLines={lines}>
+        <Highlighted text={name} terms={terms} />
+      </Text>
+      {(clientName ?? categoryName) !== null && (
+        <Text variant="detail" color="secondary" numberOfLines={lines}>
+          {clientName !== null && <Highlighted text={clientName} terms={terms} />}
+          {clientName !== null && categoryName !== null && ' · '}
+          {categoryName !== null && <Highlighted text={categoryName} terms={terms} />}
+        </Text>
+      )}
+      {matchedNotes !== null && (
+        <Text variant="detail" color="secondary" numberOfLines={1}>
+          <Highlighted text={excerpt(matchedNotes.text, [matchedNotes.term])} terms={terms} />
+        </Text>
+      )}
+      <View style={styles.footer}>
+        <Text
+          variant="detail"
+          color={status === 'overdue' ? 'danger' : 'secondary'}
+          style={styles.deadline}
+        >
+          {status === 'overdue' ? `Overdue · ${deadline}` : deadline}
+        </Text>
+        <PriorityLabel priority={project.priority} />
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  deadline: { flexShrink: 1 },
+});

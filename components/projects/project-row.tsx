@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { cardStyles } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, spacing } from '@/constants/theme';
+import type { ProjectSummary } from '@/libs/project';
+
+import { openProject } from './navigation';
+import { ProjectRowText } from './project-row-text';
+import { SwipeRow } from './swipe-row';
+import type { ProjectActions } from './use-project-actions';
+
+type Props = { project: ProjectSummary; terms: readonly string[]; actions: ProjectActions };
+
+export const ProjectRow = memo(function ProjectRow({ project, terms, actions }: Props) {
+  const isCompleted = project.status === 'completed';
+  const toggle = () => void actions.toggleCompleted(project);
+  const trash = () => void actions.moveToTrash(project);
+  const toggleLabel = isCompleted ? 'Reopen' : 'Mark complete';
+
+  return (
+    <View style={styles.spacer}>
+      <SwipeRow
+        id={project.id}
+        toRight={{
+          label: toggleLabel,
+          icon: isCompleted ? 'rotate-ccw' : 'check',
+          color: 'success',
+          onSwipe: toggle,
+        }}
+        toLeft={{ label: 'Trash', icon: 'trash-2', color: 'danger', onSwipe: trash }}
+      >
+        {(isSwiping) => (
+          <View
+            testID="project-row"
+            style={[cardStyles.surface, styles.row, project.status === 'overdue' && styles.overdue]}
+          >
+            <Touchable
+              role="checkbox"
+              aria-label={`Complete ${project.name}`}
+              aria-checked={isCompleted}
+              style={styles.tick}
+              onPress={() => isSwiping || toggle()}
+            >
+              <Icon {...TICKS[project.status]} size={24} />
+            </Touchable>
+            <Touchable
+              style={styles.body}
+              onPress={() => isSwiping || openProject(project.id)}
+              accessibilityActions={[
+                { name: 'toggle', label: toggleLabel },
+                { name: 'trash', label: 'Move to Trash' },
+              ]}
+              onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+                if (actionName === 'toggle') toggle();
+                if (actionName === 'trash') trash();
+              }}
+            >
+              <ProjectRowText project={project} terms={terms} />
+            </Touchable>
+          </View>
+        )}
+      </SwipeRow>
+    </View>
+  );
+});
+
+const TICKS = {
+  active: { name: 'circle', color: 'secondary' },
+  overdue: { name: 'circle', color: 'danger' },
+  completed: { name: 'check-circle', color: 'success' },
+} as const;
+
+const styles = StyleSheet.create({
+  spacer: { paddingBottom: spacing.sm + 2 },
+  row: { flexDirection: 'row' },
+  overdue: { backgroundColor: colors.dangerSurface },
+  tick: { alignItems: 'center', paddingStart: spacing.lg, paddingEnd: spacing.md },
+  body: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md + 2, paddingEnd: spacing.lg },
+});

@@ -1,0 +1,99 @@
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { colors, radius, spacing, type ColorName } from '@/constants/theme';
+
+// The drag must get this far sideways before it gets half as far up or down, or it is a scroll.
+const START_DISTANCE = 24;
+const COMMIT_DISTANCE = 96;
+const RETURN = { duration: 160 };
+
+type SwipeAction = { label: string; icon: IconName; color: ColorName; onSwipe: () => void };
+
+type Props = {
+  /** What the row shows. A recycled row gets a new one, and drops any drag in progress. */
+  id: string;
+  toRight: SwipeAction;
+  toLeft: SwipeAction;
+  /** A browser ends a drag with a click, which the content must ignore while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
+};
+
+/** A row that acts when dragged far enough and let go. It always slides back, never staying open. */
+export function SwipeRow({ id, toRight, toLeft, children }: Props) {
+  const offset = useSharedValue(0);
+  const draggedId = useSharedValue<string | null>(null);
+  const [swipe, setSwipe] = useState<{ id: string; isRight: boolean } | null>(null);
+
+  useLayoutEffect(() => offset.set(0), [id, offset]);
+
+  const commit = (isRight: boolean) => (isRight ? toRight : toLeft).onSwipe();
+
+  const pan = usePanGesture({
+    testID: `swipe-${id}`,
+    activeOffsetX: [-START_DISTANCE, START_DISTANCE],
+    failOffsetY: [-START_DISTANCE / 2, START_DISTANCE / 2],
+    onActivate: () => {
+      draggedId.set(id);
+    },
+    onUpdate: ({ translationX }) => {
+      if (draggedId.get() !== id) return;
+      if (Math.sign(translationX) !== Math.sign(offset.get())) {
+        scheduleOnRN(setSwipe, { id, isRight: translationX > 0 });
+      }
+      offset.set(translationX);
+    },
+    onDeactivate: ({ translationX, translationY, canceled }) => {
+      const distance = Math.abs(translationX);
+      const isDeliberate = distance >= COMMIT_DISTANCE && distance > Math.abs(translationY);
+      if (isDeliberate && !canceled && draggedId.get() === id)
+        scheduleOnRN(commit, translationX > 0);
+      offset.set(withTiming(0, RETURN, () => scheduleOnRN(setSwipe, null)));
+    },
+  });
+
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const isSwiping = swipe?.id === id;
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View>
+        {isSwiping && (
+          <Underlay action={swipe.isRight ? toRight : toLeft} isRight={swipe.isRight} />
+        )}
+        <Animated.View style={slide}>{children(isSwiping)}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+function Underlay({ action, isRight }: { action: SwipeAction; isRight: boolean }) {
+  const flexDirection = isRight ? 'row' : 'row-reverse';
+  return (
+    <View
+      aria-hidden
+      style={[styles.underlay, { flexDirection, backgroundColor: colors[action.color] }]}
+    >
+      <Icon name={action.icon} color="onAccent" />
+      <Text variant="caption" color="onAccent">
+        {action.label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  underlay: {
+    ...StyleSheet.absoluteFill,
+    direction: 'ltr',
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderRadius: radius.card,
+    paddingHorizontal: spacing.lg,
+  },
+});

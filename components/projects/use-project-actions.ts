@@ -1,0 +1,39 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
+
+import { showSnackbar, showWriteFailure } from '@/components/ui/snackbar';
+import { useWrites } from '@/hooks/use-writes';
+import type { ProjectSummary } from '@/libs/project';
+
+type Target = Pick<ProjectSummary, 'id' | 'name' | 'status'>;
+
+function offerUndo(message: string, undo: () => Promise<void>) {
+  // A browser would buzz the whole phone, or log an error if it may not.
+  if (Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+  showSnackbar(message, { label: 'Undo', onPress: () => void undo().catch(showWriteFailure) });
+}
+
+/** Actions that are saved at once and can be taken back. None of them rejects. */
+export function useProjectActions() {
+  const writes = useWrites();
+
+  return useMemo(
+    () => ({
+      toggleCompleted: ({ id, name, status }: Target) =>
+        writes.setCompleted(id, status !== 'completed').then((change) => {
+          const verb = status === 'completed' ? 'Reopened' : 'Completed';
+          if (change) offerUndo(`${verb} “${name}”`, () => writes.undoCompletion(change));
+        }, showWriteFailure),
+
+      moveToTrash: ({ id, name }: Target, onMoved?: () => void) =>
+        writes.moveToTrash(id).then(() => {
+          offerUndo(`Moved “${name}” to Trash`, () => writes.restoreProject(id));
+          onMoved?.();
+        }, showWriteFailure),
+    }),
+    [writes],
+  );
+}
+
+export type ProjectActions = ReturnType<typeof useProjectActions>;

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, TextButton } from '@/components/ui/button';
+import { Input } from '@/components/ui/field';
+import { Message } from '@/components/ui/message';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import type { Category } from '@/db/categories';
+import { useWrites } from '@/hooks/use-writes';
+import { describeWriteFailure } from '@/libs/refusal';
+
+export function CategoryRow({ category: { id, name } }: { category: Category }) {
+  const { renameCategory, deleteCategory } = useWrites();
+  const [newName, setNewName] = useState<string | null>(null);
+  const [error, setError] = useState<string | null>(null);
+
+  const fail = (cause: unknown) => setError(describeWriteFailure(cause));
+  function edit(text: string | null) {
+    setNewName(text);
+    setError(null);
+  }
+  const save = () => void renameCategory(id, newName ?? name).then(() => edit(null), fail);
+
+  return (
+    <View style={styles.container}>
+      {newName === null ? (
+        <View style={styles.display}>
+          <Text style={styles.name}>{name}</Text>
+          <IconButton label={`Rename ${name}`} icon="edit-2" size={18} onPress={() => edit(name)} />
+          <IconButton
+            label={`Delete ${name}`}
+            icon="trash-2"
+            color="danger"
+            size={18}
+            onPress={() => void deleteCategory(id).catch(fail)}
+          />
+        </View>
+      ) : (
+        <Input
+          label="Category name"
+          autoFocus
+          returnKeyType="done"
+          isInvalid={error !== null}
+          value={newName}
+          onChangeText={edit}
+          onSubmitEditing={save}
+          style={styles.input}
+        />
+      )}
+      {error && (
+        <View style={styles.error}>
+          <Message tone="error">{error}</Message>
+        </View>
+      )}
+      {newName !== null && (
+        <View style={styles.actions}>
+          <TextButton label="Cancel" onPress={() => edit(null)} />
+          <TextButton label="Save" isBold onPress={save} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: spacing.xs },
+  display: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.md },
+  name: { flex: 1, paddingVertical: spacing.sm },
+  input: { marginVertical: spacing.sm },
+  error: { paddingBottom: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xl,
+  },
+});

@@ -1,0 +1,86 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
+
+import { Card, cardStyles, Section } from '@/components/ui/card';
+import { ChoiceDialog } from '@/components/ui/dialog';
+import { Icon } from '@/components/ui/icon';
+import { Message } from '@/components/ui/message';
+import { showWriteFailure } from '@/components/ui/snackbar';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, spacing } from '@/constants/theme';
+import type { Settings } from '@/db/settings';
+import { todayAtom } from '@/hooks/clock';
+import { dateStyleAtom } from '@/hooks/date-style';
+import { useServices } from '@/hooks/services';
+import { useReminderStatus } from '@/hooks/use-reminders';
+import { useWrites } from '@/hooks/use-writes';
+import { formatDateTime } from '@/libs/dates';
+import { describeOffset, REMINDER_CHOICES } from '@/libs/reminder-offset';
+
+import { ReminderBanners } from './reminder-banners';
+
+// The browser's switch is small unless sized, and colours its thumb by a prop of its own.
+const WEB_SWITCH = Platform.select({
+  web: { activeThumbColor: colors.text, style: { width: 52, height: 28 } },
+});
+
+export function ReminderSettings({ settings }: { settings: Settings }) {
+  const { reminders } = useServices();
+  const { updateSettings } = useWrites();
+  const { firstWaitingAt } = useReminderStatus();
+  const today = useAtomValue(todayAtom);
+  const style = useAtomValue(dateStyleAtom);
+  const [isChoosing, setChoosing] = useState(false);
+
+  return (
+    <Section title="Reminders">
+      <ReminderBanners remindersEnabled={settings.remindersEnabled} />
+      <Card>
+        <View style={cardStyles.row}>
+          <Text>Reminders</Text>
+          <Switch
+            aria-label="Reminders"
+            value={settings.remindersEnabled}
+            onValueChange={(isOn) => void reminders.setEnabled(isOn).catch(showWriteFailure)}
+            trackColor={{ true: colors.success, false: colors.separator }}
+            thumbColor={colors.text}
+            {...WEB_SWITCH}
+          />
+        </View>
+        <Touchable style={cardStyles.row} onPress={() => setChoosing(true)}>
+          <Text style={styles.shrinks}>Default reminder</Text>
+          <View style={[styles.value, styles.shrinks]}>
+            <Text color="secondary" style={styles.shrinks}>
+              {describeOffset(settings.defaultReminderOffsetMin)}
+            </Text>
+            <Icon name="chevron-down" color="secondary" size={16} />
+          </View>
+        </Touchable>
+      </Card>
+      <Message tone="note">The default applies to new projects only.</Message>
+      {firstWaitingAt !== null && (
+        <Message tone="note">
+          {`Reminders are set until ${formatDateTime(firstWaitingAt, today, style)}. Later ones are added whenever you open the app.`}
+        </Message>
+      )}
+      {isChoosing && (
+        <ChoiceDialog
+          title="Default reminder"
+          choices={REMINDER_CHOICES}
+          selected={settings.defaultReminderOffsetMin}
+          onSelect={(defaultReminderOffsetMin) =>
+            void updateSettings({ defaultReminderOffsetMin }).catch(showWriteFailure)
+          }
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { fonts } from '@/constants/theme';
+import { ServicesContext, useLaunch } from '@/hooks/services';
+
+import { ProblemScreen } from './problem-screen';
+
+void SplashScreen.preventAutoHideAsync();
+
+const FONT_FILES = {
+  [fonts.regular]: Inter_400Regular,
+  [fonts.semibold]: Inter_600SemiBold,
+  [fonts.bold]: Inter_700Bold,
+  ...Feather.font,
+};
+
+const PROBLEMS = {
+  'newer-version': {
+    title: 'Update the app',
+    message:
+      'A newer version of the app saved your projects. They are untouched, and will open once you update.',
+  },
+  'open-elsewhere': {
+    title: 'The app is open elsewhere',
+    message: 'It runs in one tab at a time. Close the other tab, then retry.',
+  },
+  unreadable: {
+    title: 'Could not open your projects',
+    message: 'Nothing was changed or deleted. Check that the device has free space, then retry.',
+  },
+};
+
+/** Keeps the splash up until the fonts and the database are ready. */
+export function LaunchGate({ children }: { children: ReactNode }) {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const { services, problem, retry } = useLaunch();
+  const isSettled =
+    (hasFonts || fontError !== null) && (services !== undefined || problem !== null);
+
+  useEffect(() => {
+    if (isSettled) SplashScreen.hide();
+  }, [isSettled]);
+
+  if (!isSettled) return null;
+  if (!services)
+    return <ProblemScreen {...PROBLEMS[problem ?? 'unreadable']} action="Retry" onPress={retry} />;
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
