@@ -18,6 +18,11 @@
         display: flex;
         height: 100%;
       }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: 2px solid #0a84ff;
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

@@ -22,41 +22,39 @@ export function CountTiles({ counts }: { counts: Counts }) {
   return (
     <View style={styles.grid}>
       {TILES.map(({ filter, label, icon, color }) => (
-        <Touchable
-          key={filter}
-          testID={`tile-${label.toLowerCase()}`}
-          aria-label={`${label} ${counts[filter]}`}
-          style={[cardStyles.surface, styles.tile]}
-          onPress={() => {
-            showFilter(filter);
-            router.navigate('/projects');
-          }}
-        >
-          <View style={styles.heading}>
-            <Text variant="caption" color="secondary">
-              {label}
+        <View key={filter} style={styles.cell}>
+          <Touchable
+            testID={`tile-${label.toLowerCase()}`}
+            aria-label={`${label} ${counts[filter]}`}
+            style={[cardStyles.surface, styles.tile]}
+            onPress={() => {
+              showFilter(filter);
+              router.navigate('/projects');
+            }}
+          >
+            <View style={styles.heading}>
+              <Text variant="caption" color="secondary">
+                {label}
+              </Text>
+              <Icon name={icon} color={color} size={18} />
+            </View>
+            <Text variant="pageTitle" color={color}>
+              {counts[filter]}
             </Text>
-            <Icon name={icon} color={color} size={18} />
-          </View>
-          <Text variant="pageTitle" color={color}>
-            {counts[filter]}
-          </Text>
-        </Touchable>
+          </Touchable>
+        </View>
       ))}
     </View>
   );
 }
 
+const HALF_GAP = 5;
+
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm + 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
   // Two to a row; a tile whose large text needs more than half takes a row to itself.
-  tile: {
-    flexGrow: 1,
-    minWidth: '48%',
-    gap: spacing.xs,
-    padding: spacing.lg,
-    paddingBottom: spacing.md,
-  },
+  cell: { flexGrow: 1, minWidth: '50%', padding: HALF_GAP },
+  tile: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.md },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

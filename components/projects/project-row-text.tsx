@@ -41,7 +41,7 @@ export const ProjectRowText = memo(function ProjectRowText({ project, terms }: P
       )}
       {matchedNotes !== null && (
         <Text variant="detail" color="secondary" numberOfLines={1}>
-          <Highlighted text={excerpt(matchedNotes.text, [matchedNotes.term])} terms={terms} />
+          <Highlighted text={excerpt(matchedNotes.text, matchedNotes.term)} terms={terms} />
         </Text>
       )}
       <View style={styles.footer}>

@@ -34,7 +34,7 @@ function foldWithPositions(text: string) {
 }
 
 /** Where the folded `terms` occur in `text`, in order, with overlaps merged. */
-export function findMatches(text: string, terms: readonly string[]): Range[] {
+function findMatches(text: string, terms: readonly string[]): Range[] {
   if (terms.length === 0) return [];
   const { folded, starts, ends } = foldWithPositions(text);
   const found: Range[] = [];
@@ -65,9 +65,9 @@ export function highlight(text: string, terms: readonly string[]): Segment[] {
 }
 
 /** One line of `notes` that opens a few words before the first match, so a narrow row shows it. */
-export function excerpt(notes: string, terms: readonly string[]): string {
+export function excerpt(notes: string, term: string): string {
   const line = notes.replace(/\s+/g, ' ').trim();
-  const { start, end } = findMatches(line, terms)[0] ?? { start: 0, end: 0 };
+  const { start, end } = findMatches(line, [term])[0] ?? { start: 0, end: 0 };
   const before = line.slice(0, start).match(LETTERS) ?? [];
   const after = line.slice(end).match(LETTERS) ?? [];
   const lead =

@@ -1,0 +1,117 @@
+import { test as base, expect } from '@playwright/test';
+
+import { buildDatabase, installDatabase } from './database-file.mjs';
+
+/** Wednesday 3 March 2027, 10:00 in New York. */
+export const NOW = new Date('2027-03-03T15:00:00Z');
+
+export const inMinutes = (minutes) => new Date(NOW.getTime() + minutes * 60_000).toISOString();
+export const inDays = (days) => inMinutes(days * 1440);
+
+// The system's notification centre is out of a test's reach: this keeps what the page hands it.
+function recordNotifications() {
+  window.shownNotifications = [];
+  window.Notification = class extends Notification {
+    constructor(...args) {
+      super(...args);
+      window.shownNotifications.push(this);
+    }
+  };
+}
+
+/** The steps that a person takes in the app. */
+class App {
+  constructor(page) {
+    this.page = page;
+    this.rows = page.getByTestId('project-row');
+    this.search = page.getByLabel('Search projects');
+    this.snackbar = page.getByTestId('snackbar');
+  }
+
+  button = (name) => this.page.getByRole('button', { name, exact: true });
+  field = (name) => this.page.getByLabel(name, { exact: true });
+  text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
+  tap = (testId) => this.page.getByTestId(testId).click();
+
+  async open(path = '/', projects = [], sql = undefined) {
+    if (projects.length > 0 || sql) {
+      const dated = projects.map((project) => ({ deadline: inDays(3), ...project }));
+      await installDatabase(this.page, await buildDatabase(dated, sql));
+    }
+    await this.page.goto(path);
+  }
+
+  async create({ name, client, category, priority, date = '2027-03-06', time, reminder, notes }) {
+    await this.button('New project').click();
+    await this.field('Name').fill(name);
+    if (client) await this.field('Client').fill(client);
+    if (category) await this.field('Category').fill(category);
+    if (priority) await this.tap(`priority-${priority}`);
+    await this.field('Deadline date').fill(date);
+    if (time) await this.field('Deadline time').fill(time);
+    if (reminder !== undefined) await this.tap(`reminder-${reminder}`);
+    if (notes) await this.field('Notes').fill(notes);
+    await this.button('Save').click();
+    await expect(this.page).toHaveURL('/projects');
+  }
+
+  async expectCounts(counts) {
+    await this.tap('tab-dashboard');
+    for (const [tile, count] of Object.entries(counts)) {
+      await expect(this.page.getByTestId(`tile-${tile}`)).toHaveAccessibleName(
+        new RegExp(` ${count}$`),
+      );
+    }
+  }
+
+  /** Rows are recycled, so their order on screen is not their order in the page. */
+  async expectRows(names) {
+    const read = (rows) =>
+      rows
+        .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.querySelector('[role=checkbox]').ariaLabel.replace('Complete ', ''));
+    await expect.poll(() => this.rows.evaluateAll(read)).toEqual(names);
+  }
+
+  async drag(row, right, down = 0) {
+    await row.hover();
+    const { x, y, width, height } = await row.boundingBox();
+    const start = { x: x + width / 2, y: y + height / 2 };
+    await this.page.mouse.move(start.x, start.y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(start.x + right, start.y + down, { steps: 12 });
+    await this.page.mouse.up();
+  }
+
+  notifications() {
+    return this.page.evaluate(() =>
+      window.shownNotifications.map(({ title, body }) => ({ title, body })),
+    );
+  }
+}
+
+export const test = base.extend({
+  /** Fails any test in which a page logs an error or reaches for another origin. */
+  faults: [
+    async ({ context, baseURL }, use) => {
+      const faults = [];
+      context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+      context.on('weberror', (event) => faults.push(String(event.error())));
+      context.on('request', (request) => {
+        const url = new URL(request.url());
+        if (url.protocol !== 'data:' && url.origin !== baseURL) faults.push(`Request to ${url}`);
+      });
+      await use(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  app: async ({ page }, use) => {
+    await page.clock.install({ time: NOW });
+    await page.addInitScript(recordNotifications);
+    await use(new App(page));
+  },
+});
+
+export { expect };
