@@ -1,13 +1,14 @@
-import { count, eq } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import { Refusal } from '@/libs/refusal';
 import { fold } from '@/libs/search/fold';
+import { signatureOf } from '@/libs/search/signature';
 import { pluralize } from '@/libs/text';
 import { categoryNameRules, enforce } from '@/libs/validation';
 
 import type { Database, Session } from './database';
-import { categories, projects } from './schema';
+import { bySignaturePart, categories, projects } from './schema';
 
 export type Category = typeof categories.$inferSelect;
 
@@ -37,9 +38,14 @@ export function renameCategory(database: Database, id: string, typedName: string
       throw new Refusal(`A category named “${namesake.name}” already exists`);
     }
     await session.orm.update(categories).set({ name, foldedName }).where(eq(categories.id, id));
+    // The old name's bits may stay: a spare bit only makes a search read that project's text.
+    const added = signatureOf([foldedName]);
+    const signature = bySignaturePart(
+      (part) => sql`${projects[`signature${part}`]} | ${added[part]}`,
+    );
     await session.orm
       .update(projects)
-      .set({ foldedCategory: foldedName })
+      .set({ foldedCategory: foldedName, ...signature })
       .where(eq(projects.categoryId, id));
   });
 }

@@ -24,6 +24,8 @@ const PRAGMAS = `
 export async function openDatabase(name = 'deadlines.db'): Promise<Database> {
   const connection = await openDatabaseAsync(name);
   try {
+    // Heeded only by a new file. Larger pages keep most rows of the search index in one piece.
+    await connection.execAsync('pragma page_size = 16384');
     await migrate(connection);
     await connection.execAsync(PRAGMAS);
   } catch (error) {

@@ -10,13 +10,13 @@ import { readProjects } from './lists';
 import { projects } from './schema';
 import { compiled } from './statements';
 import { categoryName, FIRST_PAGE } from './summaries';
-import { holdsTerm, termValues } from './terms';
+import { holdsTerm, holdsTerms, termValues } from './terms';
 import type { VocabularyCache } from './vocabulary';
 
 const selectAnyHolder = compiled<[], [1]>(
   () => sql`
     select 1 from ${projects} indexed by projects_search
-    where ${untrashed} and ${holdsTerm(0)} limit 1`,
+    where ${untrashed} and ${holdsTerms(1)} limit 1`,
 );
 
 /**

@@ -5,12 +5,13 @@ import type { Project, ProjectInput } from '@/libs/project';
 import { Refusal } from '@/libs/refusal';
 import { fold } from '@/libs/search/fold';
 import { markWordStarts } from '@/libs/search/query';
+import { signatureOf } from '@/libs/search/signature';
 import { enforce, projectRules } from '@/libs/validation';
 
 import { findOrCreateCategory } from './categories';
 import type { Database, Session } from './database';
 import { currentTime, status } from './filters';
-import { categories, projects } from './schema';
+import { bySignaturePart, categories, projects } from './schema';
 
 export async function readProject(database: Database, id: string): Promise<Project | null> {
   const project = await database.read(({ orm }) =>
@@ -41,13 +42,19 @@ export async function readProject(database: Database, id: string): Promise<Proje
 async function toColumns(session: Session, input: ProjectInput) {
   const { categoryName, ...fields } = enforce(projectRules, input);
   const category = categoryName === null ? null : await findOrCreateCategory(session, categoryName);
-  return {
-    ...fields,
-    categoryId: category?.id ?? null,
-    markedName: markWordStarts(fold(fields.name)),
+  const foldedName = fold(fields.name);
+  const folded = {
     foldedClient: fold(fields.clientName ?? ''),
     foldedCategory: category?.foldedName ?? '',
     foldedNotes: fold(fields.notes),
+  };
+  const signature = signatureOf([foldedName, ...Object.values(folded)]);
+  return {
+    ...fields,
+    ...folded,
+    ...bySignaturePart((part) => signature[part] ?? 0),
+    categoryId: category?.id ?? null,
+    markedName: markWordStarts(foldedName),
     updatedAt: new Date().toISOString(),
   };
 }

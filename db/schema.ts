@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PRIORITIES } from '@/libs/project';
+import { SIGNATURE_PARTS, type SignaturePart } from '@/libs/search/signature';
 
 export const categories = sqliteTable('categories', {
   id: text('id').primaryKey(),
@@ -9,6 +10,12 @@ export const categories = sqliteTable('categories', {
   foldedName: text('folded_name').notNull().unique(),
   createdAt: text('created_at').notNull(),
 });
+
+/** One value for each part of a search signature, under the name of that part's column. */
+export function bySignaturePart<Value>(valueOf: (part: SignaturePart) => Value) {
+  const entries = SIGNATURE_PARTS.map((part) => [`signature${part}`, valueOf(part)]);
+  return Object.fromEntries(entries) as Record<`signature${SignaturePart}`, Value>;
+}
 
 const untrashed = sql`deleted_at is null`;
 
@@ -30,6 +37,7 @@ export const projects = sqliteTable(
     createdAt: text('created_at').notNull(),
     updatedAt: text('updated_at').notNull(),
 
+    ...bySignaturePart((part) => integer(`signature_${part}`).notNull()),
     /** The folded name, with the start of each word marked. */
     markedName: text('marked_name').notNull(),
     foldedClient: text('folded_client').notNull(),
@@ -53,6 +61,7 @@ export const projects = sqliteTable(
   },
   (table) => {
     const listOrder = [table.done, table.deadline, table.seq, table.priority] as const;
+    const signature = SIGNATURE_PARTS.map((part) => table[`signature${part}`]);
     const { markedName, foldedClient, foldedCategory, searchText } = table;
     return [
       index('projects_by_deadline')
@@ -64,7 +73,7 @@ export const projects = sqliteTable(
       index('projects_by_update').on(table.updatedAt).where(untrashed),
       // Holds all that a search reads, in tie-break order: one pass, with no sort and no look-ups.
       index('projects_search')
-        .on(...listOrder, markedName, foldedClient, foldedCategory, searchText)
+        .on(...listOrder, ...signature, markedName, foldedClient, foldedCategory, searchText)
         .where(untrashed),
       index('projects_in_trash')
         .on(table.deletedAt)

@@ -1,14 +1,17 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import { markWordStarts } from '@/libs/search/query';
+import { SIGNATURE_PARTS, signatureOf } from '@/libs/search/signature';
 
 import { projects } from './schema';
 
 // A term is folded text that a project must hold: a whole phrase, or one word of a close match.
 // Queries are compiled per number of terms, and `termValues` fills in their placeholders.
 
-export function termValues(terms: readonly string[]): Record<string, string> {
-  const values: Record<string, string> = {};
+export function termValues(terms: readonly string[]): Record<string, string | number> {
+  const signature = signatureOf(terms);
+  const values: Record<string, string | number> = { hasNoBits: Number(!signature.some(Boolean)) };
+  signature.forEach((bits, part) => (values[`bits${part}`] = bits));
   terms.forEach((term, index) => {
     const marked = markWordStarts(term);
     values[`term${index}`] = term;
@@ -33,8 +36,18 @@ export function holdsTerm(index: number): SQL {
   return sql`${projects.searchText} glob ('*' || ${value('glob', index)} || '*')`;
 }
 
+const hasEveryBit = sql.join(
+  SIGNATURE_PARTS.map((part) => {
+    const bits = sql`cast(${value('bits', part)} as integer)`;
+    return sql`${projects[`signature${part}`]} & ${bits} = ${bits}`;
+  }),
+  sql` and `,
+);
+
 export function holdsTerms(termCount: number): SQL {
-  return termCount === 0 ? sql`true` : sql.join(forEachTerm(termCount, holdsTerm), sql` and `);
+  if (termCount === 0) return sql`true`;
+  const mayHold = sql`(${sql.placeholder('hasNoBits')} or ${hasEveryBit})`;
+  return sql.join([mayHold, ...forEachTerm(termCount, holdsTerm)], sql` and `);
 }
 
 export const NOTES_RANK = 6;

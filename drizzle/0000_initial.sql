@@ -20,6 +20,14 @@ CREATE TABLE `projects` (
 	`deleted_at` text,
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL,
+	`signature_0` integer NOT NULL,
+	`signature_1` integer NOT NULL,
+	`signature_2` integer NOT NULL,
+	`signature_3` integer NOT NULL,
+	`signature_4` integer NOT NULL,
+	`signature_5` integer NOT NULL,
+	`signature_6` integer NOT NULL,
+	`signature_7` integer NOT NULL,
 	`marked_name` text NOT NULL,
 	`folded_client` text NOT NULL,
 	`folded_category` text NOT NULL,
@@ -36,7 +44,7 @@ CREATE UNIQUE INDEX `projects_id_unique` ON `projects` (`id`);--> statement-brea
 CREATE INDEX `projects_by_deadline` ON `projects` (`done`,`deadline`,`seq`,`priority`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `projects_by_priority` ON `projects` (`done`,`priority_order`,`deadline`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `projects_by_update` ON `projects` (`updated_at`) WHERE deleted_at is null;--> statement-breakpoint
-CREATE INDEX `projects_search` ON `projects` (`done`,`deadline`,`seq`,`priority`,`marked_name`,`folded_client`,`folded_category`,`search_text`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `projects_search` ON `projects` (`done`,`deadline`,`seq`,`priority`,`signature_0`,`signature_1`,`signature_2`,`signature_3`,`signature_4`,`signature_5`,`signature_6`,`signature_7`,`marked_name`,`folded_client`,`folded_category`,`search_text`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `projects_in_trash` ON `projects` (`deleted_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX `projects_by_category` ON `projects` (`category_id`);--> statement-breakpoint
 CREATE INDEX `projects_by_reminder` ON `projects` (`remind_at`) WHERE remind_at is not null;--> statement-breakpoint

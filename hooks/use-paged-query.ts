@@ -10,7 +10,7 @@ export function usePagedQuery<Result extends { rows: unknown[]; total: number }>
   key: string,
   read: (page: Page) => Promise<Result>,
 ) {
-  const { data, refetch, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
+  const { data, refetch, fetchNextPage, hasNextPage, isPlaceholderData } = useInfiniteQuery({
     queryKey: [...PAGED, key],
     queryFn: ({ pageParam }) => read(pageParam),
     initialPageParam: FIRST_PAGE,
@@ -22,12 +22,12 @@ export function usePagedQuery<Result extends { rows: unknown[]; total: number }>
   });
 
   const loadMore = useCallback(async () => {
-    if (isPlaceholderData) return;
+    if (isPlaceholderData || !hasNextPage) return;
     // Asking for a page during a refresh would cancel it, or be dropped: wait for it instead.
     const isRefreshing = queryClient.isFetching({ queryKey: [...PAGED, key] }) > 0;
     if (isRefreshing) await refetch({ cancelRefetch: false });
     await fetchNextPage({ cancelRefetch: false });
-  }, [key, isPlaceholderData, refetch, fetchNextPage]);
+  }, [key, hasNextPage, isPlaceholderData, refetch, fetchNextPage]);
 
   const loaded = useMemo(() => {
     const first = data?.pages[0];

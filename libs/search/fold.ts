@@ -29,8 +29,7 @@ const BASE_LETTERS: Record<string, string> = {
 };
 const UNDECOMPOSED = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
-/** Folds letters and leaves white space as it is. Highlighting calls it one letter at a time. */
-export function foldLetters(text: string): string {
+function foldLetters(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.toLowerCase();
   // Before decomposing, which would turn "´" into a space; and after, which uncovers more.
   const decomposed = straighten(straighten(text).normalize('NFKD'));
@@ -59,5 +58,10 @@ function straighten(text: string): string {
  * The database keeps its output, so a change here needs a migration that refolds stored text.
  */
 export function fold(text: string): string {
-  return foldLetters(text).replace(/\s+/g, ' ').trim();
+  return foldSpaced(text).trim();
+}
+
+/** As `fold`, but keeps a space at either end, so that text can be folded piece by piece. */
+export function foldSpaced(text: string): string {
+  return foldLetters(text).replace(/\s+/g, ' ');
 }

@@ -1,12 +1,14 @@
-import { fold, foldLetters } from './fold';
+import { fold, foldSpaced } from './fold';
 import { WORDS } from './query';
 
 export type Segment = { text: string; matched: boolean };
 type Range = { start: number; end: number };
 
-// A character and all that folding may merge into it: marks, joiners, kana voicing, Hangul jamo.
-const LETTERS =
-  /[^][\p{M}\p{Default_Ignorable_Code_Point}\uFF9E\uFF9F\u1160-\u11FF\u3131-\u318E\uFFA1-\uFFDC]*/gu;
+// What folding may merge into the character before: marks, joiners, kana voicing, Hangul jamo.
+const ATTACHED =
+  /[\p{M}\p{Default_Ignorable_Code_Point}\uFF9E\uFF9F\u1160-\u11FF\u3131-\u318E\uFFA1-\uFFDC]*/u;
+const LETTERS = new RegExp(`[^]${ATTACHED.source}`, 'gu');
+const BLOCKS = new RegExp(`[^]{1,100}${ATTACHED.source}`, 'gu');
 const EXCERPT_LEAD = 16;
 const EXCERPT_TAIL = 80;
 
@@ -20,7 +22,7 @@ function foldWithPositions(text: string) {
   let afterSpace = true;
   for (const letter of text.match(LETTERS) ?? []) {
     let piece = seen.get(letter);
-    if (piece === undefined) seen.set(letter, (piece = foldLetters(letter).replace(/\s+/g, ' ')));
+    if (piece === undefined) seen.set(letter, (piece = foldSpaced(letter)));
     if (afterSpace && piece[0] === ' ') piece = piece.slice(1);
     if (piece) afterSpace = piece[piece.length - 1] === ' ';
     for (let unit = 0; unit < piece.length; unit++) {
@@ -64,9 +66,27 @@ export function highlight(text: string, terms: readonly string[]): Segment[] {
   return segments.filter((segment) => segment.text !== '');
 }
 
+/** The stretch of `line` around `term`. Mapping every letter of long notes would stall a row. */
+function neighbourhood(line: string, term: string): string {
+  const blocks = line.match(BLOCKS) ?? [];
+  const blockEnds: number[] = [];
+  let folded = '';
+  for (const [index, block] of blocks.entries()) {
+    const piece = foldSpaced(block);
+    const searched = Math.max(0, folded.length - term.length);
+    folded += folded.endsWith(' ') ? piece.trimStart() : piece;
+    blockEnds.push(folded.length);
+    const at = folded.indexOf(term, searched);
+    if (at < 0) continue;
+    const first = blockEnds.findIndex((end) => end > at);
+    return blocks.slice(Math.max(0, first - 1), index + 2).join('');
+  }
+  return line;
+}
+
 /** One line of `notes` that opens a few words before the first match, so a narrow row shows it. */
 export function excerpt(notes: string, term: string): string {
-  const line = notes.replace(/\s+/g, ' ').trim();
+  const line = neighbourhood(notes.replace(/\s+/g, ' ').trim(), term);
   const { start, end } = findMatches(line, [term])[0] ?? { start: 0, end: 0 };
   const before = line.slice(0, start).match(LETTERS) ?? [];
   const after = line.slice(end).match(LETTERS) ?? [];

@@ -1,0 +1,141 @@
+import { Platform } from 'react-native';
+
+const IOS_LIMIT = 64;
+const ANDROID_LIMIT = 500;
+
+/** A phone's notification system, with the habits that docs/reminders.md lists for each OS. */
+class Phone {
+  reset() {
+    Object.assign(this, {
+      /** unasked, granted, provisional or denied */
+      permission: 'unasked',
+      promptAnswer: 'granted',
+      prompts: 0,
+      channel: null,
+      exactAlarms: true,
+      exactAlarmAnswer: true,
+      exactAlarmPages: 0,
+      uses24Hours: true,
+      pending: new Map(),
+      tray: new Map(),
+      /** Every notification that was shown. */
+      rung: [],
+      calls: [],
+      lastResponse: null,
+      /** Runs before each call, and may throw or stall to fail it or kill the app there. */
+      beforeCall: () => undefined,
+    });
+    this.endProcess();
+  }
+
+  get isAndroid() {
+    return Platform.OS === 'android';
+  }
+
+  get canShow() {
+    return ['granted', 'provisional'].includes(this.permission) && !this.channel?.isBlocked;
+  }
+
+  /** Titles of what will ring, soonest first. */
+  get armedTitles() {
+    return this.armed.map(({ request }) => request.content.title);
+  }
+
+  get armed() {
+    return [...this.pending.values()].filter(({ isArmed }) => isArmed).sort((a, b) => a.at - b.at);
+  }
+
+  get rungTitles() {
+    return this.rung.map(({ request }) => request.content.title);
+  }
+
+  failOnce(name) {
+    this.beforeCall = (called) => {
+      if (called !== name) return;
+      this.beforeCall = () => undefined;
+      throw new Error(`${name} failed`);
+    };
+  }
+
+  add(request) {
+    const { date } = request.trigger ?? {};
+    if (date === undefined) return void this.show(request);
+    const at = this.isAndroid ? date : Math.floor(date / 1000) * 1000;
+    if (at <= Date.now()) {
+      if (this.isAndroid) return void this.pending.delete(request.identifier);
+      throw new Error('time interval must be greater than 0');
+    }
+    const entry = { request, at, isArmed: false, isExact: this.exactAlarms };
+    const isNew = !this.pending.has(request.identifier);
+    if (!this.isAndroid && isNew && this.pending.size >= IOS_LIMIT) {
+      // Which one iOS drops is not dependable, so this drops the worst one to lose.
+      this.pending.delete(this.armed[0].request.identifier);
+    }
+    this.pending.set(request.identifier, entry);
+    if (this.isAndroid && this.armed.length >= ANDROID_LIMIT) throw new Error('Too many alarms');
+    entry.isArmed = true;
+  }
+
+  /** Rings what is due. Until a test calls this, due reminders are simply late. */
+  async deliverDue() {
+    for (const { request, at } of this.armed) {
+      if (at > Date.now()) break;
+      this.pending.delete(request.identifier);
+      await this.show(request);
+    }
+  }
+
+  async show(request) {
+    if (!this.canShow) return;
+    const notification = { request, date: Date.now() };
+    if (this.isForeground) {
+      const behaviour = await this.handler?.handleNotification(notification);
+      if (!behaviour?.shouldShowBanner || (this.isAndroid && !behaviour.shouldPlaySound)) return;
+    }
+    this.tray.set(request.identifier, notification);
+    this.rung.push(notification);
+    if (this.isForeground) this.receivedListeners.forEach((listener) => listener(notification));
+  }
+
+  tap(notification = this.rung.at(-1)) {
+    this.tray.delete(notification.request.identifier);
+    this.lastResponse = { notification };
+    this.responseListeners.forEach((listener) => listener({ notification }));
+  }
+
+  endProcess() {
+    this.isForeground = true;
+    this.handler = null;
+    this.receivedListeners = new Set();
+    this.responseListeners = new Set();
+  }
+
+  /** Android re-arms after a reboot, but drops what fell due while it was off. */
+  reboot() {
+    this.endProcess();
+    if (!this.isAndroid) return;
+    this.tray.clear();
+    for (const [id, entry] of this.pending) {
+      if (entry.at <= Date.now()) this.pending.delete(id);
+      else entry.isArmed = true;
+    }
+  }
+
+  /** Android disarms the alarms and still lists them. */
+  forceStop() {
+    this.endProcess();
+    if (this.isAndroid) this.disarm();
+  }
+
+  setExactAlarms(isGranted) {
+    if (this.exactAlarms && !isGranted) this.disarm();
+    this.exactAlarms = isGranted;
+  }
+
+  disarm() {
+    for (const entry of this.pending.values()) entry.isArmed = false;
+  }
+}
+
+export const phone = new Phone();
+phone.reset();
