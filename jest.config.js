@@ -9,6 +9,9 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'sonner-native',
   'jotai',
+  'fast-check',
+  'pure-rand',
+  '@faker-js',
   '@shopify/flash-list',
 ];
 

@@ -13,6 +13,11 @@ jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
   unregisterDatabaseForDevToolsAsync() {},
 }));
 jest.mock('expo-notifications', () => require('./fakes/expo-notifications'));
+// jest-expo poses as Expo Go; these tests are about the built app.
+jest.mock('../node_modules/expo/build/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],

@@ -41,7 +41,8 @@ export function ReminderSettings({ settings }: { settings: Settings }) {
         <View style={cardStyles.row}>
           <Text>Reminders</Text>
           <Switch
-            aria-label="Reminders"
+            accessible
+            accessibilityLabel="Reminders"
             value={settings.remindersEnabled}
             onValueChange={(isOn) => void reminders.setEnabled(isOn).catch(showWriteFailure)}
             trackColor={{ true: colors.success, false: colors.separator }}

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Speaks `text` whenever it changes. iOS lacks the live regions that do this elsewhere. */
+/** Speaks `text` on a phone whenever it changes. A browser needs `aria-live` on the text instead. */
 export function useAnnouncement(text: string | null): void {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }

@@ -87,6 +87,11 @@ export const field = (label) => screen.getByLabelText(label);
 export const type = (label, text) => fireEvent.changeText(field(label), text);
 export const sees = (text) => screen.queryAllByText(text).length > 0;
 
+export function isSwitchOn() {
+  const { props } = screen.getByRole('switch');
+  return Platform.OS === 'android' ? props.on : props.value;
+}
+
 export async function search(text) {
   await type('Search projects', text);
   await wait(200);

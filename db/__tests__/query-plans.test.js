@@ -1,0 +1,38 @@
+import { FILTERS, SORTS } from '@/libs/project';
+import { NOW, numbered, openWith, watchSql } from '@/test/data';
+import { sqliteHost } from '@/test/node/sqlite';
+
+import { hasDeadlineBetween, readDashboard, readProjects } from '../lists';
+import { readRemindersAt, readUpcomingReminders, recordNotificationIds } from '../reminders';
+import { FIRST_PAGE } from '../summaries';
+import { readTrash } from '../trash';
+
+test('no everyday read walks the projects table, whose rows hold the notes', async () => {
+  const { database, ids } = await openWith(numbered(3));
+  const statements = watchSql(/projects/);
+  for (const filter of FILTERS) {
+    for (const order of SORTS)
+      await readProjects(database, { filter, order, terms: [] }, FIRST_PAGE);
+    await readProjects(database, { filter, order: 'best', terms: ['pro'] }, FIRST_PAGE);
+  }
+  await readDashboard(database);
+  await readTrash(database, FIRST_PAGE);
+  await hasDeadlineBetween(database, NOW, NOW + 1);
+  await readUpcomingReminders(database, NOW, 60);
+  await readRemindersAt(database, [NOW]);
+  await recordNotificationIds(database, new Map([[ids['Project 0'], 'id']]));
+
+  const [connection] = sqliteHost.connections;
+  expect(statements.length).toBeGreaterThan(30);
+  for (const statement of new Set(statements)) {
+    const steps = connection
+      .prepare(`explain query plan ${statement}`)
+      .all()
+      .map(({ detail }) => detail);
+    // A ranked search scans its own subquery, which goes by the table's name.
+    const walks =
+      steps.filter((step) => step === 'SCAN projects').length -
+      steps.filter((step) => step === 'CO-ROUTINE projects').length;
+    expect({ statement, walks }).toEqual({ statement, walks: 0 });
+  }
+});

@@ -1,0 +1,134 @@
+import { expect, inMinutes, test } from './support/fixtures.mjs';
+import { SAMPLE } from './support/sample.mjs';
+
+const numbered = (count) =>
+  Array.from({ length: count }, (_, index) => ({
+    name: `Project ${index}`,
+    deadline: inMinutes(60 + index),
+  }));
+const list = (page) => page.getByTestId('project-list');
+const scrollTop = (page) => list(page).evaluate((element) => element.scrollTop);
+const scrollTo = (page, top) => list(page).evaluate((element, y) => element.scrollTo(0, y), top);
+
+test('search waits 200 ms after the last key, then highlights the match', async ({ app, page }) => {
+  await app.open('/projects', [{ name: 'Große Straße 5' }, { name: 'Shop' }]);
+  await app.expectRows(['Große Straße 5', 'Shop']);
+  await page.clock.pauseAt(inMinutes(5));
+  for (const key of 'STRASSE') {
+    await app.search.press(key);
+    await page.clock.runFor(190);
+  }
+  await expect(app.search).toHaveValue('STRASSE');
+  await expect(page.getByTestId('sort-menu')).toHaveText(/Deadline/);
+  await page.clock.runFor(10);
+  await expect(page.getByTestId('sort-menu')).toHaveText(/Best match/);
+  await page.clock.resume();
+  await app.expectRows(['Große Straße 5']);
+  await expect(page.getByTestId('highlight')).toHaveText('Straße');
+  await expect(page.getByTestId('highlight')).toHaveCSS('background-color', 'rgb(18, 64, 110)');
+});
+
+test('a short or diagonal drag does nothing, and no drag opens the row', async ({ app, page }) => {
+  await app.open('/projects', numbered(2));
+  const row = app.rows.filter({ hasText: 'Project 0' });
+  const home = await row.boundingBox();
+  for (const [right, down] of [
+    [60, 0],
+    [-60, 0],
+    [-150, 120],
+    [130, 100],
+  ]) {
+    await app.drag(row, right, down);
+    await expect.poll(() => row.boundingBox()).toEqual(home);
+  }
+  await expect(page).toHaveURL('/projects');
+  await expect(page.getByTestId('filter-completed')).toHaveText('Completed 0');
+  await app.expectRows(['Project 0', 'Project 1']);
+
+  await app.drag(row, -150);
+  await app.expectRows(['Project 1']);
+  await expect.poll(() => app.rows.boundingBox()).toEqual(home);
+  await expect(page).toHaveURL('/projects');
+});
+
+test('the snackbar covers neither the tabs nor "+", and its Undo works', async ({ app }) => {
+  await app.open('/projects', SAMPLE.slice(0, 2));
+  await app.drag(app.rows.filter({ hasText: 'Pitch deck' }), -150);
+  await expect(app.snackbar).toContainText('Moved “Pitch deck” to Trash');
+  const plus = await app.button('New project').boundingBox();
+  await expect
+    .poll(() => app.snackbar.boundingBox().then(({ y, height }) => y + height))
+    .toBeLessThanOrEqual(plus.y);
+  await app.button('New project').click({ trial: true });
+  await app.button('Undo').click();
+  await app.expectRows(['Pitch deck', 'Checkout bug fixes']);
+});
+
+test('the list keeps its place through Detail, a write and a tick; new results start at the top', async ({
+  app,
+  page,
+}) => {
+  await app.open('/projects', numbered(200));
+  await expect(app.rows.first()).toBeVisible();
+  await scrollTo(page, 3000);
+  const row = app.rows.filter({ hasText: /Project 42\D/ });
+  await expect(row).toBeInViewport();
+  const place = await row.boundingBox();
+
+  await row.click();
+  await app.button('Back').click();
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+  await page.getByRole('checkbox', { name: 'Project 43' }).click();
+  await page.clock.fastForward('01:01:00');
+  await expect(page.getByTestId('filter-overdue')).not.toHaveText('Overdue 0');
+  await app.tap('tab-trash');
+  await app.tap('tab-projects');
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+
+  await app.search.fill('project 1');
+  await expect(page.getByTestId('filter-all')).toHaveText('All 111');
+  expect(await scrollTop(page)).toBe(0);
+  await expect(app.search).toBeFocused();
+});
+
+test('a tile shows its list from the top, though the list was scrolled', async ({ app, page }) => {
+  await app.open(
+    '/projects',
+    numbered(200).map((project) => ({ ...project, priority: 'urgent' })),
+  );
+  await expect(app.rows.first()).toBeVisible();
+  await scrollTo(page, 3000);
+  await app.tap('tab-dashboard');
+  await app.tap('tile-urgent');
+  await expect(app.rows.filter({ hasText: /Project 0\D/ })).toBeInViewport();
+});
+
+test('all of 5,000 projects can be scrolled to, with fewer than 60 rows mounted', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  await app.open('/projects', numbered(5000));
+  await expect(app.rows.first()).toBeVisible();
+  const mostMounted = await list(page).evaluate(async (element) => {
+    let most = 0;
+    while (!element.textContent.includes('Project 4999')) {
+      element.scrollBy(0, 2500);
+      await new Promise(requestAnimationFrame);
+      most = Math.max(most, element.querySelectorAll('[data-testid=project-row]').length);
+    }
+    return most;
+  });
+  expect(mostMounted).toBeGreaterThan(5);
+  expect(mostMounted).toBeLessThan(60);
+});
+
+test('markup and right-to-left text are shown and found as text', async ({ app, page }) => {
+  const name = '<img src=x onerror=alert(1)> مشروع 🚀';
+  await app.open();
+  await app.create({ name, notes: 'one\ntwo' });
+  await app.search.fill('<IMG');
+  await expect(page.getByTestId('highlight')).toHaveText('<img');
+  await app.rows.click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+});

@@ -1,0 +1,48 @@
+import * as fc from 'fast-check';
+
+import { fold } from '../fold';
+
+test.each([
+  ['ремонт', 'Ремонт офиса'],
+  ['lumiere', 'Lumière'],
+  ['LUMIÈRE', 'Lumie\u0300re'],
+  ['STRASSE', 'Straße'],
+  ['straße', 'STRAẞE'],
+  ['o’brien', "O'Brien"],
+  ['o´brien', 'O‘Brien'],
+  ['"final"', 'The “final” cut'],
+  ['京', '東京デザイン'],
+  ['デザ', 'ﾃﾞｻﾞｲﾝ'],
+  ['acme 50', 'ＡＣＭＥ\u3000５０'],
+  ['lodz', 'Łódź'],
+  ['soren', 'Søren'],
+  ['da nang', 'Đà Nẵng'],
+  ['istanbul', 'İSTANBUL'],
+  ['οδος', 'ΟΔΌΣΤΡΩΜΑ'],
+  ['  logo   redesign ', 'Logo\u00a0\n\tredesign'],
+  ['2026-27', 'Budget 2026–27'],
+  ['office', 'Oﬃce'],
+  ['redesign', 're\u00addesign'],
+  ['한글', '한글'.normalize('NFD')],
+])('%s finds %s', (query, text) => {
+  expect(fold(text)).toContain(fold(query));
+});
+
+test.each([
+  ['パス', 'バス'],
+  ['ハ', 'パス'],
+  ['мои', 'мой'],
+  ['कल', 'काल'],
+])('%s does not find %s', (query, text) => {
+  expect(fold(text)).not.toContain(fold(query));
+});
+
+test('folded text holds no control character, and ignores composition', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), (text) => {
+      expect(fold(text)).not.toMatch(/\p{Cc}|^ | $| {2}/u);
+      expect(fold(text.normalize('NFD'))).toBe(fold(text.normalize('NFC')));
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});

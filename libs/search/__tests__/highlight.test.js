@@ -1,0 +1,61 @@
+import * as fc from 'fast-check';
+
+import { fold } from '../fold';
+import { excerpt, highlight } from '../highlight';
+
+const marked = (text, ...queries) =>
+  highlight(text, queries.map(fold))
+    .map((segment) => (segment.matched ? `[${segment.text}]` : segment.text))
+    .join('');
+
+test.each([
+  ['Große Straße 5', ['strasse'], 'Große [Straße] 5'],
+  ['Straße', ['stras'], '[Straß]e'],
+  ['Cafe\u0301 Lumie\u0300re', ['lumie'], 'Cafe\u0301 [Lumie\u0300]re'],
+  ['Oﬃce  fit   out', ['fit out'], 'Oﬃce  [fit   out]'],
+  ['😀 ﾃﾞｻﾞｲﾝ案', ['ザイ'], '😀 ﾃﾞ[ｻﾞｲ]ﾝ案'],
+  ['Acme and ACME', ['acme'], '[Acme] and [ACME]'],
+  ['Redesign', ['rede', 'design'], '[Redesign]'],
+  ['a.c (abc)', ['a.c'], '[a.c] (abc)'],
+])('in %s, %j marks %s', (text, queries, expected) => {
+  expect(marked(text, ...queries)).toBe(expected);
+});
+
+test('an excerpt is one line that opens just before the match', () => {
+  const notes = `${'Große Straße. '.repeat(200)}Then\nask if the Acme work can be shown. ${'x'.repeat(500)}`;
+  expect(excerpt(notes, 'acme')).toMatch(/^…(Then )?ask if the Acme work can be shown\. x+…$/);
+  expect(excerpt('Call Acme', 'acme')).toBe('Call Acme');
+});
+
+test('whatever matches is highlighted, in the text and in its excerpt', () => {
+  const unit = fc.constantFrom(
+    ...'aB ßﬃİΣςй京😀\n’…¨',
+    'e\u0301',
+    'ﾊﾟ',
+    '\u200b',
+    '\u1112\u1161',
+    '  ',
+  );
+  fc.assert(
+    fc.property(
+      fc.string({ unit, minLength: 1, maxLength: 600, size: 'max' }),
+      fc.nat(),
+      fc.nat(12),
+      (text, from, length) => {
+        const letters = [...fold(text)];
+        const term = letters
+          .slice(from % letters.length)
+          .slice(0, length + 1)
+          .join('')
+          .trim();
+        fc.pre(term !== '');
+        for (const shown of [text, excerpt(text, term)]) {
+          const segments = highlight(shown, [term]);
+          expect(segments.map((segment) => segment.text).join('')).toBe(shown);
+          expect(fold(segments.find((segment) => segment.matched).text)).toContain(term);
+        }
+      },
+    ),
+    { seed: 2, numRuns: 500 },
+  );
+});

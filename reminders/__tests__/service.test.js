@@ -1,0 +1,221 @@
+import { Platform } from 'react-native';
+
+import { createProject, setCompleted, updateProject } from '@/db/projects';
+import { readSettings } from '@/db/settings';
+import { moveToTrash } from '@/db/trash';
+import { inMinutes, numbered, openWith, projectInput, stored, useFixedClock } from '@/test/data';
+import { phone } from '@/test/fakes/phone';
+
+import { launch, startApp } from './harness';
+
+useFixedClock();
+beforeEach(() => void (phone.permission = 'granted'));
+
+const CAP = Platform.OS === 'ios' ? 60 : 200;
+const OVERFLOW = 'More reminders are due';
+const onAndroid = Platform.OS === 'android';
+
+const at = (minutes, name = 'Logo') => ({
+  name,
+  deadline: inMinutes(minutes),
+  reminderOffsetMin: 0,
+});
+const setClock = (minutes) => jest.setSystemTime(Date.parse(inMinutes(minutes)));
+const changes = () => phone.calls.splice(0).filter((name) => /^(schedule|cancel)/.test(name));
+
+async function launchWith(projects) {
+  const { database, ids } = await openWith(projects);
+  const reminders = await launch(database);
+  const edit = async (name, fields) => {
+    await updateProject(database, ids[name], projectInput(fields));
+    await reminders.afterWrite();
+  };
+  return { database, ids, reminders, edit };
+}
+
+describe('caps', () => {
+  test('the soonest are set, with one notice at the first waiting time, and deliveries refill', async () => {
+    const { reminders } = await launchWith(
+      numbered(CAP + 5, (index) => at(CAP + 5 - index, `In ${CAP + 5 - index}`)),
+    );
+    expect(phone.armedTitles).toEqual([
+      ...Array.from({ length: CAP }, (_, index) => `In ${index + 1}`),
+      OVERFLOW,
+    ]);
+    expect(reminders.status.firstWaitingAt).toBe(Date.parse(inMinutes(CAP + 1)));
+    expect(phone.armed.at(-1).at).toBe(reminders.status.firstWaitingAt);
+
+    setClock(5);
+    await phone.deliverDue();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(phone.armedTitles.slice(-2)).toEqual([`In ${CAP + 4}`, `In ${CAP + 5}`]);
+    expect(reminders.status.firstWaitingAt).toBeNull();
+  });
+
+  test('twins at the same minute both ring', async () => {
+    await launchWith([at(5), at(5)]);
+    setClock(5);
+    await phone.deliverDue();
+    expect(phone.tray.size).toBe(2);
+  });
+
+  test('with 5,000 reminders an edit costs at most 4 calls, and an idle foreground none', async () => {
+    const { reminders, edit } = await launchWith(
+      numbered(5000, (index) => at(10 + index, `P${index}`)),
+    );
+    changes();
+    await reminders.reconcile();
+    expect(changes()).toEqual([]);
+    for (const [name, fields, cost] of [
+      ['P3', at(9000), 4],
+      ['P4000', at(5), 4],
+      ['P7', at(17, 'Renamed'), 2],
+      ['P3000', at(8000), 0],
+    ]) {
+      await edit(name, fields);
+      expect(changes()).toHaveLength(cost);
+    }
+  });
+});
+
+test('a reminder follows edits, and is recorded without touching updatedAt', async () => {
+  const { edit, reminders } = await launchWith([at(5)]);
+  await edit('Logo', { ...at(120, 'Logo v2'), clientName: 'Acme', reminderOffsetMin: 60 });
+  expect(phone.armed).toMatchObject([
+    {
+      at: Date.parse(inMinutes(60)),
+      request: { content: { title: 'Logo v2', body: 'Acme · Due Wed, Mar 3, 12:00' } },
+    },
+  ]);
+  const [before] = stored();
+  expect(before.notification_id).toBe(phone.armed[0].request.identifier);
+  setClock(60);
+  await phone.deliverDue();
+  await reminders.reconcile();
+  expect(stored()).toEqual([{ ...before, notification_id: null }]);
+});
+
+test('finishing or trashing a project clears its delivered reminder, and no other', async () => {
+  const { database, ids, reminders } = await launchWith([at(1, 'A'), at(1, 'B'), at(1, 'C')]);
+  setClock(1);
+  await phone.deliverDue();
+  await setCompleted(database, ids.A, true);
+  await moveToTrash(database, ids.B);
+  await reminders.afterWrite();
+  expect([...phone.tray.values()]).toMatchObject([{ request: { content: { title: 'C' } } }]);
+});
+
+describe('a reminder that is due but not yet delivered', () => {
+  test('is left alone by other passes', async () => {
+    const { edit } = await launchWith([at(1, 'Late'), at(9, 'Other')]);
+    setClock(2);
+    await edit('Other', at(10, 'Other'));
+    await edit('Late', at(1, 'Late, renamed'));
+    expect(phone.rung).toEqual([]);
+    await phone.deliverDue();
+    expect(phone.rungTitles).toEqual(['Late']);
+  });
+
+  test('is shown by the launch pass, once', async () => {
+    const { database } = await launchWith([at(1)]);
+    phone.forceStop();
+    setClock(2);
+    await launch(database);
+    await launch(database);
+    await phone.deliverDue();
+    expect(phone.rungTitles).toEqual(['Logo']);
+  });
+
+  test('is not shown again if it arrives just as the launch pass cancels', async () => {
+    const { database } = await launchWith([at(1)]);
+    setClock(2);
+    phone.beforeCall = (name) =>
+      name === 'cancelAllScheduledNotificationsAsync' && phone.deliverDue();
+    await launch(database);
+    expect(phone.rungTitles).toEqual(['Logo']);
+  });
+
+  test('is shown if it falls due between the launch pass cancelling and rescheduling', async () => {
+    const { database } = await launchWith([at(1)]);
+    phone.beforeCall = (name) => name === 'getPresentedNotificationsAsync' && setClock(1);
+    await launch(database);
+    expect(phone.rungTitles).toEqual(['Logo']);
+  });
+});
+
+describe('permission', () => {
+  test('is asked at the first save with a reminder to schedule, once', async () => {
+    phone.permission = 'unasked';
+    const { database, reminders } = await launchWith([at(-5, 'Past')]);
+    await reminders.afterWrite();
+    expect([phone.prompts, reminders.status.isBlocked]).toEqual([0, false]);
+    await createProject(database, projectInput(at(5)));
+    await Promise.all([reminders.afterWrite(), reminders.afterWrite()]);
+    expect([phone.prompts, phone.armedTitles]).toEqual([1, ['Logo']]);
+  });
+
+  test('a foreground while the prompt is open is no refusal', async () => {
+    const answer = Promise.withResolvers();
+    Object.assign(phone, { permission: 'unasked', promptAnswer: answer.promise });
+    const { reminders } = await launchWith([at(5)]);
+    const saving = reminders.afterWrite();
+    await jest.advanceTimersByTimeAsync(0);
+    await reminders.reconcile();
+    expect([phone.prompts, reminders.status.isBlocked]).toEqual([1, false]);
+    answer.resolve('granted');
+    await saving;
+    expect(phone.armedTitles).toEqual(['Logo']);
+  });
+
+  test(
+    onAndroid
+      ? 'a blocked channel counts as a refusal'
+      : 'provisional permission counts as granted',
+    async () => {
+      const { database, reminders } = await launchWith([at(5)]);
+      if (onAndroid) phone.channel.isBlocked = true;
+      else phone.permission = 'provisional';
+      await reminders.reconcile();
+      expect(reminders.status.isBlocked).toBe(onAndroid);
+      expect((await readSettings(database)).remindersEnabled).toBe(!onAndroid);
+    },
+  );
+});
+
+test('a change to exact alarms re-arms everything', async () => {
+  const { reminders } = await launchWith([at(5)]);
+  for (const isGranted of [false, true]) {
+    phone.setExactAlarms(isGranted);
+    await reminders.reconcile();
+    expect(phone.armed).toMatchObject([{ isExact: isGranted || !onAndroid }]);
+    expect(reminders.status.mayBeLate).toBe(onAndroid && !isGranted);
+  }
+});
+
+describe('a failed call', () => {
+  test('stops no other, is reported, and is retried by the next pass', async () => {
+    const { database } = await openWith([at(5, 'A'), at(6, 'B')]);
+    phone.failOnce('scheduleNotificationAsync');
+    const reminders = startApp(database);
+    await jest.advanceTimersByTimeAsync(0);
+    expect([phone.armedTitles, reminders.status.lastPassFailed]).toEqual([['B'], true]);
+    await reminders.reconcile();
+    expect([phone.armedTitles, reminders.status.lastPassFailed]).toEqual([['A', 'B'], false]);
+  });
+
+  test('to cancel never leads to two rings for one reminder', async () => {
+    const { edit } = await launchWith([at(5)]);
+    phone.failOnce('cancelScheduledNotificationAsync');
+    await edit('Logo', at(5, 'Renamed'));
+    expect(phone.armed).toHaveLength(1);
+  });
+
+  test('to schedule is made up for if the reminder falls due before the retry', async () => {
+    const { edit, reminders } = await launchWith([at(50)]);
+    phone.failOnce('scheduleNotificationAsync');
+    await edit('Logo', at(5));
+    setClock(6);
+    await reminders.reconcile();
+    expect(phone.rungTitles).toEqual(['Logo']);
+  });
+});

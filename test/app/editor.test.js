@@ -1,0 +1,132 @@
+import { router } from 'expo-router';
+import { act } from 'expo-router/testing-library';
+
+import { failSql, inDays, inMinutes, stored } from '../data';
+import { phone } from '../fakes/phone';
+import * as app from './driver';
+
+async function openEditor(projects) {
+  await app.launch(projects);
+  await app.press('New project');
+}
+
+test('overlong text is kept in its field and refused with the limit', async () => {
+  await openEditor();
+  await app.fillEditor({ name: 'x'.repeat(101), notes: 'x'.repeat(5001) });
+  await app.press('Save');
+  const errors = app.screen.getAllByRole('alert').map((alert) => alert.props.children);
+  expect(errors).toEqual([
+    'Name can be at most 100 characters; this is 101',
+    'Deadline is required',
+    'Notes can be at most 5000 characters; this is 5001',
+  ]);
+  expect(app.field('Name')).toHaveDisplayValue('x'.repeat(101));
+  expect(stored()).toEqual([]);
+});
+
+test('a past deadline warns and still saves, with no reminder and no prompt', async () => {
+  await openEditor();
+  await app.fillEditor({ name: 'Late', date: inDays(-1) });
+  expect([
+    app.sees('This deadline has already passed'),
+    app.sees('Reminder time has passed'),
+  ]).toEqual([true, true]);
+  await app.press('Save');
+  expect([app.rowNames(), phone.armed, phone.prompts]).toEqual([['Late'], [], 0]);
+});
+
+test('changing the date keeps the time, and the editor says when the reminder rings', async () => {
+  await openEditor();
+  await app.fillEditor({ name: 'Logo', time: inMinutes(30), reminder: 60 });
+  await app.pick('Deadline date', inDays(20));
+  expect(app.sees('Reminds you Tue, Mar 23, 09:30')).toBe(true);
+  await app.press('Save');
+  expect(stored()[0].deadline).toBe('2027-03-23T14:30:00.000Z');
+});
+
+test('a category is picked from the chips, which typing narrows', async () => {
+  await openEditor([
+    { name: 'A', category: 'Édition' },
+    { name: 'B', category: 'Design' },
+  ]);
+  await app.type('Category', 'edi');
+  expect(app.screen.queryByRole('radio', { name: 'Design' })).toBeNull();
+  await app.tap(app.screen.getByRole('radio', { name: 'Édition' }));
+  expect(app.field('Category')).toHaveDisplayValue('Édition');
+});
+
+test('a double tap on Save makes one project', async () => {
+  await openEditor();
+  await app.fillEditor({ name: 'Logo', date: inDays(3) });
+  const { onClick } = app.button('Save').props;
+  await act(() => [onClick({}), onClick({})]);
+  await app.settle();
+  expect(stored()).toHaveLength(1);
+});
+
+test('a failed save says so, keeps the form and leaves nothing behind', async () => {
+  await openEditor();
+  await app.fillEditor({ name: 'Logo', category: 'Design', date: inDays(3) });
+  const mend = failSql(/insert into "projects"/);
+  await app.press('Save');
+  expect(app.sees('Could not save; try again')).toBe(true);
+  expect(app.field('Name')).toHaveDisplayValue('Logo');
+  expect([stored(), stored('categories')]).toEqual([[], []]);
+  mend();
+  await app.press('Save');
+  expect(app.rowNames()).toEqual(['Logo']);
+});
+
+describe.each([
+  ['Cancel', () => app.press('Cancel')],
+  // Android's Back button and the iOS dismiss gesture both reach the router as this.
+  [
+    'going back',
+    async () => {
+      await act(() => router.back());
+      await app.settle();
+    },
+  ],
+])('%s', (_, leave) => {
+  test('leaves at once when nothing differs', async () => {
+    await openEditor();
+    await app.type('Name', 'L');
+    await app.type('Name', '');
+    await leave();
+    expect(app.pathname()).toBe('/');
+  });
+
+  test('asks first when something changed', async () => {
+    await openEditor();
+    await app.type('Name', 'Logo');
+    await leave();
+    await app.tap('confirm-cancel');
+    expect(app.field('Name')).toHaveDisplayValue('Logo');
+    await leave();
+    await app.tap('confirm-accept');
+    expect([app.pathname(), stored()]).toEqual(['/', []]);
+  });
+});
+
+test('an edit returns to Detail, whose Back returns to the list', async () => {
+  const ids = await app.launch([{ name: 'Logo', notes: 'Blue' }], '/projects');
+  await app.openRow('Logo');
+  await app.press('Edit');
+  await app.type('Client', 'Acme');
+  await app.press('Save');
+  expect([app.pathname(), app.sees('Acme'), app.sees('Blue')]).toEqual([
+    `/project/${ids.Logo}`,
+    true,
+    true,
+  ]);
+  await app.press('Back');
+  expect(app.pathname()).toBe('/projects');
+});
+
+test('a link to edit a trashed or deleted project shows it read-only, or that it is gone', async () => {
+  await app.launch([{ name: 'Logo', trashed: true }], (ids) => `/editor?id=${ids.Logo}`);
+  expect(app.screen.getAllByRole('button')).toEqual([app.button('Back'), app.button('Restore')]);
+  await app.quit();
+  await app.launch([], '/editor?id=gone');
+  expect(app.sees('This project no longer exists')).toBe(true);
+});

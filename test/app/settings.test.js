@@ -1,0 +1,64 @@
+import { Platform } from 'react-native';
+
+import { failSql, stored } from '../data';
+import * as app from './driver';
+
+const categoryNames = () => stored('categories').map(({ name }) => name);
+
+async function rename(from, to) {
+  await app.press(`Rename ${from}`);
+  await app.type('Category name', to);
+  await app.press('Save');
+}
+
+let ids;
+beforeEach(async () => {
+  const projects = [
+    { name: 'Logo', category: 'Design' },
+    { name: 'Flyer', category: 'Design', trashed: true },
+    { name: 'Blog', category: 'writing' },
+  ];
+  ids = await app.launch(projects, '/settings');
+});
+
+test.each([
+  [' DESIGN ', 'A category named “Design” already exists'],
+  ['  ', 'Category is required'],
+  ['x'.repeat(41), 'Category can be at most 40 characters; this is 41'],
+])('renaming to "%s" is refused beside the field', async (name, error) => {
+  await rename('writing', name);
+  expect([app.sees(error), categoryNames()]).toEqual([true, ['Design', 'writing']]);
+  expect(app.field('Category name').props.value).toBe(name);
+});
+
+test('a rename may change only the case', async () => {
+  await rename('writing', 'Writing');
+  expect(app.button('Rename Writing')).toBeVisible();
+});
+
+test('a category can be deleted only once nothing uses it', async () => {
+  await app.press('Delete Design');
+  expect(app.sees('Used by 2 projects, 1 in Trash')).toBe(true);
+  await app.quit();
+  await app.launch([], `/editor?id=${ids.Blog}`);
+  await app.type('Category', '');
+  await app.press('Save');
+  await app.press('Back');
+  await app.press('Settings');
+  await app.press('Delete writing');
+  expect(categoryNames()).toEqual(['Design']);
+});
+
+test('failed writes say so, and the switch stays as stored', async () => {
+  failSql(/^update/);
+  await rename('Design', 'Art');
+  await app.fireEvent(app.screen.getByRole('switch'), 'valueChange', false);
+  await app.settle();
+  expect(app.screen.getAllByText('Could not save; try again')).toHaveLength(2);
+  expect(app.isSwitchOn()).toBe(true);
+});
+
+test('About mentions the backup on iOS only', () => {
+  expect(app.sees(/stays on this device.*Removing the app removes your projects/)).toBe(true);
+  expect(app.sees(/own backup includes it/)).toBe(Platform.OS === 'ios');
+});
