@@ -58,7 +58,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: UNUSED_PERMISSIONS,
   },
-  web: { output: 'single', favicon: './assets/icon.png', themeColor: BLACK },
+  web: { output: 'single', themeColor: BLACK },
   plugins: [
     // Routes fetched on demand would fail in a browser that has since gone offline.
     ['expo-router', { sitemap: false, asyncRoutes: false }],

@@ -8,7 +8,7 @@ const numbered = (count) =>
   }));
 const list = (page) => page.getByTestId('project-list');
 const scrollTop = (page) => list(page).evaluate((element) => element.scrollTop);
-const scrollTo = (page, top) => list(page).evaluate((element, y) => element.scrollTo(0, y), top);
+const scrollTo = (page, top) => list(page).evaluate((element, y) => (element.scrollTop = y), top);
 
 test('search waits 200 ms after the last key, then highlights the match', async ({ app, page }) => {
   await app.open('/projects', [{ name: 'Große Straße 5' }, { name: 'Shop' }]);
@@ -98,6 +98,7 @@ test('a tile shows its list from the top, though the list was scrolled', async (
   );
   await expect(app.rows.first()).toBeVisible();
   await scrollTo(page, 3000);
+  await expect(app.rows.filter({ hasText: /Project 42\D/ })).toBeInViewport();
   await app.tap('tab-dashboard');
   await app.tap('tile-urgent');
   await expect(app.rows.filter({ hasText: /Project 0\D/ })).toBeInViewport();
@@ -107,13 +108,12 @@ test('all of 5,000 projects can be scrolled to, with fewer than 60 rows mounted'
   app,
   page,
 }) => {
-  test.slow();
   await app.open('/projects', numbered(5000));
   await expect(app.rows.first()).toBeVisible();
   const mostMounted = await list(page).evaluate(async (element) => {
     let most = 0;
     while (!element.textContent.includes('Project 4999')) {
-      element.scrollBy(0, 2500);
+      element.scrollTop += 2500;
       await new Promise(requestAnimationFrame);
       most = Math.max(most, element.querySelectorAll('[data-testid=project-row]').length);
     }

@@ -32,36 +32,34 @@ export const ProjectRow = memo(function ProjectRow({ project, terms, actions }: 
         }}
         toLeft={{ label: 'Trash', icon: 'trash-2', color: 'danger', onSwipe: trash }}
       >
-        {(isSwiping) => (
-          <View
-            testID="project-row"
-            style={[cardStyles.surface, styles.row, project.status === 'overdue' && styles.overdue]}
+        <View
+          testID="project-row"
+          style={[cardStyles.surface, styles.row, project.status === 'overdue' && styles.overdue]}
+        >
+          <Touchable
+            role="checkbox"
+            aria-label={`Complete ${project.name}`}
+            aria-checked={isCompleted}
+            style={styles.tick}
+            onPress={toggle}
           >
-            <Touchable
-              role="checkbox"
-              aria-label={`Complete ${project.name}`}
-              aria-checked={isCompleted}
-              style={styles.tick}
-              onPress={() => isSwiping || toggle()}
-            >
-              <Icon {...TICKS[project.status]} size={24} />
-            </Touchable>
-            <Touchable
-              style={styles.body}
-              onPress={() => isSwiping || openProject(project.id)}
-              accessibilityActions={[
-                { name: 'toggle', label: toggleLabel },
-                { name: 'trash', label: 'Move to Trash' },
-              ]}
-              onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-                if (actionName === 'toggle') toggle();
-                if (actionName === 'trash') trash();
-              }}
-            >
-              <ProjectRowText project={project} terms={terms} />
-            </Touchable>
-          </View>
-        )}
+            <Icon {...TICKS[project.status]} size={24} />
+          </Touchable>
+          <Touchable
+            style={styles.body}
+            onPress={() => openProject(project.id)}
+            accessibilityActions={[
+              { name: 'toggle', label: toggleLabel },
+              { name: 'trash', label: 'Move to Trash' },
+            ]}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+              if (actionName === 'toggle') toggle();
+              if (actionName === 'trash') trash();
+            }}
+          >
+            <ProjectRowText project={project} terms={terms} />
+          </Touchable>
+        </View>
       </SwipeRow>
     </View>
   );

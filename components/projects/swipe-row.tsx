@@ -8,6 +8,8 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { colors, radius, spacing, type ColorName } from '@/constants/theme';
 
+import { IgnoreDragClicks } from './ignore-drag-clicks';
+
 // The drag must get this far sideways before it gets half as far up or down, or it is a scroll.
 const START_DISTANCE = 24;
 const COMMIT_DISTANCE = 96;
@@ -20,8 +22,7 @@ type Props = {
   id: string;
   toRight: SwipeAction;
   toLeft: SwipeAction;
-  /** A browser ends a drag with a click, which the content must ignore while `isSwiping`. */
-  children: (isSwiping: boolean) => ReactNode;
+  children: ReactNode;
 };
 
 /** A row that acts when dragged far enough and let go. It always slides back, never staying open. */
@@ -58,15 +59,16 @@ export function SwipeRow({ id, toRight, toLeft, children }: Props) {
   });
 
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const isSwiping = swipe?.id === id;
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View>
-        {isSwiping && (
+        {swipe?.id === id && (
           <Underlay action={swipe.isRight ? toRight : toLeft} isRight={swipe.isRight} />
         )}
-        <Animated.View style={slide}>{children(isSwiping)}</Animated.View>
+        <Animated.View style={slide}>
+          <IgnoreDragClicks>{children}</IgnoreDragClicks>
+        </Animated.View>
       </View>
     </GestureDetector>
   );

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  centered: { textAlign: 'center', maxWidth: '100%' },
+  centered: { textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -17,10 +17,15 @@ export function goBack(): void {
 type ScreenProps = { title: string; action?: ReactNode; children?: ReactNode };
 
 export function TabScreen({ title, action, children }: ScreenProps) {
+  // A browser keeps the other tabs beneath this one, where the Tab key would still reach them.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={[styles.screen, isCovered && styles.covered]}
+    >
       <View style={[styles.header, styles.tabHeader]}>
-        <Heading level={1} variant="pageTitle" maxFontSizeMultiplier={1.3} style={styles.pageTitle}>
+        <Heading level={1} variant="pageTitle" maxFontSizeMultiplier={1.3}>
           {title}
         </Heading>
         {action}
@@ -72,6 +77,7 @@ export const screenStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  covered: { visibility: 'hidden' },
   header: {
     minHeight: sizes.touch + spacing.lg,
     flexDirection: 'row',
@@ -80,7 +86,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   tabHeader: { flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: spacing.sm },
-  pageTitle: { maxWidth: '100%' },
   // Equal sides centre the title, until large text needs the room.
   leading: { flexGrow: 1, minWidth: 56, alignItems: 'flex-start' },
   trailing: { flexGrow: 1, minWidth: 56, alignItems: 'flex-end' },

@@ -19,7 +19,8 @@ export function doubleText() {
 export function findLayoutFaults() {
   const top = document.querySelector('[role=dialog]') ?? document.querySelector('[role=main]');
   const isShown = (element) =>
-    element.checkVisibility() && !element.closest('[aria-hidden=true], [data-testid=result-count]');
+    element.checkVisibility({ visibilityProperty: true }) &&
+    !element.closest('[aria-hidden=true], [data-testid=result-count]');
   const floating = '[data-testid=snackbar], [aria-label="New project"]';
   const scrollerOf = (element) => {
     for (let node = element.parentElement; node; node = node.parentElement) {

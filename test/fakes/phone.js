@@ -128,6 +128,7 @@ class Phone {
   }
 
   setExactAlarms(isGranted) {
+    if (!this.isAndroid) return;
     if (this.exactAlarms && !isGranted) this.disarm();
     this.exactAlarms = isGranted;
   }
