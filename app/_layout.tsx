@@ -5,6 +5,7 @@ import { Provider as AtomProvider } from 'jotai';
 import { BackgroundWork } from '@/components/shell/background-work';
 import { Frame } from '@/components/shell/frame';
 import { LaunchGate } from '@/components/shell/launch-gate';
+import { screenLayout, stackPresentation } from '@/components/shell/screen-layout';
 import { SnackbarHost } from '@/components/ui/snackbar';
 import { queryClient } from '@/hooks/query-client';
 
@@ -19,9 +20,15 @@ export default function RootLayout() {
       <QueryClientProvider client={queryClient}>
         <AtomProvider>
           <LaunchGate>
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="editor" options={{ presentation: 'modal' }} />
+            <Stack
+              screenLayout={screenLayout}
+              screenOptions={{ headerShown: false, presentation: stackPresentation }}
+            >
+              <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
+              <Stack.Screen
+                name="editor"
+                options={{ presentation: stackPresentation ?? 'modal' }}
+              />
             </Stack>
             <SnackbarHost />
             <BackgroundWork />

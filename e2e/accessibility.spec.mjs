@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, inMinutes, test } from './support/fixtures.mjs';
 import { doubleText, findLayoutFaults } from './support/layout.mjs';
@@ -37,7 +37,7 @@ for (const scale of [100, 200]) {
   test(`at 320 wide, with text at ${scale}% and the longest names, nothing overlaps`, async ({
     app,
     page,
-  }, { outputDir }) => {
+  }) => {
     await page.setViewportSize({ width: 320, height: 640 });
     if (scale === 200) await page.addInitScript(doubleText);
     const longest = {
@@ -51,7 +51,7 @@ for (const scale of [100, 200]) {
       await expect.soft
         .poll(() => page.evaluate(findLayoutFaults), { message: screen, timeout: 2000 })
         .toEqual([]);
-      await page.screenshot({ path: `${outputDir}/${screen}.png` });
+      await page.screenshot({ path: `build/screenshots/text-${scale}/${screen}.png` });
     });
     await page.getByTestId('due-soon-row').first().click();
     await expect(app.button('Mark complete')).toBeVisible();

@@ -11,7 +11,7 @@ export const inDays = (days) => inMinutes(days * 1440);
 
 export const DATE_STYLE = { locale: 'en-US', uses24Hours: true };
 
-export function useFixedClock() {
+export function fixTheClock() {
   beforeEach(() =>
     jest.useFakeTimers({ now: NOW, doNotFake: ['nextTick', 'queueMicrotask', 'performance'] }),
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: spacing.xs },
   pill: {
     backgroundColor: colors.input,
-    borderRadius: radius.pill,
+    borderRadius: sizes.touch / 2,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

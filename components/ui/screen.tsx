@@ -1,6 +1,6 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -17,13 +17,8 @@ export function goBack(): void {
 type ScreenProps = { title: string; action?: ReactNode; children?: ReactNode };
 
 export function TabScreen({ title, action, children }: ScreenProps) {
-  // A browser keeps the other tabs beneath this one, where the Tab key would still reach them.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <SafeAreaView
-      edges={['top', 'left', 'right']}
-      style={[styles.screen, isCovered && styles.covered]}
-    >
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <View style={[styles.header, styles.tabHeader]}>
         <Heading level={1} variant="pageTitle" maxFontSizeMultiplier={1.3}>
           {title}
@@ -52,7 +47,7 @@ export function StackScreen({
             </View>
           )}
         </View>
-        <Heading level={1} variant="title" style={styles.title}>
+        <Heading level={1} variant="title" numberOfLines={1} style={styles.title}>
           {title}
         </Heading>
         <View style={styles.trailing}>{action}</View>
@@ -77,7 +72,6 @@ export const screenStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  covered: { visibility: 'hidden' },
   header: {
     minHeight: sizes.touch + spacing.lg,
     flexDirection: 'row',

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
-  message: { flex: 1, fontSize: 15, paddingVertical: spacing.sm },
+  message: { flex: 1, fontSize: 15, marginVertical: spacing.sm },
 });

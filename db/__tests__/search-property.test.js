@@ -2,14 +2,14 @@ import * as fc from 'fast-check';
 
 import { FILTERS } from '@/libs/project';
 import { toPhrase } from '@/libs/search/query';
-import { inDays, NOW, openWith, projectInput, useFixedClock } from '@/test/data';
+import { inDays, NOW, openWith, projectInput, fixTheClock } from '@/test/data';
 
 import { readCategories, renameCategory } from '../categories';
 import { readProjects } from '../lists';
 import { createProject, setCompleted, updateProject } from '../projects';
 import { deleteForever, moveToTrash, restoreProject } from '../trash';
 
-useFixedClock();
+fixTheClock();
 
 // Each plain form with the ways it may be typed, so the reference needs none of the app's folding.
 const SPELLINGS = {

@@ -1,12 +1,12 @@
 import { searchFully } from '@/bench/app-search';
 import { sampleProjects, sampleTypos } from '@/bench/sample-data';
 import { fold } from '@/libs/search/fold';
-import { inDays, numbered, openWith, useFixedClock, watchSql } from '@/test/data';
+import { inDays, numbered, openWith, fixTheClock, watchSql } from '@/test/data';
 
 import { readCloseMatches, readSuggestion } from '../near-misses';
 import { cacheVocabulary } from '../vocabulary';
 
-useFixedClock();
+fixTheClock();
 
 async function searcher(projects) {
   const { database } = await openWith(projects);

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { search } from '@/bench/app-search';
-import { numbered, openWith, projectInput, stored, useFixedClock } from '@/test/data';
+import { numbered, openWith, projectInput, stored, fixTheClock } from '@/test/data';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 
 import { deleteCategory, renameCategory } from '../categories';
@@ -19,7 +19,7 @@ import { updateSettings } from '../settings';
 import { FIRST_PAGE } from '../summaries';
 import { deleteForever, emptyTrash, moveToTrash, restoreProject } from '../trash';
 
-useFixedClock();
+fixTheClock();
 
 const everything = () => ['projects', 'categories', 'settings'].map((table) => stored(table));
 const categoryId = (name) => stored('categories').find((category) => category.name === name).id;

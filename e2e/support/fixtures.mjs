@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { buildDatabase, installDatabase } from './database-file.mjs';
 
 /** Wednesday 3 March 2027, 10:00 in New York. */
-export const NOW = new Date('2027-03-03T15:00:00Z');
+const NOW = new Date('2027-03-03T15:00:00Z');
 
 export const inMinutes = (minutes) => new Date(NOW.getTime() + minutes * 60_000).toISOString();
 export const inDays = (days) => inMinutes(days * 1440);

@@ -7,7 +7,7 @@ export const WORDS = /[\p{L}\p{N}\p{M}]+/gu;
 const WORD_SEPARATORS = /[^\p{L}\p{N}\p{M}]/gu;
 
 /** Folding removes control characters, so this one never occurs in folded text. */
-export const WORD_START = '\u0001';
+const WORD_START = '\u0001';
 
 /** What typed text searches for. An empty phrase is no search. */
 export function toPhrase(typed: string): string {

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { useFixedClock } from '@/test/data';
+import { fixTheClock } from '@/test/data';
 
 import * as plan from '../plan';
 import { Reconciler } from '../reconciler';
 import { World } from './world';
 
-useFixedClock();
+fixTheClock();
 
 const WEIGHTS = {
   create: 7,

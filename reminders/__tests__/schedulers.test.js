@@ -1,5 +1,5 @@
 import { setCompleted } from '@/db/projects';
-import { inMinutes, NOW, openWith, stored, useFixedClock } from '@/test/data';
+import { inMinutes, NOW, openWith, stored, fixTheClock } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 
 import { createContentLookup } from '../content';
@@ -7,7 +7,7 @@ import { createMemoryReminders } from '../memory';
 import { ReminderService } from '../service';
 import { dateStyle, phonePlatform } from './harness';
 
-useFixedClock();
+fixTheClock();
 
 const PLATFORMS = {
   phone(database) {

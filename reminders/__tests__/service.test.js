@@ -3,12 +3,12 @@ import { Platform } from 'react-native';
 import { createProject, setCompleted, updateProject } from '@/db/projects';
 import { readSettings } from '@/db/settings';
 import { moveToTrash } from '@/db/trash';
-import { inMinutes, numbered, openWith, projectInput, stored, useFixedClock } from '@/test/data';
+import { inMinutes, numbered, openWith, projectInput, stored, fixTheClock } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 
 import { launch, startApp } from './harness';
 
-useFixedClock();
+fixTheClock();
 beforeEach(() => void (phone.permission = 'granted'));
 
 const CAP = Platform.OS === 'ios' ? 60 : 200;

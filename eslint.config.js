@@ -1,0 +1,47 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+/** Each folder may import only from those after it. */
+const LAYERS = ['app', 'components', 'hooks', 'reminders', 'db', 'libs', 'constants'];
+const NEVER_SHIPPED = ['test', 'bench', 'e2e'];
+
+const SQL = {
+  group: ['drizzle-orm', 'drizzle-orm/*', 'expo-sqlite'],
+  message: 'All SQL lives in db/.',
+};
+const DEVICE = {
+  group: ['react', 'react-*', 'expo', 'expo-*'],
+  message: 'libs/ holds pure rules.',
+};
+
+const layering = LAYERS.map((layer, index) => ({
+  files: [`${layer}/**/*.{ts,tsx}`],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(@/|(\\.\\./)+)(${[...LAYERS.slice(0, index), ...NEVER_SHIPPED].join('|')})/`,
+            message: `Imports point down: ${LAYERS.join(' → ')}.`,
+          },
+          ...(layer === 'db' ? [] : [SQL]),
+          ...(layer === 'libs' ? [DEVICE] : []),
+        ],
+      },
+    ],
+  },
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'build', 'android', 'ios', 'drizzle', '.expo'] },
+  expo,
+  ...layering,
+  // The type checker does this, and is not misled by a package's re-exports.
+  { files: ['**/*.{ts,tsx}'], rules: { 'import/namespace': 'off' } },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/__tests__/**', 'test/**'], languageOptions: { globals: globals.jest } },
+  // Playwright's fixtures call a function named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);
