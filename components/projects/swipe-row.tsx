@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -75,7 +75,7 @@ export function SwipeRow({ id, toRight, toLeft, children }: Props) {
 }
 
 function Underlay({ action, isRight }: { action: SwipeAction; isRight: boolean }) {
-  const flexDirection = isRight ? 'row' : 'row-reverse';
+  const flexDirection = isRight === Boolean(I18nManager.isRTL) ? 'row-reverse' : 'row';
   return (
     <View
       aria-hidden
@@ -92,7 +92,6 @@ function Underlay({ action, isRight }: { action: SwipeAction; isRight: boolean }
 const styles = StyleSheet.create({
   underlay: {
     ...StyleSheet.absoluteFill,
-    direction: 'ltr',
     alignItems: 'center',
     gap: spacing.sm,
     borderRadius: radius.card,
