@@ -20,20 +20,16 @@ import { holdsTerms, NOTES_RANK, rankOfTerms, termValues } from './terms';
 const worstRank = (termCount: number) => NOTES_RANK * termCount;
 const rankDigits = (termCount: number) => String(worstRank(termCount)).length;
 
-// The one scan. The index already has the order within a rank, and SQLite keeps a subquery's
-// order for `group_concat`. Sorting by rank in SQL too would double the cost of a broad query.
-const scan = compiled<[Filter, number], [string | null, ...CountColumns]>(
-  (filter, termCount) => sql`
-    select group_concat(hit) filter (where ${FILTER_CONDITIONS[filter]}), ${countColumns}
-    from (
-      select ${projects.done} as done, ${projects.priority}, ${projects.deadline},
-        ${projects.seq} * ${sql.raw(String(10 ** rankDigits(termCount)))}
-          + ${rankOfTerms(termCount)} as hit
-      from ${projects} indexed by projects_search
-      where ${untrashed} and ${holdsTerms(termCount)}
-      order by ${projects.done}, ${projects.deadline}, ${projects.seq}
-    ) as ${projects}`,
-);
+// The one scan. `indexed by` fixes its order, which is the order within a rank, and `group_concat`
+// takes rows as they are scanned. Sorting in SQL too would double the cost of a broad query.
+const scan = compiled<[Filter, number], [string | null, ...CountColumns]>((filter, termCount) => {
+  const shift = sql.raw(String(10 ** rankDigits(termCount)));
+  const hit = sql`${projects.seq} * ${shift} + ${rankOfTerms(termCount)}`;
+  return sql`
+    select group_concat(${hit}) filter (where ${FILTER_CONDITIONS[filter]}) || ',', ${countColumns}
+    from ${projects} indexed by projects_search
+    where ${untrashed} and ${holdsTerms(termCount)}`;
+});
 
 const selectInOrder = compiled<[number], SummaryRow>(
   (termCount) => sql`
@@ -44,8 +40,7 @@ const selectInOrder = compiled<[number], SummaryRow>(
 );
 
 /** Walks the hits one rank at a time with native string search, and stops when the page is full. */
-function cutPage(hitList: string, termCount: number, { offset, limit }: Page): string[] {
-  const hits = `${hitList},`;
+function cutPage(hits: string, termCount: number, { offset, limit }: Page): string[] {
   const seqs: string[] = [];
   let toSkip = offset;
   for (let rank = 0; rank <= worstRank(termCount); rank++) {

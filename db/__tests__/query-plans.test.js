@@ -29,10 +29,9 @@ test('no everyday read walks the projects table, whose rows hold the notes', asy
       .prepare(`explain query plan ${statement}`)
       .all()
       .map(({ detail }) => detail);
-    // A ranked search scans its own subquery, which goes by the table's name.
-    const walks =
-      steps.filter((step) => step === 'SCAN projects').length -
-      steps.filter((step) => step === 'CO-ROUTINE projects').length;
-    expect({ statement, walks }).toEqual({ statement, walks: 0 });
+    expect({ statement, steps }).toEqual({
+      statement,
+      steps: expect.not.arrayContaining(['SCAN projects']),
+    });
   }
 });

@@ -17,7 +17,7 @@ const PROJECTS = [
   },
   { name: 'Shop', clientName: 'Northwind', deadline: inDays(4) },
 ];
-const SCANS = /group_concat\(hit\)/;
+const SCANS = /group_concat\("projects"."seq"/;
 
 const chips = () =>
   ['all', 'completed', 'urgent', 'overdue'].map(

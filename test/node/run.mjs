@@ -9,7 +9,7 @@ import { bundle } from './bundle.mjs';
 const [entry, ...args] = process.argv.slice(2);
 const directory = mkdtempSync(join(tmpdir(), 'deadlines-'));
 // Phones have no JIT, so neither does this.
-const flags = ['--jitless', '--no-warnings', '--expose-gc'];
+const flags = ['--jitless', '--no-warnings'];
 const { status } = spawnSync(
   process.execPath,
   [...flags, await bundle(entry, directory), ...args],
