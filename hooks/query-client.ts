@@ -13,9 +13,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** The first part of the key of every query that reads the database. */
+/** The first part of the key of a query that a write waits to see read again. */
 export const STORED = 'stored';
 export const PAGED = [STORED, 'paged'] as const;
+/** As `STORED`, for a query too slow to wait for. It shows nothing until it is read again. */
+export const SLOW = 'slow';
 
 type LoadedPages = InfiniteData<{ rows: unknown[] }, { offset: number; limit: number }>;
 
@@ -31,6 +33,7 @@ export async function refreshStored(): Promise<void> {
   // A first read that is still under way would otherwise be kept, though it predates the change.
   await queryClient.cancelQueries({ queryKey: [STORED] });
   queryClient.setQueriesData({ queryKey: PAGED }, joinPages);
+  void queryClient.resetQueries({ queryKey: [SLOW] });
   await queryClient.invalidateQueries({ queryKey: [STORED] });
 }
 

@@ -179,3 +179,16 @@ test('results and counts follow completions, the clock, edits and category renam
   await app.tap('tab-projects');
   expect(app.rowNames()).toEqual(['Logo redesign']);
 });
+
+test('a save does not wait for the word list', async () => {
+  await app.search('nortwind');
+  let wordListReads = 0;
+  sqliteHost.around = (source, execute) => {
+    if (!/bytes_before/.test(source)) return execute();
+    wordListReads++;
+    return new Promise((resolve) => setTimeout(resolve, 2)).then(() => [[1, '', '', '']]); // Never ends.
+  };
+  await app.create({ name: 'Fresh', date: inDays(1) });
+  await app.wait(100);
+  expect([wordListReads > 0, app.pathname()]).toEqual([true, '/projects']);
+});
