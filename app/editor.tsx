@@ -9,7 +9,7 @@ import type { Project } from '@/libs/project';
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
 
 export default function EditorScreen() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const [id] = [useLocalSearchParams().id].flat(); // An address may repeat the parameter.
   const settings = useSettings();
   const project = useProject(id);
   // Once open, the form stays whatever becomes of the project: it may hold unsaved text.

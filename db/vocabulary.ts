@@ -16,7 +16,7 @@ type Slice = [lastSeq: number | null, namesAndClients: string, categories: strin
 const selectSlice = compiled<[], Slice>(
   () => sql`
     select max(${projects.seq}),
-      group_concat(${projects.markedName} || ' ' || ${projects.foldedClient}),
+      group_concat(replace(${projects.markedName}, char(1), '') || ' ' || ${projects.foldedClient}),
       group_concat(${projects.foldedCategory}),
       group_concat(${projects.foldedNotes})
     from ${projects}

@@ -121,3 +121,28 @@ test('in a wide window the app is a centred column', async ({ app, page }) => {
   await app.open();
   expect(await page.getByRole('main').boundingBox()).toMatchObject({ x: 400, width: 480 });
 });
+
+test('a double click acts once, though another control moves under the pointer', async ({
+  app,
+  page,
+}) => {
+  await app.open('/trash', [
+    { name: 'A', trashed: true },
+    { name: 'B', trashed: true },
+  ]);
+  await app.button('Restore').first().dblclick({ delay: 120 });
+  await expect(page.getByTestId('trash-row')).toHaveCount(1);
+  await app.expectCounts({ total: 1 });
+});
+
+test('a half-typed time or date is refused, not read as empty', async ({ app }) => {
+  await app.open('/editor');
+  await app.field('Name').fill('Logo');
+  await app.field('Deadline date').fill('2027-03-06');
+  await app.field('Deadline time').press('Backspace');
+  await app.button('Save').click();
+  await expect(app.text('Enter a complete time, or none')).toBeVisible();
+  await app.field('Deadline date').pressSequentially('02302027');
+  await app.button('Save').click();
+  await expect(app.text('Enter a complete date that exists')).toBeVisible();
+});

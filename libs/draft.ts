@@ -5,6 +5,9 @@ import { projectRules } from './validation';
 
 const END_OF_DAY = '23:59';
 
+/** Stands for a date or time that is half typed, which a browser reports as empty. */
+export const UNFINISHED = 'unfinished';
+
 /** The editor's fields as typed. */
 export type Draft = {
   name: string;
@@ -66,7 +69,8 @@ export function deadlineOf({ date, time }: Draft, stored?: string): string | nul
     const instant = new Date(stored);
     if (toDateField(instant) === date && toTimeField(instant) === time) return stored;
   }
-  return date ? fromFields(date, time).toJSON() : null;
+  const isComplete = date !== '' && date !== UNFINISHED && time !== UNFINISHED;
+  return isComplete ? fromFields(date, time).toJSON() : null;
 }
 
 export function checkDraft(
@@ -81,5 +85,7 @@ export function checkDraft(
   for (const { path, message } of result.error.issues) {
     errors[path[0] as keyof ProjectInput] ??= message;
   }
+  if (draft.time === UNFINISHED) errors.deadline = 'Enter a complete time, or none';
+  if (draft.date === UNFINISHED) errors.deadline = 'Enter a complete date that exists';
   return { input: null, errors };
 }

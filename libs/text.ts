@@ -6,8 +6,13 @@ function makeStorable(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(CONTROLS, ' ').replace(LONE_SURROGATES, '\uFFFD');
 }
 
+/** Leaves single spaces unmatched, which on long text is far quicker than replacing each. */
+export function collapseSpaces(text: string): string {
+  return text.replace(/\s{2,}|[^\S ]/g, ' ');
+}
+
 export function cleanLine(text: string): string {
-  return makeStorable(text).replace(/\s+/g, ' ').trim();
+  return collapseSpaces(makeStorable(text)).trim();
 }
 
 export function cleanParagraphs(text: string): string {

@@ -1,12 +1,20 @@
-import type { CSSProperties } from 'react';
+import type { CSSProperties, SyntheticEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
+import { UNFINISHED } from '@/libs/draft';
 import { DEADLINE_YEARS } from '@/libs/validation';
 
 import type { DeadlineInputsProps } from './deadline-inputs.types';
 
 export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInputsProps) {
+  function bind(field: 'date' | 'time', value: string) {
+    const report = ({ currentTarget }: SyntheticEvent<HTMLInputElement>) =>
+      onChange({ [field]: currentTarget.validity.badInput ? UNFINISHED : currentTarget.value });
+    // Going from empty to half typed, or back, fires no change event.
+    return { value: value === UNFINISHED ? '' : value, onChange: report, onBlur: report };
+  }
+
   return (
     <View style={styles.row}>
       <input
@@ -15,17 +23,10 @@ export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInpu
         aria-invalid={isInvalid}
         min={`${DEADLINE_YEARS.first}-01-01`}
         max={`${DEADLINE_YEARS.last}-12-31`}
-        value={date}
-        onChange={(event) => onChange({ date: event.target.value })}
+        {...bind('date', date)}
         style={{ ...input, flexGrow: 1, borderColor: isInvalid ? colors.danger : colors.input }}
       />
-      <input
-        type="time"
-        aria-label="Deadline time"
-        value={time}
-        onChange={(event) => onChange({ time: event.target.value })}
-        style={input}
-      />
+      <input type="time" aria-label="Deadline time" {...bind('time', time)} style={input} />
     </View>
   );
 }

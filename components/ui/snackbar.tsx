@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
@@ -46,7 +47,9 @@ export function showWriteFailure(error: unknown): void {
 
 export function SnackbarHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toaster position="bottom-center" offset={bottom + sizes.tabBar + ADD_BUTTON_CLEARANCE} />;
+  const clearance =
+    useSegments()[0] === '(tabs)' ? sizes.tabBar + ADD_BUTTON_CLEARANCE : spacing.lg;
+  return <Toaster position="bottom-center" offset={bottom + clearance} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,8 @@ import {
 
 import { sizes } from '@/constants/theme';
 
+import { isSecondTap } from './double-tap';
+
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -26,7 +28,9 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Props) 
     <Pressable
       {...props}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!isSecondTap(event)) onPress();
+      }}
       onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressOnSpace : undefined}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

@@ -134,6 +134,7 @@ describe('did you mean', () => {
     { name: 'Café Lumière menu' },
     { name: 'Ремонт офиса 2027' },
     { name: 'Plant survey' },
+    { name: 'Node.js e-mail', clientName: 'O’Brien' },
     { name: 'Zeppelin', trashed: true },
   ];
 
@@ -141,6 +142,9 @@ describe('did you mean', () => {
     ['acem', 'acme'],
     ['nortwind redesing', 'northwind redesign'],
     ['nortwind redes', 'northwind redes'],
+    ['obrien', "o'brien"],
+    ['nodejs email', 'node.js e-mail'],
+    ['nortwimd', 'northwind'],
     ['BRANDNG', 'branding'],
     ['invioce', 'invoice'],
     ['lumeire', 'lumière'],

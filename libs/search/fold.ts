@@ -1,8 +1,11 @@
+import { collapseSpaces } from '../text';
+
 const PLAIN_ASCII = /^[ -_a-~\n]*$/;
-const QUOTES_AND_DASHES: [RegExp, string][] = [
+const PUNCTUATION: [RegExp, string][] = [
   [/[‘’‚‛′`´ʼʻ‹›｀]/g, "'"],
   [/[“”„‟″«»]/g, '"'],
   [/[\u2010-\u2015\u2212]/g, '-'],
+  [/\u2044/g, '/'],
 ];
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const LATIN_OR_GREEK_MARKS = /([\p{Script=Latin}\p{Script=Greek}])\p{M}+/gu;
@@ -23,6 +26,19 @@ const BASE_LETTERS: Record<string, string> = {
   ɨ: 'i',
   ʉ: 'u',
   ƶ: 'z',
+  ⱥ: 'a',
+  ȼ: 'c',
+  ɇ: 'e',
+  ꞙ: 'f',
+  ɉ: 'j',
+  ꝁ: 'k',
+  ƚ: 'l',
+  ᵽ: 'p',
+  ꝗ: 'q',
+  ɍ: 'r',
+  ⱦ: 't',
+  ꝟ: 'v',
+  ɏ: 'y',
   æ: 'ae',
   œ: 'oe',
   ς: 'σ',
@@ -50,7 +66,7 @@ function foldLetters(text: string): string {
 }
 
 function straighten(text: string): string {
-  return QUOTES_AND_DASHES.reduce((result, [forms, plain]) => result.replace(forms, plain), text);
+  return PUNCTUATION.reduce((result, [forms, plain]) => result.replace(forms, plain), text);
 }
 
 /**
@@ -63,5 +79,5 @@ export function fold(text: string): string {
 
 /** As `fold`, but keeps a space at either end, so that text can be folded piece by piece. */
 export function foldSpaced(text: string): string {
-  return foldLetters(text).replace(/\s+/g, ' ');
+  return collapseSpaces(foldLetters(text));
 }

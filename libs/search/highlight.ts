@@ -1,3 +1,4 @@
+import { collapseSpaces } from '../text';
 import { fold, foldSpaced } from './fold';
 import { WORDS } from './query';
 
@@ -86,7 +87,7 @@ function neighbourhood(line: string, term: string): string {
 
 /** One line of `notes` that opens a few words before the first match, so a narrow row shows it. */
 export function excerpt(notes: string, term: string): string {
-  const line = neighbourhood(notes.replace(/\s+/g, ' ').trim(), term);
+  const line = neighbourhood(collapseSpaces(notes).trim(), term);
   const { start, end } = findMatches(line, [term])[0] ?? { start: 0, end: 0 };
   const before = line.slice(0, start).match(LETTERS) ?? [];
   const after = line.slice(end).match(LETTERS) ?? [];

@@ -13,6 +13,8 @@ const SHORTEST_WORD = 3;
 const LONGEST_WORD = 30;
 const TWO_EDITS_FROM = 8;
 const MOST_CORRECTIONS = 6;
+const JOINERS = /['.-]/g;
+const JOINED_WORDS = new RegExp(`${WORDS.source}(?:${JOINERS.source}${WORDS.source})*`, 'gu');
 
 /** One bit per letter of the word; letters 32 code units apart share a bit. */
 function letterBits(word: string): number {
@@ -37,8 +39,14 @@ function adjacentSwaps(word: string): string[] {
 export class Vocabulary {
   private readonly entries = new Map<string, Entry>();
   private readonly byLength: Entry[][] = [];
+  /** "o'brien" under "obrien": people leave out the marks inside a name. */
+  private readonly joined = new Map<string, string>();
 
   add(foldedText: string, source: Source): void {
+    for (const token of (source !== WordSource.notes && foldedText.match(JOINED_WORDS)) || []) {
+      const bare = token.replace(JOINERS, '');
+      if (bare !== token) this.joined.set(bare, token);
+    }
     for (const word of foldedText.match(WORDS) ?? []) {
       const known = this.entries.get(word);
       if (known) {
@@ -56,16 +64,19 @@ export class Vocabulary {
   corrections(typo: string): string[] {
     // One digit off is another number, not a misspelling.
     if (typo.length < SHORTEST_WORD || typo.length > LONGEST_WORD || /^\d+$/.test(typo)) return [];
-    const edits = this.editsTo(typo, typo.length >= TWO_EDITS_FROM ? 2 : 1);
+    let edits = this.editsTo(typo, 1);
     // Fuse counts two swapped letters as two edits; to a typist they are one slip.
     for (const swapped of adjacentSwaps(typo)) {
       const entry = this.entries.get(swapped);
       if (entry && swapped !== typo) edits.set(entry, 1);
     }
-    return [...edits]
+    if (edits.size === 0 && typo.length >= TWO_EDITS_FROM) edits = this.editsTo(typo, 2);
+    const joined = this.joined.get(typo);
+    const near = [...edits]
       .sort(([a, aEdits], [b, bEdits]) => aEdits - bEdits || a.source - b.source || b.uses - a.uses)
       .slice(0, MOST_CORRECTIONS)
       .map(([entry]) => entry.word);
+    return joined ? [joined, ...near] : near;
   }
 
   private editsTo(typo: string, mostEdits: number): Map<Entry, number> {

@@ -59,7 +59,7 @@ test('a double tap on Save makes one project', async () => {
   await openEditor();
   await app.fillEditor({ name: 'Logo', date: inDays(3) });
   const { onClick } = app.button('Save').props;
-  await act(() => [onClick({}), onClick({})]);
+  await act(() => [onClick({ nativeEvent: {} }), onClick({ nativeEvent: {} })]);
   await app.settle();
   expect(stored()).toHaveLength(1);
 });

@@ -137,3 +137,16 @@ test.each([
   expect(app.screen.getByTestId('snackbar')).toHaveTextContent('Could not save; try again');
   expect(app.rowNames()).toEqual(['Logo', 'Shop']);
 });
+
+test('a double tap on a tick does not also complete the row that slides under the finger', async () => {
+  const tapTopTick = async (timestamp) => {
+    const tick = app.within(app.row(app.rowNames()[0])).getByRole('checkbox');
+    await app.fireEvent.press(tick, { nativeEvent: { timestamp, pageX: 40, pageY: 200 } });
+    await app.settle();
+  };
+  await tapTopTick(1000);
+  await tapTopTick(1180);
+  expect(stored().map((row) => row.done)).toEqual([1, 0]);
+  await tapTopTick(1600);
+  expect(stored().map((row) => row.done)).toEqual([1, 1]);
+});

@@ -15,6 +15,8 @@ test.each([
   ['デザ', 'ﾃﾞｻﾞｲﾝ'],
   ['acme 50', 'ＡＣＭＥ\u3000５０'],
   ['lodz', 'Łódź'],
+  ['acerykl', 'Ⱥȼɇɍɏꝁƚ'],
+  ['1/2', '½ day'],
   ['soren', 'Søren'],
   ['da nang', 'Đà Nẵng'],
   ['istanbul', 'İSTANBUL'],
