@@ -85,12 +85,13 @@ test('a reminder months away does not ring early, and rings on waking from sleep
   page,
 }) => {
   await app.open('/', [{ name: 'Thesis', deadline: inDays(90), reminderOffsetMin: 0 }]);
-  await expect(app.text('Thesis')).toBeVisible();
-  await page.clock.runFor(20_000);
-  await page.clock.setSystemTime(inDays(89));
+  await app.text('Thesis').click();
+  await expect(app.text('At deadline')).toBeVisible();
+  await page.clock.pauseAt(inDays(89));
   await page.clock.runFor(20_000);
   expect(await app.notifications()).toEqual([]);
   await page.clock.setSystemTime(inDays(91)); // As in sleep, the clock moves and timers do not.
+  await page.clock.runFor(5000);
   await expect.poll(() => app.notifications()).toMatchObject([{ title: 'Thesis' }]);
 });
 
