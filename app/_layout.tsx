@@ -6,8 +6,9 @@ import { BackgroundWork } from '@/components/shell/background-work';
 import { Frame } from '@/components/shell/frame';
 import { LaunchGate } from '@/components/shell/launch-gate';
 import { screenLayout, stackPresentation } from '@/components/shell/screen-layout';
+import { QuestionHost } from '@/components/ui/question';
 import { SnackbarHost } from '@/components/ui/snackbar';
-import { queryClient } from '@/hooks/query-client';
+import { queryClient } from '@/hooks/queries/query-client';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
 
@@ -31,6 +32,7 @@ export default function RootLayout() {
               />
             </Stack>
             <SnackbarHost />
+            <QuestionHost />
             <BackgroundWork />
           </LaunchGate>
         </AtomProvider>

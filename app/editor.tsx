@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { ProjectForm } from '@/components/editor/project-form';
-import { useProject } from '@/hooks/use-project';
-import { useSettings } from '@/hooks/use-settings';
+import { useProject } from '@/hooks/queries/use-project';
+import { useSettings } from '@/hooks/queries/use-settings';
 import type { Project } from '@/libs/project';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';

@@ -5,8 +5,8 @@ import { CategorySettings } from '@/components/settings/category-settings';
 import { ReminderSettings } from '@/components/settings/reminder-settings';
 import { screenStyles, StackScreen } from '@/components/ui/screen';
 import { sizes } from '@/constants/theme';
-import { useCategories } from '@/hooks/use-categories';
-import { useSettings } from '@/hooks/use-settings';
+import { useCategories } from '@/hooks/queries/use-categories';
+import { useSettings } from '@/hooks/queries/use-settings';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
 

@@ -7,7 +7,7 @@ import { signatureOf } from '@/libs/search/signature';
 import { pluralize } from '@/libs/text';
 import { categoryNameRules, enforce } from '@/libs/validation';
 
-import type { Database, Session } from './database';
+import type { Database, Session } from './connection/database';
 import { bySignaturePart, categories, projects } from './schema';
 
 export type Category = typeof categories.$inferSelect;
@@ -58,8 +58,9 @@ export function deleteCategory(database: Database, id: string): Promise<void> {
       .where(eq(projects.categoryId, id))
       .get();
     if (use && use.total > 0) {
-      const inTrash = use.trashed > 0 ? `, ${use.trashed} in Trash` : '';
-      throw new Refusal(`Used by ${pluralize(use.total, 'project')}${inTrash}`);
+      const inTrash = use.trashed > 0 ? ` (${use.trashed} in Trash)` : '';
+      const users = pluralize(use.total, 'project uses', 'projects use');
+      throw new Refusal(`Can't delete: ${users} it${inTrash}`);
     }
     await orm.delete(categories).where(eq(categories.id, id));
   });

@@ -1,13 +1,15 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { FILTERS, type Counts, type Filter, type Status } from '@/libs/project';
+import { byFilter, FILTERS, type Counts, type Filter, type Status } from '@/libs/project';
 
+import { jsonObject } from './connection/json';
 import { projects } from './schema';
 
 const now = sql.placeholder('now');
 
 /** The value of the placeholder that every definition here reads. */
-export const currentTime = () => ({ now: new Date().toISOString() });
+export type Now = { now: string };
+export const currentTime = (): Now => ({ now: new Date().toISOString() });
 
 export const untrashed = sql`${projects.deletedAt} is null`;
 export const unfinished = sql`${projects.done} = 0`;
@@ -26,6 +28,10 @@ export const status = sql<Status>`case
   when ${FILTER_CONDITIONS.completed} then 'completed'
   when ${FILTER_CONDITIONS.overdue} then 'overdue'
   else 'active' end`;
+
+export const countsColumn = jsonObject<Counts>(
+  byFilter((filter) => sql`count(*) filter (where ${FILTER_CONDITIONS[filter]})`),
+);
 
 export type CountColumns = [all: number, completed: number, urgent: number, overdue: number];
 

@@ -1,28 +1,24 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import type { Counts, Filter, Order, ProjectSummary, Sort } from '@/libs/project';
+import type { Counts, Filter, Order, Sort } from '@/libs/project';
 
-import type { Database, Session } from './database';
+import type { Database, Session } from './connection/database';
 import {
   countColumns,
   currentTime,
   FILTER_CONDITIONS,
   toCounts,
-  unfinished,
   untrashed,
-  upcoming,
   type CountColumns,
 } from './filters';
 import { readRankedPage } from './ranking';
 import { projects } from './schema';
-import { compiled } from './statements';
+import { compiled } from './connection/compiled';
 import { summaryColumn, toSummaries, type Page, type SummaryRow } from './summaries';
 import { holdsTerms, termValues } from './terms';
 
 export type ListView = { filter: Filter; order: Order; terms: readonly string[] };
-export type ListPage = { rows: ProjectSummary[]; counts: Counts };
-
-const DUE_SOON_ROWS = 5;
+export type ListPage = { rows: ReturnType<typeof toSummaries>; counts: Counts };
 
 const SORT_COLUMNS: Record<Sort, SQL> = {
   deadline: sql`${projects.done}, ${projects.deadline}, ${projects.seq}`,
@@ -35,8 +31,8 @@ const source = (termCount: number) =>
   termCount > 0 ? sql`${projects} indexed by projects_search` : projects;
 
 // The inner query sorts keys alone, so only the rows of the page are ever built.
-const selectSorted = compiled<[Filter, Sort, number], SummaryRow>(
-  (filter, sort, termCount) => sql`
+const selectSorted = compiled<Record<string, unknown>, SummaryRow, [Filter, Sort, number]>(
+  (_, filter, sort, termCount) => sql`
     select ${summaryColumn(termCount)} from ${projects}
     where ${projects.seq} in (
       select ${projects.seq} from ${source(termCount)}
@@ -46,19 +42,13 @@ const selectSorted = compiled<[Filter, Sort, number], SummaryRow>(
     order by ${SORT_COLUMNS[sort]}`,
 );
 
-const selectCounts = compiled<[number], CountColumns>(
-  (termCount) => sql`
+const selectCounts = compiled<Record<string, unknown>, CountColumns, [number]>(
+  (_, termCount) => sql`
     select ${countColumns} from ${source(termCount)} where ${untrashed} and ${holdsTerms(termCount)}`,
 );
 
-const selectDueSoon = compiled<[], SummaryRow>(
-  () => sql`
-    select ${summaryColumn(0)} from ${projects} where ${untrashed} and ${upcoming}
-    order by ${SORT_COLUMNS.deadline} limit ${DUE_SOON_ROWS}`,
-);
-
 async function readCounts({ run }: Session, termCount: number, values: Record<string, unknown>) {
-  const [columns] = await selectCounts(run, [termCount], values);
+  const [columns] = await selectCounts(run, values, termCount);
   return toCounts(columns ?? [0, 0, 0, 0]);
 }
 
@@ -68,31 +58,7 @@ export function readProjects(database: Database, view: ListView, page: Page): Pr
   return database.read(async (session) => {
     if (order === 'best') return readRankedPage(session, filter, terms, page);
     const values = { ...currentTime(), ...termValues(terms), ...page };
-    const rows = await selectSorted(session.run, [filter, order, terms.length], values);
+    const rows = await selectSorted(session.run, values, filter, order, terms.length);
     return { rows: toSummaries(rows), counts: await readCounts(session, terms.length, values) };
   });
-}
-
-export function readDashboard(database: Database) {
-  return database.read(async (session) => {
-    const time = currentTime();
-    return {
-      counts: await readCounts(session, 0, time),
-      dueSoon: toSummaries(await selectDueSoon(session.run, [], time)),
-    };
-  });
-}
-
-/** Whether any status differs between two moments, in either order: clocks can be set back. */
-export async function hasDeadlineBetween(database: Database, one: number, other: number) {
-  const from = new Date(Math.min(one, other)).toISOString();
-  const to = new Date(Math.max(one, other)).toISOString();
-  const found = await database.read(({ orm }) =>
-    orm
-      .select({ seq: projects.seq })
-      .from(projects)
-      .where(sql`${untrashed} and ${unfinished} and ${projects.deadline} between ${from} and ${to}`)
-      .limit(1),
-  );
-  return found.length > 0;
 }

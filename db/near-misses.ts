@@ -4,16 +4,16 @@ import type { Filter } from '@/libs/project';
 import { spellAsIn } from '@/libs/search/highlight';
 import { splitPhrase, WORDS } from '@/libs/search/query';
 
-import type { Database } from './database';
+import type { Database } from './connection/database';
 import { untrashed } from './filters';
 import { readProjects } from './lists';
 import { projects } from './schema';
-import { compiled } from './statements';
+import { compiled } from './connection/compiled';
 import { categoryName, FIRST_PAGE } from './summaries';
 import { holdsTerm, holdsTerms, termValues } from './terms';
 import type { VocabularyCache } from './vocabulary';
 
-const selectAnyHolder = compiled<[], [1]>(
+const selectAnyHolder = compiled<Record<string, unknown>, [1], []>(
   () => sql`
     select 1 from ${projects} indexed by projects_search
     where ${untrashed} and ${holdsTerms(1)} limit 1`,
@@ -23,7 +23,11 @@ const selectAnyHolder = compiled<[], [1]>(
  * Finds the project that holds the likeliest reading of every word, and returns its text.
  * The shape is the number of readings of each word; the readings themselves are the terms.
  */
-const selectBestHolder = compiled<number[], [searchText: string, original: string]>((...sizes) => {
+const selectBestHolder = compiled<
+  Record<string, unknown>,
+  [searchText: string, original: string],
+  number[]
+>((_, ...sizes) => {
   let term = 0;
   const costs = sizes.map((size) => {
     const choices = Array.from(
@@ -47,7 +51,7 @@ async function correct(database: Database, vocabulary: VocabularyCache, phrase: 
   const words = [...new Set(phrase.match(WORDS))];
   const readings: string[][] = [];
   for (const word of words) {
-    const holders = await database.read(({ run }) => selectAnyHolder(run, [], termValues([word])));
+    const holders = await database.read(({ run }) => selectAnyHolder(run, termValues([word])));
     const options = holders.length > 0 ? [word] : (await vocabulary.get()).corrections(word);
     if (options.length === 0) return null;
     readings.push(options);
@@ -56,7 +60,7 @@ async function correct(database: Database, vocabulary: VocabularyCache, phrase: 
 
   const sizes = readings.map((options) => options.length);
   const [holder] = await database.read(({ run }) =>
-    selectBestHolder(run, sizes, termValues(readings.flat())),
+    selectBestHolder(run, termValues(readings.flat()), ...sizes),
   );
   if (!holder) return null;
   const [searchText, original] = holder;

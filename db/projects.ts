@@ -3,15 +3,14 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Project, ProjectInput } from '@/libs/project';
 import { Refusal } from '@/libs/refusal';
-import { fold } from '@/libs/search/fold';
-import { markWordStarts } from '@/libs/search/query';
-import { signatureOf } from '@/libs/search/signature';
+import { exactTime } from '@/libs/reminder-time';
 import { enforce, projectRules } from '@/libs/validation';
 
 import { findOrCreateCategory } from './categories';
-import type { Database, Session } from './database';
+import type { Database, Session } from './connection/database';
 import { currentTime, status } from './filters';
-import { bySignaturePart, categories, projects } from './schema';
+import { categories, projects } from './schema';
+import { withSearchColumns } from './search/indexing';
 
 export async function readProject(database: Database, id: string): Promise<Project | null> {
   const project = await database.read(({ orm }) =>
@@ -42,19 +41,14 @@ export async function readProject(database: Database, id: string): Promise<Proje
 async function toColumns(session: Session, input: ProjectInput) {
   const { categoryName, ...fields } = enforce(projectRules, input);
   const category = categoryName === null ? null : await findOrCreateCategory(session, categoryName);
-  const foldedName = fold(fields.name);
-  const folded = {
-    foldedClient: fold(fields.clientName ?? ''),
-    foldedCategory: category?.foldedName ?? '',
-    foldedNotes: fold(fields.notes),
-  };
-  const signature = signatureOf([foldedName, ...Object.values(folded)]);
+  const [columns] = await withSearchColumns(session, [
+    { ...fields, categoryName: category?.name ?? null },
+  ]);
+  const { deadline, reminderOffsetMin } = fields;
   return {
-    ...fields,
-    ...folded,
-    ...bySignaturePart((part) => signature[part] ?? 0),
+    ...columns!,
     categoryId: category?.id ?? null,
-    markedName: markWordStarts(foldedName),
+    remindAt: reminderOffsetMin === null ? null : exactTime(deadline, reminderOffsetMin),
     updatedAt: new Date().toISOString(),
   };
 }

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Filter } from '@/libs/project';
 
-import type { Session } from './database';
+import type { Session } from './connection/database';
 import {
   countColumns,
   currentTime,
@@ -12,7 +12,7 @@ import {
   type CountColumns,
 } from './filters';
 import { projects } from './schema';
-import { compiled } from './statements';
+import { compiled } from './connection/compiled';
 import { summaryColumn, toSummaries, type Page, type SummaryRow } from './summaries';
 import { holdsTerms, NOTES_RANK, rankOfTerms, termValues } from './terms';
 
@@ -22,17 +22,19 @@ const rankDigits = (termCount: number) => String(worstRank(termCount)).length;
 
 // The one scan. `indexed by` fixes its order, which is the order within a rank, and `group_concat`
 // takes rows as they are scanned. Sorting in SQL too would double the cost of a broad query.
-const scan = compiled<[Filter, number], [string | null, ...CountColumns]>((filter, termCount) => {
-  const shift = sql.raw(String(10 ** rankDigits(termCount)));
-  const hit = sql`${projects.seq} * ${shift} + ${rankOfTerms(termCount)}`;
-  return sql`
+const scan = compiled<Record<string, unknown>, [string | null, ...CountColumns], [Filter, number]>(
+  (_, filter, termCount) => {
+    const shift = sql.raw(String(10 ** rankDigits(termCount)));
+    const hit = sql`${projects.seq} * ${shift} + ${rankOfTerms(termCount)}`;
+    return sql`
     select group_concat(${hit}) filter (where ${FILTER_CONDITIONS[filter]}) || ',', ${countColumns}
     from ${projects} indexed by projects_search
     where ${untrashed} and ${holdsTerms(termCount)}`;
-});
+  },
+);
 
-const selectInOrder = compiled<[number], SummaryRow>(
-  (termCount) => sql`
+const selectInOrder = compiled<Record<string, unknown>, SummaryRow, [number]>(
+  (_, termCount) => sql`
     select ${summaryColumn(termCount)}
     from json_each(${sql.placeholder('seqs')}) as wanted
     cross join ${projects} on ${projects.seq} = wanted.value
@@ -60,8 +62,8 @@ export async function readRankedPage(
   page: Page,
 ) {
   const values = { ...currentTime(), ...termValues(terms) };
-  const [[hits, ...counts] = [null, 0, 0, 0, 0]] = await scan(run, [filter, terms.length], values);
+  const [[hits, ...counts] = [null, 0, 0, 0, 0]] = await scan(run, values, filter, terms.length);
   const seqs = hits && `[${cutPage(hits, terms.length, page).join()}]`;
-  const rows = seqs ? await selectInOrder(run, [terms.length], { ...values, seqs }) : [];
+  const rows = seqs ? await selectInOrder(run, { ...values, seqs }, terms.length) : [];
   return { rows: toSummaries(rows), counts: toCounts(counts) };
 }

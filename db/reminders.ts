@@ -1,8 +1,8 @@
 import { eq, isNotNull, sql } from 'drizzle-orm';
 
-import type { Database } from './database';
+import type { Database } from './connection/database';
 import { projects } from './schema';
-import { compiled } from './statements';
+import { compiled } from './connection/compiled';
 
 /** What a reminder says about its project. */
 export type ReminderSubject = { name: string; clientName: string | null; deadline: string };
@@ -17,37 +17,37 @@ const reminderColumn = sql`json_object(
 
 const toReminders = (rows: [string][]) => rows.map(([json]) => JSON.parse(json) as StoredReminder);
 
-const selectUpcoming = compiled<[], [string]>(
+const selectUpcoming = compiled<Record<string, unknown>, [string], []>(
   () => sql`
-    select ${reminderColumn} from ${projects} where ${projects.remindAt} > ${sql.placeholder('after')}
+    select ${reminderColumn} from ${projects} where ${projects.completedAt} is null and ${projects.deletedAt} is null and ${projects.remindAt} > ${sql.placeholder('after')}
     order by ${projects.remindAt}, ${projects.seq} limit ${sql.placeholder('limit')}`,
 );
 
-const selectAtTimes = compiled<[], [projectId: string, fireAt: number]>(
+const selectAtTimes = compiled<Record<string, unknown>, [projectId: string, fireAt: number], []>(
   () => sql`
     select ${projects.id}, ${projects.remindAt} from ${projects}
-    where ${projects.remindAt} in (select value from json_each(${sql.placeholder('times')}))`,
+    where ${projects.completedAt} is null and ${projects.deletedAt} is null and ${projects.remindAt} in (select value from json_each(${sql.placeholder('times')}))`,
 );
 
-const selectOne = compiled<[], [string]>(
+const selectOne = compiled<Record<string, unknown>, [string], []>(
   () =>
     sql`select ${reminderColumn} from ${projects} where ${projects.id} = ${sql.placeholder('id')}`,
 );
 
 /** The soonest reminders of unfinished, untrashed projects. */
 export async function readUpcomingReminders(database: Database, after: number, limit: number) {
-  return toReminders(await database.read(({ run }) => selectUpcoming(run, [], { after, limit })));
+  return toReminders(await database.read(({ run }) => selectUpcoming(run, { after, limit })));
 }
 
 /** Which unfinished, untrashed projects have a reminder at any of `times`. */
 export async function readRemindersAt(database: Database, times: number[]) {
   const values = { times: JSON.stringify(times) };
-  const rows = await database.read(({ run }) => selectAtTimes(run, [], values));
+  const rows = await database.read(({ run }) => selectAtTimes(run, values));
   return rows.map(([projectId, fireAt]) => ({ projectId, fireAt }));
 }
 
 export async function readReminderSubject(database: Database, id: string) {
-  const rows = await database.read(({ run }) => selectOne(run, [], { id }));
+  const rows = await database.read(({ run }) => selectOne(run, { id }));
   const subject: ReminderSubject | undefined = toReminders(rows)[0];
   return subject;
 }

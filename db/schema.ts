@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { PRIORITIES } from '@/libs/project';
+import { PRIORITIES, SORTS } from '@/libs/project';
 import { SIGNATURE_PARTS, type SignaturePart } from '@/libs/search/signature';
 
 export const categories = sqliteTable('categories', {
@@ -18,6 +18,7 @@ export function bySignaturePart<Value>(valueOf: (part: SignaturePart) => Value) 
 }
 
 const untrashed = sql`deleted_at is null`;
+const reminded = sql`completed_at is null and deleted_at is null and remind_at is not null`;
 
 export const projects = sqliteTable(
   'projects',
@@ -31,6 +32,10 @@ export const projects = sqliteTable(
     priority: text('priority', { enum: PRIORITIES }).notNull(),
     deadline: text('deadline').notNull(),
     reminderOffsetMin: integer('reminder_offset_min'),
+    /** When the reminder rings, in epoch milliseconds: decided when the deadline or offset changes. */
+    remindAt: integer('remind_at'),
+    /** The last `remindAt` that came while the reminder was set on the device. */
+    remindedAt: integer('reminded_at'),
     notificationId: text('notification_id'),
     completedAt: text('completed_at'),
     deletedAt: text('deleted_at'),
@@ -49,10 +54,6 @@ export const projects = sqliteTable(
     done: integer('done').generatedAlwaysAs(sql`completed_at is not null`),
     priorityOrder: integer('priority_order').generatedAlwaysAs(
       sql`case priority when 'urgent' then 0 when 'high' then 1 else 2 end`,
-    ),
-    /** Epoch milliseconds; null when there is nothing to remind of. */
-    remindAt: integer('remind_at').generatedAlwaysAs(
-      sql`case when completed_at is null and deleted_at is null then (unixepoch(deadline) - reminder_offset_min * 60) * 1000 end`,
     ),
     /** All four fields. A query never holds a line break, so no match spans two. */
     searchText: text('search_text').generatedAlwaysAs(
@@ -79,9 +80,11 @@ export const projects = sqliteTable(
         .on(table.deletedAt)
         .where(sql`deleted_at is not null`),
       index('projects_by_category').on(table.categoryId),
-      index('projects_by_reminder')
-        .on(table.remindAt)
-        .where(sql`remind_at is not null`),
+      index('projects_by_reminder').on(table.remindAt).where(reminded),
+      index('projects_in_summary').on(table.deadline).where(reminded),
+      index('projects_by_client')
+        .on(table.clientName, table.updatedAt)
+        .where(sql`deleted_at is null and client_name is not null`),
       index('projects_by_notification')
         .on(table.notificationId)
         .where(sql`notification_id is not null`),
@@ -97,4 +100,23 @@ export const settings = sqliteTable('settings', {
   defaultReminderOffsetMin: integer('default_reminder_offset_min').default(1440),
   permissionAsked: integer('permission_asked', { mode: 'boolean' }).notNull().default(false),
   exactAlarmsOffered: integer('exact_alarms_offered', { mode: 'boolean' }).notNull().default(false),
+  /** A refusal, not the person, switched reminders off. So permission brings them back. */
+  offByRefusal: integer('off_by_refusal', { mode: 'boolean' }).notNull().default(false),
+  summaryEnabled: integer('summary_enabled', { mode: 'boolean' }).notNull().default(true),
+  /** When the summary of each local date was set to ring, so that a trip repeats no date. */
+  summaryTimes: text('summary_times', { mode: 'json' })
+    .$type<Record<string, number>>()
+    .notNull()
+    .default({}),
+  sort: text('sort', { enum: SORTS }).notNull().default('deadline'),
+  /** Text that was deleted forever may still lie in the file. */
+  wipePending: integer('wipe_pending', { mode: 'boolean' }).notNull().default(false),
+});
+
+/** What each open editor has changed. No foreign key: with one, SQLite cannot clear it by the page. */
+export const drafts = sqliteTable('drafts', {
+  /** In the order that the editors were opened. */
+  id: integer('id').primaryKey(),
+  projectId: text('project_id'),
+  changes: text('changes', { mode: 'json' }).notNull(),
 });

@@ -1,4 +1,4 @@
-import type { Database } from './database';
+import type { Database } from './connection/database';
 import { settings } from './schema';
 
 export type Settings = Omit<typeof settings.$inferSelect, 'id' | 'schemaVersion'>;

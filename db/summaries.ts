@@ -1,7 +1,9 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import type { ListedProject } from '@/libs/listing';
 import type { ProjectSummary } from '@/libs/project';
 
+import { jsonObject } from './connection/json';
 import { status } from './filters';
 import { categories, projects } from './schema';
 import { matchedNotes } from './terms';
@@ -16,19 +18,22 @@ export type SummaryRow = [json: string];
 export const categoryName = sql`(
   select ${categories.name} from ${categories} where ${categories.id} = ${projects.categoryId})`;
 
-/** A list row as JSON: one value to carry out of SQLite, which the engine parses natively. */
+export const summaryFields: Record<keyof ProjectSummary, SQLWrapper> = {
+  id: projects.id,
+  name: projects.name,
+  clientName: projects.clientName,
+  categoryName,
+  priority: projects.priority,
+  deadline: projects.deadline,
+  status,
+};
+
+export type SearchedSummary = Omit<ListedProject, 'group' | 'terms'>;
+
 export function summaryColumn(termCount: number): SQL {
-  return sql`json_object(
-    'id', ${projects.id},
-    'name', ${projects.name},
-    'clientName', ${projects.clientName},
-    'categoryName', ${categoryName},
-    'priority', ${projects.priority},
-    'deadline', ${projects.deadline},
-    'status', ${status},
-    'matchedNotes', ${matchedNotes(termCount)})`;
+  return jsonObject<SearchedSummary>({ ...summaryFields, matchedNotes: matchedNotes(termCount) });
 }
 
-export function toSummaries(rows: SummaryRow[]): ProjectSummary[] {
-  return rows.map((row) => JSON.parse(row[0]) as ProjectSummary);
+export function toSummaries(rows: SummaryRow[]): SearchedSummary[] {
+  return rows.map((row) => JSON.parse(row[0]) as SearchedSummary);
 }

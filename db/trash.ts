@@ -2,7 +2,7 @@ import { and, count, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import { Refusal } from '@/libs/refusal';
 
-import type { Database } from './database';
+import type { Database } from './connection/database';
 import { untrashed } from './filters';
 import { projects } from './schema';
 import type { Page } from './summaries';

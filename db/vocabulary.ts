@@ -2,10 +2,10 @@ import { sql } from 'drizzle-orm';
 
 import { Vocabulary, WordSource } from '@/libs/search/vocabulary';
 
-import type { Database } from './database';
+import type { Database } from './connection/database';
 import { untrashed } from './filters';
 import { projects } from './schema';
-import { compiled } from './statements';
+import { compiled } from './connection/compiled';
 
 // A slice is split into words in one go, so its size bounds how long the JS thread is held.
 const SLICE_BYTES = 16_000;
@@ -13,7 +13,7 @@ const SLICE_ROWS = 100;
 
 type Slice = [lastSeq: number | null, namesAndClients: string, categories: string, notes: string];
 
-const selectSlice = compiled<[], Slice>(
+const selectSlice = compiled<Record<string, unknown>, Slice, []>(
   () => sql`
     select max(${projects.seq}),
       group_concat(replace(${projects.markedName}, char(1), '') || ' ' || ${projects.foldedClient}),
@@ -33,7 +33,7 @@ const selectSlice = compiled<[], Slice>(
 async function buildVocabulary(database: Database): Promise<Vocabulary> {
   const vocabulary = new Vocabulary();
   for (let after = 0; ;) {
-    const [slice] = await database.read(({ run }) => selectSlice(run, [], { after }));
+    const [slice] = await database.read(({ run }) => selectSlice(run, { after }));
     if (!slice || slice[0] === null) return vocabulary;
     vocabulary.add(slice[1], WordSource.nameOrClient);
     vocabulary.add(slice[2], WordSource.category);

@@ -156,6 +156,6 @@ test('11. Offline', async ({ app, context }) => {
 test('12. Category in use', async ({ app }) => {
   await app.open('/settings', [{ name: 'Logo', category: 'Design', trashed: true }]);
   await app.button('Delete Design').click();
-  await expect(app.text('Used by 1 project, 1 in Trash')).toBeVisible();
+  await expect(app.text("Can't delete: 1 project uses it (1 in Trash)")).toBeVisible();
   await expect(app.button('Rename Design')).toBeVisible();
 });

@@ -24,32 +24,52 @@ function format(instant: Instant, locale: string, options: Intl.DateTimeFormatOp
   return formatter.format(date.getTime() - date.getTimezoneOffset() * 60_000);
 }
 
-export function formatTime(instant: Instant, { locale, uses24Hours }: DateStyle): string {
-  const hourCycle = uses24Hours === null ? undefined : uses24Hours ? 'h23' : 'h12';
-  const hour = uses24Hours ? '2-digit' : 'numeric';
-  return format(instant, locale, { hour, minute: '2-digit', hourCycle });
+/** A deadline given only a date is at 23:59. */
+export function isEndOfDay(instant: Instant): boolean {
+  const date = new Date(instant);
+  return date.getHours() === 23 && date.getMinutes() === 59;
 }
 
-export function formatDayWithYear(instant: Instant, { locale }: DateStyle): string {
-  return format(instant, locale, { ...DAY, year: 'numeric' });
+/** Writes dates as they read on the day of `now`. */
+export function createDates(now: number, { locale, uses24Hours }: DateStyle) {
+  const daysUntil = (instant: Instant) => differenceInCalendarDays(instant, now);
+  const dayWithYear = (instant: Instant) => format(instant, locale, { ...DAY, year: 'numeric' });
+
+  function day(instant: Instant): string {
+    const isThisYear = new Date(instant).getFullYear() === new Date(now).getFullYear();
+    return isThisYear ? format(instant, locale, DAY) : dayWithYear(instant);
+  }
+
+  function time(instant: Instant): string {
+    const hourCycle = uses24Hours === null ? undefined : uses24Hours ? 'h23' : 'h12';
+    const hour = uses24Hours ? '2-digit' : 'numeric';
+    return format(instant, locale, { hour, minute: '2-digit', hourCycle });
+  }
+
+  return {
+    now,
+    uses24Hours,
+    /** Counted in local calendar days; negative for the past. */
+    daysUntil,
+    dayWithYear,
+    time,
+
+    /** "Sat, Mar 6, 23:59", with the year when it is not this one. */
+    dateTime: (instant: Instant) => `${day(instant)}, ${time(instant)}`,
+
+    /** "Today, 17:00" or "Sat, Mar 6": the end of the day goes without saying. */
+    deadline(instant: Instant): string {
+      const name = NEAR_DAYS[daysUntil(instant)];
+      const date = name ? name.charAt(0).toUpperCase() + name.slice(1) : day(instant);
+      return isEndOfDay(instant) ? date : `${date}, ${time(instant)}`;
+    },
+
+    /** "today", "in 2 days" or "3 days ago". */
+    relativeDay(instant: Instant): string {
+      const days = daysUntil(instant);
+      return NEAR_DAYS[days] ?? (days > 0 ? `in ${days} days` : `${-days} days ago`);
+    },
+  };
 }
 
-/** "Sat, Mar 6, 23:59", with the year when it is not that of `now`. */
-export function formatDateTime(instant: Instant, now: number, style: DateStyle): string {
-  const isThisYear = new Date(instant).getFullYear() === new Date(now).getFullYear();
-  const day = isThisYear ? format(instant, style.locale, DAY) : formatDayWithYear(instant, style);
-  return `${day}, ${formatTime(instant, style)}`;
-}
-
-/** As `formatDateTime`, but "Today, 23:59" for the days that have a name. */
-export function formatDeadline(instant: Instant, now: number, style: DateStyle): string {
-  const day = NEAR_DAYS[differenceInCalendarDays(instant, now)];
-  if (!day) return formatDateTime(instant, now, style);
-  return `${day.charAt(0).toUpperCase()}${day.slice(1)}, ${formatTime(instant, style)}`;
-}
-
-/** "today", "in 2 days" or "3 days ago", counted in local calendar days. */
-export function formatRelativeDay(instant: Instant, now: number): string {
-  const days = differenceInCalendarDays(instant, now);
-  return NEAR_DAYS[days] ?? (days > 0 ? `in ${days} days` : `${-days} days ago`);
-}
+export type Dates = ReturnType<typeof createDates>;

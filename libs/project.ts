@@ -13,6 +13,11 @@ export const FILTERS = ['all', 'completed', 'urgent', 'overdue'] as const;
 export type Filter = (typeof FILTERS)[number];
 export type Counts = Record<Filter, number>;
 
+export function byFilter<Value>(valueOf: (filter: Filter) => Value): Record<Filter, Value> {
+  const entries = FILTERS.map((filter) => [filter, valueOf(filter)]);
+  return Object.fromEntries(entries) as Record<Filter, Value>;
+}
+
 export const FILTER_LABELS: Record<Filter, string> = {
   all: 'All',
   completed: 'Completed',
@@ -49,7 +54,4 @@ export type Project = ProjectInput & {
 export type ProjectSummary = Pick<
   Project,
   'id' | 'name' | 'clientName' | 'categoryName' | 'priority' | 'deadline' | 'status'
-> & {
-  /** The notes, and the search term that was found only there. */
-  matchedNotes: { text: string; term: string } | null;
-};
+>;

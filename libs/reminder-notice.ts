@@ -1,5 +1,5 @@
-import { formatDateTime, type DateStyle } from './dates';
-import { reminderTime } from './reminder-offset';
+import type { Dates } from './dates';
+import { exactTime } from './reminder-time';
 
 export type ReminderFacts = {
   deadline: string | null;
@@ -20,12 +20,12 @@ function silent(text: string, tone: ReminderNotice['tone'] = 'warning'): Reminde
 export function describeReminder(
   facts: ReminderFacts,
   now: number,
-  style: DateStyle,
+  dates: Dates,
 ): ReminderNotice | null {
   if (facts.offsetMin === null) return null;
   if (facts.isTrashed) return silent('Will not ring: the project is in Trash', 'note');
   if (facts.isCompleted) return silent('Will not ring: the project is completed', 'note');
-  const fireAt = facts.deadline === null ? null : reminderTime(facts.deadline, facts.offsetMin);
+  const fireAt = facts.deadline === null ? null : exactTime(facts.deadline, facts.offsetMin);
   if (fireAt !== null && fireAt <= now) return silent('Reminder time has passed');
   if (facts.isBlocked) return silent('Will not ring: notifications are not allowed. See Settings.');
   if (!facts.remindersEnabled) return silent('Will not ring: reminders are off in Settings');
@@ -33,6 +33,6 @@ export function describeReminder(
   return {
     willRing: true,
     tone: 'note',
-    text: `Reminds you ${formatDateTime(fireAt, now, style)}`,
+    text: `Reminds you ${dates.dateTime(fireAt)}`,
   };
 }

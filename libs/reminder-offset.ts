@@ -10,7 +10,3 @@ export const REMINDER_CHOICES = [
 export function describeOffset(offsetMin: number | null): string {
   return REMINDER_CHOICES.find(({ value }) => value === offsetMin)?.label ?? '';
 }
-
-export function reminderTime(deadline: string, offsetMin: number): number {
-  return Date.parse(deadline) - offsetMin * 60_000;
-}

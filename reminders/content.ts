@@ -1,8 +1,8 @@
 import hash from '@emotion/hash';
 
-import type { Database } from '@/db/database';
+import type { Database } from '@/db/connection/database';
 import { readReminderSubject, type ReminderSubject } from '@/db/reminders';
-import { formatDateTime, type DateStyle } from '@/libs/dates';
+import { createDates, type DateStyle } from '@/libs/dates';
 
 import type { ContentLookup, ReminderContent } from './types';
 
@@ -26,7 +26,7 @@ function identify(slot: Slot, title: string, body: string): ReminderContent {
 
 export function projectContent(slot: Slot, subject: ReminderSubject, style: DateStyle) {
   // No "tomorrow": the text may sit in the tray for days.
-  const due = `Due ${formatDateTime(subject.deadline, slot.fireAt, style)}`;
+  const due = `Due ${createDates(slot.fireAt, style).dateTime(subject.deadline)}`;
   return identify(slot, subject.name, subject.clientName ? `${subject.clientName} · ${due}` : due);
 }
 

@@ -1,4 +1,4 @@
-import type { Database } from '@/db/database';
+import type { Database } from '@/db/connection/database';
 import { recordNotificationIds } from '@/db/reminders';
 import type { DateStyle } from '@/libs/dates';
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { Database } from '@/db/database';
+import type { Database } from '@/db/connection/database';
 import { readUpcomingReminders } from '@/db/reminders';
 import { readSettings, updateSettings } from '@/db/settings';
 import type { DateStyle } from '@/libs/dates';

@@ -1,5 +1,5 @@
-import { seed } from '@/bench/seed';
-import { openDatabase } from '@/db/database';
+import { seed } from './sample/seed';
+import { openDatabase } from '@/db/connection/database';
 
 import { sqliteHost } from './node/sqlite';
 
@@ -72,3 +72,12 @@ export function watchSql(pattern) {
 
 export const numbered = (count, fields = () => ({})) =>
   Array.from({ length: count }, (_, index) => ({ name: `Project ${index}`, ...fields(index) }));
+
+/** One project in each state. */
+export const MIXED = [
+  { name: 'Done early', deadline: inDays(-9), completed: true, priority: 'urgent' },
+  { name: 'Late', deadline: inDays(-1), priority: 'high' },
+  { name: 'Rush', deadline: inDays(2), priority: 'urgent' },
+  { name: 'Soon', deadline: inMinutes(60) },
+  { name: 'Binned', deadline: inDays(-2), priority: 'urgent', trashed: true },
+];

@@ -8,7 +8,7 @@ import { NoProjects } from '@/components/projects/no-projects';
 import { IconButton } from '@/components/ui/button';
 import { screenStyles, TabScreen } from '@/components/ui/screen';
 import { ADD_BUTTON_CLEARANCE } from '@/constants/theme';
-import { useDashboard } from '@/hooks/use-dashboard';
+import { useDashboard } from '@/hooks/queries/use-dashboard';
 
 export default function DashboardScreen() {
   const dashboard = useDashboard();

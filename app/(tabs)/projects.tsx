@@ -1,11 +1,11 @@
 import { AddButton } from '@/components/projects/add-button';
-import { FilterChips } from '@/components/projects/filter-chips';
+import { FilterChips } from '@/components/search/filter-chips';
 import { ProjectList } from '@/components/projects/project-list';
-import { ResultCount } from '@/components/projects/result-count';
-import { SearchField } from '@/components/projects/search-field';
-import { SortMenu } from '@/components/projects/sort-menu';
+import { ResultCount } from '@/components/search/result-count';
+import { SearchField } from '@/components/search/search-field';
+import { SortMenu } from '@/components/search/sort-menu';
 import { TabScreen } from '@/components/ui/screen';
-import { useProjectList } from '@/hooks/use-project-list';
+import { useProjectList } from '@/hooks/queries/use-project-list';
 
 export default function ProjectsScreen() {
   const { loaded, loadMore } = useProjectList();

@@ -1,7 +1,7 @@
 import { EmptyTrashButton } from '@/components/trash/empty-trash-button';
 import { TrashList } from '@/components/trash/trash-list';
 import { TabScreen } from '@/components/ui/screen';
-import { useTrash } from '@/hooks/use-trash';
+import { useTrash } from '@/hooks/queries/use-trash';
 
 export default function TrashScreen() {
   const { loaded, loadMore } = useTrash();

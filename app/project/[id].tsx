@@ -6,7 +6,7 @@ import { MissingProject } from '@/components/detail/missing-project';
 import { ProjectFacts } from '@/components/detail/project-facts';
 import { TextButton } from '@/components/ui/button';
 import { screenStyles, StackScreen } from '@/components/ui/screen';
-import { useProject } from '@/hooks/use-project';
+import { useProject } from '@/hooks/queries/use-project';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
 

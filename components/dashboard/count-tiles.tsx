@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { showFilterAtom } from '@/hooks/list-state';
+import { showFilterAtom } from '@/hooks/state/list';
 import type { Counts } from '@/libs/project';
 
 const TILES = [

@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 
 import { openProject } from '@/components/projects/navigation';
@@ -8,12 +7,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Heading, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { todayAtom } from '@/hooks/clock';
-import { formatRelativeDay } from '@/libs/dates';
+import { useDates } from '@/hooks/state/use-dates';
 import type { ProjectSummary } from '@/libs/project';
 
 export function DueSoon({ projects }: { projects: ProjectSummary[] }) {
-  const today = useAtomValue(todayAtom);
+  const dates = useDates();
   if (projects.length === 0) {
     return (
       <EmptyState
@@ -47,7 +45,7 @@ export function DueSoon({ projects }: { projects: ProjectSummary[] }) {
           </View>
           <View style={styles.timing}>
             <Text variant="detail" style={styles.relativeDay}>
-              {formatRelativeDay(deadline, today)}
+              {dates.relativeDay(deadline)}
             </Text>
             <PriorityLabel priority={priority} />
           </View>

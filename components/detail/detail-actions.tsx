@@ -7,7 +7,7 @@ import { goBack } from '@/components/ui/screen';
 import { showWriteFailure } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { useWrites } from '@/hooks/use-writes';
+import { useWrites } from '@/hooks/queries/use-writes';
 import type { Project } from '@/libs/project';
 
 export function DetailActions({ project }: { project: Project }) {

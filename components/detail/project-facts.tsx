@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 
 import { PriorityLabel } from '@/components/projects/priority-label';
@@ -6,19 +5,16 @@ import { Card, cardStyles, Section } from '@/components/ui/card';
 import { Message } from '@/components/ui/message';
 import { Heading, Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { todayAtom } from '@/hooks/clock';
-import { dateStyleAtom } from '@/hooks/date-style';
-import { useReminderNotice } from '@/hooks/use-reminder-notice';
-import { formatDateTime, formatRelativeDay } from '@/libs/dates';
+import { useReminderNotice } from '@/hooks/runtime/use-reminder-notice';
+import { useDates } from '@/hooks/state/use-dates';
 import type { Project } from '@/libs/project';
 import { describeOffset } from '@/libs/reminder-offset';
 
 import { StatusBadge } from './status-badge';
 
 export function ProjectFacts({ project }: { project: Project }) {
-  const today = useAtomValue(todayAtom);
-  const style = useAtomValue(dateStyleAtom);
-  const when = (instant: string) => formatDateTime(instant, today, style);
+  const dates = useDates();
+  const when = (instant: string) => dates.dateTime(instant);
   const { status, deadline, reminderOffsetMin, completedAt, deletedAt } = project;
   const notice = useReminderNotice(deadline, reminderOffsetMin, project);
 
@@ -31,8 +27,8 @@ export function ProjectFacts({ project }: { project: Project }) {
         </Heading>
         <Text color={status === 'overdue' ? 'danger' : 'secondary'}>
           {completedAt
-            ? `Completed ${formatRelativeDay(completedAt, today)}`
-            : `${status === 'overdue' ? 'Was due' : 'Due'} ${formatRelativeDay(deadline, today)}`}
+            ? `Completed ${dates.relativeDay(completedAt)}`
+            : `${status === 'overdue' ? 'Was due' : 'Due'} ${dates.relativeDay(deadline)}`}
         </Text>
       </View>
       <View style={styles.summary}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/field';
 import { spacing } from '@/constants/theme';
-import { useCategories } from '@/hooks/use-categories';
+import { useCategories } from '@/hooks/queries/use-categories';
 import { fold } from '@/libs/search/fold';
 
 // Typing narrows the chips, so a longer list is still in reach.

@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
@@ -8,9 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
-import { todayAtom } from '@/hooks/clock';
-import { dateStyleAtom } from '@/hooks/date-style';
-import { formatDayWithYear, formatTime } from '@/libs/dates';
+import { useDates } from '@/hooks/state/use-dates';
 import { fromFields, toDateField, toTimeField } from '@/libs/draft';
 
 import type { DeadlineInputsProps } from './deadline-inputs.types';
@@ -18,8 +15,8 @@ import type { DeadlineInputsProps } from './deadline-inputs.types';
 type Mode = 'date' | 'time';
 
 export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInputsProps) {
-  const style = useAtomValue(dateStyleAtom);
-  const today = new Date(useAtomValue(todayAtom));
+  const dates = useDates();
+  const today = new Date(dates.now);
   const [expanded, setExpanded] = useState<Mode | null>(null);
   const value = fromFields(date || toDateField(today), time);
 
@@ -30,7 +27,7 @@ export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInpu
   function open(mode: Mode) {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
-      const is24Hour = style.uses24Hours ?? undefined;
+      const is24Hour = dates.uses24Hours ?? undefined;
       return DateTimePickerAndroid.open({ mode, value, is24Hour, onValueChange: pick(mode) });
     }
     // The calendar opens with today selected, and reports no tap on the selected day.
@@ -38,8 +35,8 @@ export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInpu
     setExpanded(expanded === mode ? null : mode);
   }
 
-  const dateText = date ? formatDayWithYear(value, style) : 'Choose a date';
-  const timeText = formatTime(value, style);
+  const dateText = date ? dates.dayWithYear(value) : 'Choose a date';
+  const timeText = dates.time(value);
 
   return (
     <>

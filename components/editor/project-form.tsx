@@ -13,8 +13,8 @@ import { Field, TextField } from '@/components/ui/field';
 import { Message } from '@/components/ui/message';
 import { goBack, screenStyles, StackScreen } from '@/components/ui/screen';
 import { colors, spacing } from '@/constants/theme';
-import { nowAtom } from '@/hooks/clock';
-import { showFilterAtom } from '@/hooks/list-state';
+import { nowAtom } from '@/hooks/state/now';
+import { showFilterAtom } from '@/hooks/state/list';
 import { deadlineOf, type DraftErrors } from '@/libs/draft';
 import type { Project } from '@/libs/project';
 

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Message } from '@/components/ui/message';
-import { useReminderNotice } from '@/hooks/use-reminder-notice';
+import { useReminderNotice } from '@/hooks/runtime/use-reminder-notice';
 import type { Project } from '@/libs/project';
 import { REMINDER_CHOICES } from '@/libs/reminder-offset';
 

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useWrites } from '@/hooks/use-writes';
+import { useWrites } from '@/hooks/queries/use-writes';
 import {
   blankDraft,
   checkDraft,

@@ -5,16 +5,16 @@ import { StyleSheet } from 'react-native';
 import { PagedList } from '@/components/ui/paged-list';
 import { Heading } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import type { ProjectList as LoadedList } from '@/hooks/use-project-list';
-import type { ProjectSummary } from '@/libs/project';
+import type { ProjectList as LoadedList } from '@/hooks/queries/use-project-list';
+import type { SearchedSummary } from '@/db/summaries';
 
-import { NoMatches } from './no-matches';
+import { NoMatches } from '@/components/search/no-matches';
 import { NoProjects } from './no-projects';
 import { ProjectRow } from './project-row';
 import { useProjectActions } from './use-project-actions';
 
 type GroupHeading = { id: string; heading: string };
-type Item = ProjectSummary | GroupHeading;
+type Item = SearchedSummary | GroupHeading;
 
 const COMPLETED: GroupHeading = { id: 'completed', heading: 'Completed' };
 const CLOSE_MATCHES: GroupHeading = { id: 'close', heading: 'Close matches' };

@@ -1,29 +1,22 @@
-import { useAtomValue } from 'jotai';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { todayAtom } from '@/hooks/clock';
-import { dateStyleAtom } from '@/hooks/date-style';
-import { formatDeadline } from '@/libs/dates';
-import type { ProjectSummary } from '@/libs/project';
+import { useDates } from '@/hooks/state/use-dates';
+import type { SearchedSummary } from '@/db/summaries';
 import { excerpt } from '@/libs/search/highlight';
 
-import { Highlighted } from './highlighted';
+import { Highlighted } from '@/components/search/highlighted';
 import { PriorityLabel } from './priority-label';
 
 const NAME_COLORS = { active: 'text', overdue: 'danger', completed: 'secondary' } as const;
 
-type Props = { project: ProjectSummary; terms: readonly string[] };
+type Props = { project: SearchedSummary; terms: readonly string[] };
 
 export const ProjectRowText = memo(function ProjectRowText({ project, terms }: Props) {
   const { name, clientName, categoryName, matchedNotes, status } = project;
-  const deadline = formatDeadline(
-    project.deadline,
-    useAtomValue(todayAtom),
-    useAtomValue(dateStyleAtom),
-  );
+  const deadline = useDates().deadline(project.deadline);
   // During a search nothing is cut short, since the match could be in the part that is cut.
   const lines = terms.length > 0 ? undefined : 2;
 

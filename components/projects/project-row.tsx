@@ -5,14 +5,14 @@ import { cardStyles } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
-import type { ProjectSummary } from '@/libs/project';
+import type { SearchedSummary } from '@/db/summaries';
 
 import { openProject } from './navigation';
 import { ProjectRowText } from './project-row-text';
 import { SwipeRow } from './swipe-row';
 import type { ProjectActions } from './use-project-actions';
 
-type Props = { project: ProjectSummary; terms: readonly string[]; actions: ProjectActions };
+type Props = { project: SearchedSummary; terms: readonly string[]; actions: ProjectActions };
 
 export const ProjectRow = memo(function ProjectRow({ project, terms, actions }: Props) {
   const isCompleted = project.status === 'completed';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Platform } from 'react-native';
 
 import { showSnackbar, showWriteFailure } from '@/components/ui/snackbar';
-import { useWrites } from '@/hooks/use-writes';
+import { useWrites } from '@/hooks/queries/use-writes';
 import type { ProjectSummary } from '@/libs/project';
 
 type Target = Pick<ProjectSummary, 'id' | 'name' | 'status'>;

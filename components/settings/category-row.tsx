@@ -7,7 +7,7 @@ import { Message } from '@/components/ui/message';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { Category } from '@/db/categories';
-import { useWrites } from '@/hooks/use-writes';
+import { useWrites } from '@/hooks/queries/use-writes';
 import { describeWriteFailure } from '@/libs/refusal';
 
 export function CategoryRow({ category: { id, name } }: { category: Category }) {

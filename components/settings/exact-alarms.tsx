@@ -1,9 +1,9 @@
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { showSnackbar, showWriteFailure } from '@/components/ui/snackbar';
-import { useServices } from '@/hooks/services';
-import { useReminderStatus } from '@/hooks/use-reminders';
-import { useSettings } from '@/hooks/use-settings';
-import { useWrites } from '@/hooks/use-writes';
+import { useServices } from '@/hooks/runtime/services';
+import { useReminderStatus } from '@/hooks/runtime/use-reminders';
+import { useSettings } from '@/hooks/queries/use-settings';
+import { useWrites } from '@/hooks/queries/use-writes';
 import { useState } from 'react';
 
 import { Banner } from './banner';

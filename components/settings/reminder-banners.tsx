@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
-import { useServices } from '@/hooks/services';
-import { useReminderStatus } from '@/hooks/use-reminders';
+import { useServices } from '@/hooks/runtime/services';
+import { useReminderStatus } from '@/hooks/runtime/use-reminders';
 
 import { Banner } from './banner';
 import { ExactAlarmsBanner } from './exact-alarms';

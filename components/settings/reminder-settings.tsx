@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 
@@ -11,12 +10,10 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
 import type { Settings } from '@/db/settings';
-import { todayAtom } from '@/hooks/clock';
-import { dateStyleAtom } from '@/hooks/date-style';
-import { useServices } from '@/hooks/services';
-import { useReminderStatus } from '@/hooks/use-reminders';
-import { useWrites } from '@/hooks/use-writes';
-import { formatDateTime } from '@/libs/dates';
+import { useServices } from '@/hooks/runtime/services';
+import { useReminderStatus } from '@/hooks/runtime/use-reminders';
+import { useWrites } from '@/hooks/queries/use-writes';
+import { useDates } from '@/hooks/state/use-dates';
 import { describeOffset, REMINDER_CHOICES } from '@/libs/reminder-offset';
 
 import { ReminderBanners } from './reminder-banners';
@@ -30,8 +27,7 @@ export function ReminderSettings({ settings }: { settings: Settings }) {
   const { reminders } = useServices();
   const { updateSettings } = useWrites();
   const { firstWaitingAt } = useReminderStatus();
-  const today = useAtomValue(todayAtom);
-  const style = useAtomValue(dateStyleAtom);
+  const dates = useDates();
   const [isChoosing, setChoosing] = useState(false);
 
   return (
@@ -63,7 +59,7 @@ export function ReminderSettings({ settings }: { settings: Settings }) {
       <Message tone="note">The default applies to new projects only.</Message>
       {firstWaitingAt !== null && (
         <Message tone="note">
-          {`Reminders are set until ${formatDateTime(firstWaitingAt, today, style)}. Later ones are added whenever you open the app.`}
+          {`Reminders are set until ${dates.dateTime(firstWaitingAt)}. Later ones are added whenever you open the app.`}
         </Message>
       )}
       {isChoosing && (

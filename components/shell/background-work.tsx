@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import { ExactAlarmsOffer } from '@/components/settings/exact-alarms';
 import { showSnackbar } from '@/components/ui/snackbar';
-import { useClock } from '@/hooks/clock';
-import { onRefreshFailure, refreshStored } from '@/hooks/query-client';
-import { useReminderLifecycle, useReminderStatus } from '@/hooks/use-reminders';
+import { useClock } from '@/hooks/runtime/use-clock';
+import { onRefreshFailure, refreshStored } from '@/hooks/queries/query-client';
+import { useReminderLifecycle, useReminderStatus } from '@/hooks/runtime/use-reminders';
 
 // Pushed on top of whatever is open, so a draft in the editor is still there on Back.
 function openFromReminder(id: string | null) {

@@ -7,7 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { fonts } from '@/constants/theme';
-import { ServicesContext, useLaunch } from '@/hooks/services';
+import { ServicesContext, useLaunch } from '@/hooks/runtime/services';
 
 import { ProblemScreen } from './problem-screen';
 

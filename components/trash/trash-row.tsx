@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 
 import { openProject } from '@/components/projects/navigation';
@@ -8,18 +7,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import type { TrashedProject } from '@/db/trash';
-import { todayAtom } from '@/hooks/clock';
-import { dateStyleAtom } from '@/hooks/date-style';
-import { formatDateTime } from '@/libs/dates';
+import { useDates } from '@/hooks/state/use-dates';
 
 type Props = { project: TrashedProject; onRestore: () => void; onDelete: () => void };
 
 export function TrashRow({ project, onRestore, onDelete }: Props) {
-  const deleted = formatDateTime(
-    project.deletedAt,
-    useAtomValue(todayAtom),
-    useAtomValue(dateStyleAtom),
-  );
+  const deleted = useDates().dateTime(project.deletedAt);
   return (
     <View testID="trash-row" style={[cardStyles.surface, styles.row]}>
       <Touchable style={styles.subject} onPress={() => openProject(project.id)}>

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { stored } from '@/test/data';
 import { sqliteHost } from '@/test/node/sqlite';
 
-import { openDatabase } from '../database';
+import { openDatabase } from '../connection/database';
 
 test('killed after any statement of a migration or a save, the file reopens whole', async () => {
   const root = sqliteHost.directory;

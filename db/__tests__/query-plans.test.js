@@ -2,7 +2,9 @@ import { FILTERS, SORTS } from '@/libs/project';
 import { NOW, numbered, openWith, watchSql } from '@/test/data';
 import { sqliteHost } from '@/test/node/sqlite';
 
-import { hasDeadlineBetween, readDashboard, readProjects } from '../lists';
+import { readDashboard } from '../dashboard';
+import { hasDeadlineBetween } from '../deadlines';
+import { readProjects } from '../lists';
 import { readRemindersAt, readUpcomingReminders, recordNotificationIds } from '../reminders';
 import { FIRST_PAGE } from '../summaries';
 import { readTrash } from '../trash';

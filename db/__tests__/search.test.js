@@ -1,5 +1,5 @@
 import { searchFully } from '@/bench/app-search';
-import { sampleProjects, sampleTypos } from '@/bench/sample-data';
+import { sampleProjects, sampleTypos } from '@/test/sample/projects';
 import { fold } from '@/libs/search/fold';
 import { inDays, numbered, openWith, fixTheClock, watchSql } from '@/test/data';
 

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { buildDatabase, installDatabase } from './database-file.mjs';
+import { buildDatabase, installDatabase } from '../../test/browser/database-file.mjs';
 
 /** Wednesday 3 March 2027, 10:00 in New York. */
 const NOW = new Date('2027-03-03T15:00:00Z');

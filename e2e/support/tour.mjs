@@ -49,6 +49,6 @@ export async function tour(app, visit) {
   await stop('settings', app.button('Rename Design'));
   await app.button('Delete Design').click();
   await app.button('Rename Development').click();
-  await stop('settings-categories', page.getByText(/^Used by/));
+  await stop('settings-categories', page.getByText(/^Can't delete/));
   await app.button('Back').click();
 }

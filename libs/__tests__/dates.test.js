@@ -1,4 +1,4 @@
-import { formatDateTime, formatDeadline, formatRelativeDay } from '../dates';
+import { createDates } from '../dates';
 
 const local = (text) => new Date(text).getTime();
 const US_24 = { locale: 'en-US', uses24Hours: true };
@@ -13,25 +13,25 @@ test.each([
   ['2027-03-02T00:10', '2027-03-01T23:50', 'yesterday'],
   ['2027-03-05T00:10', '2027-03-01T23:50', '4 days ago'],
 ])('at %s, %s is %s', (now, deadline, expected) => {
-  expect(formatRelativeDay(local(deadline), local(now))).toBe(expected);
+  expect(createDates(local(now), US_24).relativeDay(local(deadline))).toBe(expected);
 });
 
 test('dates follow the locale and the 12 or 24-hour setting', () => {
   const [instant, now] = [local('2027-03-06T00:05'), local('2027-01-01T12:00')];
-  expect(formatDateTime(instant, now, US_24)).toBe('Sat, Mar 6, 00:05');
-  expect(plain(formatDateTime(instant, now, { ...US_24, uses24Hours: false }))).toBe(
+  expect(createDates(now, US_24).dateTime(instant)).toBe('Sat, Mar 6, 00:05');
+  expect(plain(createDates(now, { ...US_24, uses24Hours: false }).dateTime(instant))).toBe(
     'Sat, Mar 6, 12:05 AM',
   );
-  expect(formatDateTime(instant, now, { locale: 'de-DE', uses24Hours: true })).toBe(
+  expect(createDates(now, { locale: 'de-DE', uses24Hours: true }).dateTime(instant)).toBe(
     'Sa., 6. März, 00:05',
   );
 });
 
 test('the year shows only when it is not this one', () => {
-  expect(formatDeadline(local('2028-01-05T09:00'), local('2027-12-30T12:00'), US_24)).toBe(
+  expect(createDates(local('2027-12-30T12:00'), US_24).deadline(local('2028-01-05T09:00'))).toBe(
     'Wed, Jan 5, 2028, 09:00',
   );
-  expect(formatDeadline(local('2028-01-01T09:00'), local('2027-12-31T12:00'), US_24)).toBe(
+  expect(createDates(local('2027-12-31T12:00'), US_24).deadline(local('2028-01-01T09:00'))).toBe(
     'Tomorrow, 09:00',
   );
 });

@@ -1,11 +1,11 @@
 // Drives the whole app as a person would, on real SQLite and the fake phone.
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
-import { AppState, Platform } from 'react-native';
+import { Alert, AppState, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { toast } from 'sonner-native';
 
-import { queryClient } from '@/hooks/query-client';
+import { queryClient } from '@/hooks/queries/query-client';
 
 import { NOW, openWith } from '../data';
 import { phone } from '../fakes/phone';
@@ -14,12 +14,19 @@ import { closeConnections } from '../node/sqlite';
 const appStateListeners = new Set();
 let app;
 
+/** The system alerts that are on screen, the top one last. */
+export const alerts = [];
+
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+  alerts.length = 0;
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((title, message, buttons) => alerts.push({ title, message, buttons }));
   jest.spyOn(console, 'error');
 });
 
@@ -78,6 +85,12 @@ export async function tapNotification(notification) {
 
 export async function tap(target) {
   await fireEvent.press(typeof target === 'string' ? screen.getByTestId(target) : target);
+  await settle();
+}
+
+export async function answer(label) {
+  const { onPress } = alerts.pop().buttons.find(({ text }) => text === label);
+  await act(() => onPress());
   await settle();
 }
 

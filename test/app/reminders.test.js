@@ -174,7 +174,7 @@ describe('with permission', () => {
       await app.swipe(ids.Pitch, -150);
       await app.tap('tab-trash');
       await app.press('Delete forever');
-      await app.tap('confirm-accept');
+      await app.answer('Delete forever');
       await app.tapNotification();
       expect(app.sees('This project no longer exists')).toBe(true);
     });

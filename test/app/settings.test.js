@@ -38,7 +38,7 @@ test('a rename may change only the case', async () => {
 
 test('a category can be deleted only once nothing uses it', async () => {
   await app.press('Delete Design');
-  expect(app.sees('Used by 2 projects, 1 in Trash')).toBe(true);
+  expect(app.sees("Can't delete: 2 projects use it (1 in Trash)")).toBe(true);
   await app.quit();
   await app.launch([], `/editor?id=${ids.Blog}`);
   await app.type('Category', '');

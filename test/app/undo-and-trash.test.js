@@ -74,7 +74,7 @@ describe('Undo', () => {
     await app.swipe(ids.Logo, -150);
     await app.tap('tab-trash');
     await app.press('Delete forever');
-    await app.tap('confirm-accept');
+    await app.answer('Delete forever');
     await app.press('Undo');
     expect([stored().length, app.sees('This project no longer exists')]).toEqual([1, true]);
   });
@@ -103,11 +103,11 @@ describe('Trash', () => {
 
   test('Empty Trash names the count, and waits for a yes', async () => {
     await app.press('Empty Trash');
-    expect(app.sees(/^2 projects will be deleted/)).toBe(true);
-    await app.tap('confirm-cancel');
+    expect(app.alerts[0].message).toMatch(/^2 projects will be deleted/);
+    await app.answer('Cancel');
     expect(stored()).toHaveLength(2);
     await app.press('Empty Trash');
-    await app.tap('confirm-accept');
+    await app.answer('Empty Trash');
     expect([stored(), app.sees('Trash is empty')]).toEqual([[], true]);
   });
 });

@@ -1,5 +1,5 @@
 // Migrates a new database and saves two projects, but is killed after the given statement.
-import { openDatabase } from '@/db/database';
+import { openDatabase } from '@/db/connection/database';
 import { createProject } from '@/db/projects';
 
 import { sqliteHost } from './sqlite';

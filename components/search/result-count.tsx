@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import type { ProjectList } from '@/hooks/queries/use-project-list';
+import { pluralize } from '@/libs/text';
+
+/** Tells screen readers what the chips show to the eye. */
+export function ResultCount({ list }: { list: ProjectList | undefined }) {
+  const text = list?.view.phrase
+    ? `${pluralize(list.total, 'result')} for ${list.view.phrase}`
+    : null;
+  useAnnouncement(text);
+  return (
+    <Text
+      testID="result-count"
+      aria-live="polite"
+      accessible={text !== null}
+      numberOfLines={1}
+      style={styles.unseen}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: 'transparent' },
+});

@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { readCategories } from '@/db/categories';
+
+import { STORED } from './query-client';
+import { useServices } from '../runtime/services';
+
+export function useCategories() {
+  const { database } = useServices();
+  return useQuery({ queryKey: [STORED, 'categories'], queryFn: () => readCategories(database) })
+    .data;
+}

@@ -1,0 +1,112 @@
+import { inDays, inMinutes, MIXED, NOW, numbered, stored, watchSql } from '../data';
+import * as app from './driver';
+
+const PAGE_READS = /json_object\(\s*'id'/;
+
+describe('Dashboard', () => {
+  test('Due soon has the next five active projects, and opens them', async () => {
+    const ids = await app.launch([
+      ...MIXED,
+      ...numbered(4, (index) => ({ deadline: inDays(5 + index) })),
+    ]);
+    const rows = app.screen.getAllByTestId('due-soon-row');
+    const expected = [
+      /^Soon.*today/,
+      /^Rush.*in 2 days.*Urgent/,
+      /^Project 0/,
+      /^Project 1/,
+      /^Project 2/,
+    ];
+    expect(rows).toHaveLength(5);
+    rows.forEach((row, index) => expect(row).toHaveTextContent(expected[index]));
+    await app.tap(rows[1]);
+    expect(app.pathname()).toBe(`/project/${ids.Rush}`);
+  });
+
+  test('with projects but none upcoming, it says so', async () => {
+    await app.launch(MIXED.slice(0, 2));
+    expect([app.sees('Nothing upcoming'), app.sees('No projects yet')]).toEqual([true, false]);
+  });
+
+  test('each tile lists as many rows as it counts, whatever was searched before', async () => {
+    await app.launch(MIXED, '/projects');
+    expect(await app.tileCounts()).toEqual({ total: 4, urgent: 1, completed: 1, overdue: 1 });
+    const expected = {
+      urgent: ['Rush'],
+      completed: ['Done early'],
+      overdue: ['Late'],
+      total: ['Late', 'Soon', 'Rush', 'Done early'],
+    };
+    for (const [tile, names] of Object.entries(expected)) {
+      await app.tap('tab-projects');
+      await app.search('soon');
+      await app.tap('tab-dashboard');
+      await app.tap(`tile-${tile}`);
+      expect(app.rowNames()).toEqual(names);
+      expect(app.field('Search projects')).toHaveDisplayValue('');
+    }
+  });
+});
+
+describe('time', () => {
+  test('a minute tick reads rows only when a deadline has passed', async () => {
+    await app.launch([{ name: 'Pitch', deadline: inMinutes(3) }], '/projects');
+    const reads = watchSql(PAGE_READS);
+    await app.passMinutes(2);
+    expect(reads).toEqual([]);
+    await app.passMinutes(1);
+    expect(app.row('Pitch')).toHaveTextContent(/Overdue · Today, 10:03/);
+  });
+
+  test('a foreground catches up with the clock, forwards or back', async () => {
+    await app.launch([{ name: 'Pitch', deadline: inDays(1) }]);
+    for (const [time, overdue] of [
+      [inDays(2), 1],
+      [NOW, 0],
+    ]) {
+      await app.setAppState('background');
+      jest.setSystemTime(new Date(time));
+      await app.setAppState('active');
+      expect((await app.tileCounts()).overdue).toBe(overdue);
+    }
+  });
+
+  test('"tomorrow" becomes "today" at midnight', async () => {
+    jest.setSystemTime(new Date('2027-03-03T23:59:00'));
+    await app.launch([{ name: 'Pitch', deadline: inDays(1) }]);
+    expect(app.sees('tomorrow')).toBe(true);
+    await app.passMinutes(1);
+    expect(app.sees('today')).toBe(true);
+  });
+});
+
+test('Detail shows every field, and the data outlives a relaunch', async () => {
+  await app.launch();
+  await app.create({
+    name: 'Logo',
+    client: 'Acme',
+    category: 'Design',
+    priority: 'high',
+    date: inDays(3),
+    notes: 'Blue\nBold',
+  });
+  const [{ id }] = stored();
+  await app.quit();
+  await app.launch([], `/project/${id}`);
+  const shown = [
+    'Logo',
+    'Acme',
+    'Design',
+    'High',
+    'Sat, Mar 6, 23:59',
+    '1 day before',
+    'Wed, Mar 3, 10:00',
+    'Blue\nBold',
+    'Active',
+  ];
+  expect(shown.filter((text) => !app.sees(text))).toEqual([]);
+  await app.passMinutes(5);
+  await app.press('Mark complete');
+  expect(app.screen.getByTestId('status-badge')).toHaveTextContent('Completed');
+  expect(app.sees('Wed, Mar 3, 10:05')).toBe(true);
+});

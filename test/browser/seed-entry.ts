@@ -1,0 +1,3 @@
+export { sampleProjects } from '../sample/projects';
+export { createSeededFile } from '../sample/seed';
+export { closeConnections } from '../node/sqlite';
