@@ -6,37 +6,45 @@ import { createProject, setCompleted, undoCompletion, updateProject } from '@/db
 import { updateSettings } from '@/db/settings';
 import { deleteForever, emptyTrash, moveToTrash, restoreProject } from '@/db/trash';
 
+import { useServices, type Services } from '../runtime/services';
 import { refreshStored } from './query-client';
-import { useServices } from '../runtime/services';
 
-/** Every write takes one path: its transaction, then fresh screens, then a reminder pass. */
+type Write<Args extends unknown[], Result> = (database: Database, ...args: Args) => Promise<Result>;
+
+/** The path of a change that screens show: its transaction, fresh screens, then a reminder pass. */
+function throughPath<Args extends unknown[], Result>(
+  { database, reminders }: Services,
+  write: Write<Args, Result>,
+) {
+  return async (...args: Args) => {
+    const result = await write(database, ...args);
+    await refreshStored();
+    void reminders.afterWrite();
+    return result;
+  };
+}
+
+export function useWrite<Args extends unknown[], Result>(write: Write<Args, Result>) {
+  const services = useServices();
+  return useMemo(() => throughPath(services, write), [services, write]);
+}
+
 export function useWrites() {
-  const { database, vocabulary, reminders } = useServices();
-
-  return useMemo(() => {
-    function through<Args extends unknown[], Result>(
-      write: (database: Database, ...args: Args) => Promise<Result>,
-    ) {
-      return async (...args: Args) => {
-        const result = await write(database, ...args);
-        vocabulary.forget();
-        await refreshStored();
-        void reminders.afterWrite();
-        return result;
-      };
-    }
-    return {
-      createProject: through(createProject),
-      updateProject: through(updateProject),
-      setCompleted: through(setCompleted),
-      undoCompletion: through(undoCompletion),
-      moveToTrash: through(moveToTrash),
-      restoreProject: through(restoreProject),
-      deleteForever: through(deleteForever),
-      emptyTrash: through(emptyTrash),
-      renameCategory: through(renameCategory),
-      deleteCategory: through(deleteCategory),
-      updateSettings: through(updateSettings),
-    };
-  }, [database, vocabulary, reminders]);
+  const services = useServices();
+  return useMemo(
+    () => ({
+      createProject: throughPath(services, createProject),
+      updateProject: throughPath(services, updateProject),
+      setCompleted: throughPath(services, setCompleted),
+      undoCompletion: throughPath(services, undoCompletion),
+      moveToTrash: throughPath(services, moveToTrash),
+      restoreProject: throughPath(services, restoreProject),
+      deleteForever: throughPath(services, deleteForever),
+      emptyTrash: throughPath(services, emptyTrash),
+      renameCategory: throughPath(services, renameCategory),
+      deleteCategory: throughPath(services, deleteCategory),
+      updateSettings: throughPath(services, updateSettings),
+    }),
+    [services],
+  );
 }
