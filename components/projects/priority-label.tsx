@@ -6,12 +6,14 @@ import { PRIORITY_LABELS, type Priority } from '@/libs/project';
 
 const PRIORITY_COLORS = { normal: 'secondary', high: 'high', urgent: 'warning' } as const;
 
-export function PriorityLabel({ priority }: { priority: Priority }) {
-  const color = PRIORITY_COLORS[priority];
+type Props = { priority: Priority; isDimmed?: boolean };
+
+export function PriorityLabel({ priority, isDimmed = false }: Props) {
+  const color = isDimmed ? 'placeholder' : PRIORITY_COLORS[priority];
   return (
     <View style={styles.label}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-      <Text variant="caption" color={color}>
+      <Text variant={isDimmed ? 'detail' : 'caption'} color={color}>
         {PRIORITY_LABELS[priority]}
       </Text>
     </View>

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { PagedList } from '@/components/ui/paged-list';
 import { Heading } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import type { ProjectList as LoadedList } from '@/hooks/queries/use-project-list';
-import type { SearchedSummary } from '@/db/summaries';
+import type { LoadedList } from '@/hooks/queries/use-project-list';
+import type { ListedProject } from '@/libs/listing';
 
 import { NoMatches } from '@/components/search/no-matches';
 import { NoProjects } from './no-projects';
@@ -14,13 +14,11 @@ import { ProjectRow } from './project-row';
 import { useProjectActions } from './use-project-actions';
 
 type GroupHeading = { id: string; heading: string };
-type Item = SearchedSummary | GroupHeading;
+type Item = ListedProject | GroupHeading;
 
 const COMPLETED: GroupHeading = { id: 'completed', heading: 'Completed' };
-const CLOSE_MATCHES: GroupHeading = { id: 'close', heading: 'Close matches' };
 
-function toItems({ view, rows, close }: LoadedList): Item[] {
-  if (close?.rows.length) return [CLOSE_MATCHES, ...close.rows];
+function toItems({ view, rows }: LoadedList): Item[] {
   const isGrouped =
     view.filter === 'all' && (view.order === 'deadline' || view.order === 'priority');
   const start = isGrouped ? rows.findIndex((row) => row.status === 'completed') : -1;
@@ -33,12 +31,11 @@ export function ProjectList({ list, loadMore }: { list: LoadedList; loadMore: ()
   const listRef = useRef<FlashListRef<Item>>(null);
   const actions = useProjectActions();
   const items = useMemo(() => toItems(list), [list]);
-  const { view, counts, total } = list;
-  const terms = list.close?.terms ?? view.terms;
+  const { view, countInAll, total } = list;
 
   useLayoutEffect(
     () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-    [view.key],
+    [list.key],
   );
 
   const renderItem = useCallback(
@@ -48,13 +45,17 @@ export function ProjectList({ list, loadMore }: { list: LoadedList; loadMore: ()
           {item.heading}
         </Heading>
       ) : (
-        <ProjectRow project={item} terms={terms} actions={actions} />
+        <ProjectRow project={item} actions={actions} />
       ),
-    [terms, actions],
+    [actions],
   );
 
-  const hasNoProjects = counts.all === 0 && view.phrase === '';
-  const emptyState = hasNoProjects ? <NoProjects title="No projects" /> : <NoMatches list={list} />;
+  const hasNoProjects = countInAll === 0 && view.phrase === '';
+  const emptyState = hasNoProjects ? (
+    <NoProjects title="No projects" />
+  ) : (
+    <NoMatches countInAll={countInAll} />
+  );
 
   return (
     <PagedList

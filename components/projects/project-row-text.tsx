@@ -1,21 +1,21 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Highlighted } from '@/components/search/highlighted';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useDates } from '@/hooks/state/use-dates';
-import type { SearchedSummary } from '@/db/summaries';
+import type { ListedProject } from '@/libs/listing';
 import { excerpt } from '@/libs/search/highlight';
 
-import { Highlighted } from '@/components/search/highlighted';
 import { PriorityLabel } from './priority-label';
 
 const NAME_COLORS = { active: 'text', overdue: 'danger', completed: 'secondary' } as const;
 
-type Props = { project: SearchedSummary; terms: readonly string[] };
+type Props = { project: ListedProject };
 
-export const ProjectRowText = memo(function ProjectRowText({ project, terms }: Props) {
-  const { name, clientName, categoryName, matchedNotes, status } = project;
+export const ProjectRowText = memo(function ProjectRowText({ project }: Props) {
+  const { name, clientName, categoryName, matchedNotes, status, terms } = project;
   const deadline = useDates().deadline(project.deadline);
   // During a search nothing is cut short, since the match could be in the part that is cut.
   const lines = terms.length > 0 ? undefined : 2;
@@ -45,7 +45,7 @@ export const ProjectRowText = memo(function ProjectRowText({ project, terms }: P
         >
           {status === 'overdue' ? `Overdue · ${deadline}` : deadline}
         </Text>
-        <PriorityLabel priority={project.priority} />
+        <PriorityLabel priority={project.priority} isDimmed={status === 'completed'} />
       </View>
     </>
   );

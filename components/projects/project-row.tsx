@@ -5,16 +5,16 @@ import { cardStyles } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
-import type { SearchedSummary } from '@/db/summaries';
+import type { ListedProject } from '@/libs/listing';
 
 import { openProject } from './navigation';
 import { ProjectRowText } from './project-row-text';
 import { SwipeRow } from './swipe-row';
 import type { ProjectActions } from './use-project-actions';
 
-type Props = { project: SearchedSummary; terms: readonly string[]; actions: ProjectActions };
+type Props = { project: ListedProject; actions: ProjectActions };
 
-export const ProjectRow = memo(function ProjectRow({ project, terms, actions }: Props) {
+export const ProjectRow = memo(function ProjectRow({ project, actions }: Props) {
   const isCompleted = project.status === 'completed';
   const toggle = () => void actions.toggleCompleted(project);
   const trash = () => void actions.moveToTrash(project);
@@ -57,7 +57,7 @@ export const ProjectRow = memo(function ProjectRow({ project, terms, actions }: 
               if (actionName === 'trash') trash();
             }}
           >
-            <ProjectRowText project={project} terms={terms} />
+            <ProjectRowText project={project} />
           </Touchable>
         </View>
       </SwipeRow>

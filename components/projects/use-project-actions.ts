@@ -6,7 +6,8 @@ import { showSnackbar, showWriteFailure } from '@/components/ui/snackbar';
 import { useWrites } from '@/hooks/queries/use-writes';
 import type { ProjectSummary } from '@/libs/project';
 
-type Target = Pick<ProjectSummary, 'id' | 'name' | 'status'>;
+type Named = Pick<ProjectSummary, 'id' | 'name'>;
+type Target = Named & Pick<ProjectSummary, 'status'>;
 
 function offerUndo(message: string, undo: () => Promise<void>) {
   // A browser would buzz the whole phone, or log an error if it may not.
@@ -30,6 +31,11 @@ export function useProjectActions() {
         writes.moveToTrash(id).then(() => {
           offerUndo(`Moved “${name}” to Trash`, () => writes.restoreProject(id));
           onMoved?.();
+        }, showWriteFailure),
+
+      restore: ({ id, name }: Named) =>
+        writes.restoreProject(id).then(() => {
+          offerUndo(`Restored “${name}”`, () => writes.moveToTrash(id));
         }, showWriteFailure),
     }),
     [writes],

@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import type { ProjectList } from '@/hooks/queries/use-project-list';
+import type { LoadedList } from '@/hooks/queries/use-project-list';
 import { pluralize } from '@/libs/text';
 
 /** Tells screen readers what the chips show to the eye. */
-export function ResultCount({ list }: { list: ProjectList | undefined }) {
+export function ResultCount({ list }: { list: LoadedList | undefined }) {
   const text = list?.view.phrase
     ? `${pluralize(list.total, 'result')} for ${list.view.phrase}`
     : null;

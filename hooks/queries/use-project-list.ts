@@ -1,27 +1,26 @@
 import { useAtomValue } from 'jotai';
 
-import { readProjects } from '@/db/lists';
-import { readCloseMatches } from '@/db/near-misses';
+import type { ListPage, ListView } from '@/libs/listing';
 
-import { filterAtom, orderAtom, phraseAtom } from '../state/list';
 import { useServices } from '../runtime/services';
+import { categoryAtom, filterAtom, orderAtom, phraseAtom } from '../state/list';
 import { usePagedQuery } from './use-paged-query';
 
-/** The Projects list. Each answer carries the view it is for, since it may trail the controls. */
-export function useProjectList() {
-  const { database } = useServices();
-  const filter = useAtomValue(filterAtom);
-  const order = useAtomValue(orderAtom);
-  const phrase = useAtomValue(phraseAtom);
-  const key = `projects ${filter} ${order} ${phrase}`;
+/** The rows read so far. They carry the view they are for, since they may trail the controls. */
+export type LoadedList = ListPage & { key: string; view: ListView; total: number };
 
-  return usePagedQuery(key, async (page) => {
-    const view = { key, filter, order, phrase, terms: phrase ? [phrase] : [] };
-    const { rows, counts } = await readProjects(database, view, page);
-    const total = counts[filter];
-    const close = phrase && total === 0 ? await readCloseMatches(database, filter, phrase) : null;
-    return { view, rows, counts, total, close };
+export function useProjectList() {
+  const { search } = useServices();
+  const view: ListView = {
+    phrase: useAtomValue(phraseAtom),
+    filter: useAtomValue(filterAtom),
+    category: useAtomValue(categoryAtom),
+    order: useAtomValue(orderAtom),
+  };
+  const key = `projects ${JSON.stringify(view)}`;
+
+  return usePagedQuery<LoadedList>(key, async (page) => {
+    const listed = await search.read(view, page);
+    return { ...listed, key, view, total: listed.counts[view.filter] };
   });
 }
-
-export type ProjectList = NonNullable<ReturnType<typeof useProjectList>['loaded']>;

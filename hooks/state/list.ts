@@ -1,11 +1,16 @@
 import { atom } from 'jotai';
 
+import type { CategoryChoice } from '@/libs/listing';
 import type { Filter, Order, Sort } from '@/libs/project';
 import { toPhrase } from '@/libs/search/query';
 
 const DEBOUNCE_MS = 200;
 
 export const filterAtom = atom<Filter>('all');
+export const categoryAtom = atom<CategoryChoice>('all');
+
+/** The id of a project that the list has yet to bring into view. */
+export const awaitedProjectAtom = atom<string | null>(null);
 
 const typedTextAtom = atom('');
 const appliedPhraseAtom = atom('');
@@ -48,8 +53,15 @@ export const orderAtom = atom(
   },
 );
 
-/** Shows everything under one filter, with no search. */
+/** Shows everything under one filter, with no search and no category. */
 export const showFilterAtom = atom(null, (_, set, filter: Filter) => {
   set(searchNowAtom, '');
   set(filterAtom, filter);
+  set(categoryAtom, 'all');
+});
+
+/** Shows every project, with the one of this id in view. */
+export const revealProjectAtom = atom(null, (_, set, id: string) => {
+  set(showFilterAtom, 'all');
+  set(awaitedProjectAtom, id);
 });

@@ -113,11 +113,14 @@ export async function search(text) {
 
 export async function pick(label, instant) {
   await tap(field(label));
-  const { onValueChange } =
+  const { onValueChange, timeZoneName } =
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open.mock.lastCall[0]
       : screen.getByTestId('deadline-picker').props;
-  await act(() => onValueChange({}, new Date(instant)));
+  const picked = new Date(instant);
+  // A picker pinned to UTC reports what its face shows in the UTC fields.
+  const shift = timeZoneName === 'UTC' ? picked.getTimezoneOffset() * 60_000 : 0;
+  await act(() => onValueChange({}, new Date(picked.getTime() - shift)));
 }
 
 export async function fillEditor({
