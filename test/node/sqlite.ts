@@ -9,19 +9,34 @@ export const sqliteHost = {
   around: (_source: string, execute: () => unknown): unknown => execute(),
 };
 
+/** As on a device, only the message of SQLite's error reaches JavaScript. */
+function natively<Result>(call: () => Result): Result {
+  try {
+    return call();
+  } catch (error) {
+    throw new Error((error as Error).message);
+  }
+}
+
 class NativeStatement {
-  statement!: StatementSync;
+  prepared: StatementSync | undefined;
   private rows: unknown[] = [];
 
+  private get statement() {
+    if (!this.prepared) throw new Error('Access to closed resource');
+    return this.prepared;
+  }
+
   async runAsync(_database: unknown, params: Record<string, SQLInputValue>) {
-    const execute = () => this.statement.all(...Object.values(params));
-    this.rows = (await sqliteHost.around(this.statement.sourceSQL, execute)) as unknown[];
+    const { statement } = this;
+    const execute = () => natively(() => statement.all(...Object.values(params)));
+    this.rows = (await sqliteHost.around(statement.sourceSQL, execute)) as unknown[];
     return { lastInsertRowId: 0, changes: 0, firstRowValues: this.rows[0] ?? [] };
   }
   getAllAsync = async () => this.rows.slice(1);
   stepAsync = async () => null;
   getColumnNamesAsync = async () => this.statement.columns().map(({ name }) => name);
-  finalizeAsync = async () => undefined;
+  finalizeAsync = async () => void (this.prepared = undefined);
 }
 
 class NativeDatabase {
@@ -36,11 +51,11 @@ class NativeDatabase {
     sqliteHost.connections.add(this.connection);
   }
   async execAsync(source: string) {
-    await sqliteHost.around(source, () => this.connection.exec(source));
+    await sqliteHost.around(source, () => natively(() => this.connection.exec(source)));
   }
   async prepareAsync(target: NativeStatement, source: string) {
-    target.statement = this.connection.prepare(source);
-    target.statement.setReturnArrays(true);
+    target.prepared = natively(() => this.connection.prepare(source));
+    target.prepared.setReturnArrays(true);
   }
   async closeAsync() {
     sqliteHost.connections.delete(this.connection);
