@@ -1,6 +1,17 @@
-/** A write that a rule forbids. Its message is written for the person who tried it. */
-export class Refusal extends Error {}
+import { PrivateError, reportError } from './errors';
+
+/** Something that a rule forbids. Its message is written for the person who tried it. */
+export class Refusal extends PrivateError {
+  override name = 'Refusal';
+}
+
+/** A refusal explains itself. Anything else is a fault: it is reported, and `apology` is shown. */
+export function describeFailure(error: unknown, apology: string): string {
+  if (error instanceof Refusal) return error.message;
+  reportError(error);
+  return apology;
+}
 
 export function describeWriteFailure(error: unknown): string {
-  return error instanceof Refusal ? error.message : 'Could not save; try again';
+  return describeFailure(error, 'Could not save; try again');
 }
