@@ -10,7 +10,11 @@ import type { SampleProject } from './projects';
 /** Saves projects through the app's own writes, all inside one transaction. */
 export async function seed(database: Database, projects: SampleProject[]): Promise<void> {
   await database.write(async (session) => {
-    const batch: Database = { read: (job) => job(session), write: (job) => job(session) };
+    const batch: Database = {
+      ...database,
+      read: (job) => job(session),
+      write: (job) => job(session),
+    };
     for (const [index, project] of projects.entries()) {
       const id = await createProject(batch, {
         name: project.name,
