@@ -2,6 +2,7 @@ export const colors = {
   page: '#000000',
   card: '#1C1C1E',
   input: '#2C2C2E',
+  raised: '#3A3A3C',
   separator: '#38383A',
   scrim: 'rgba(0, 0, 0, 0.7)',
   text: '#FFFFFF',
@@ -27,7 +28,14 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radius = { input: 12, card: 16, pill: 999 } as const;
 
-export const sizes = { touch: 44, addButton: 56, tabBar: 56, column: 480 } as const;
+export const sizes = {
+  touch: 44,
+  addButton: 56,
+  tabBar: 56,
+  snackbar: 48,
+  dialog: 360,
+  column: 480,
+} as const;
 
 /** The strip above the tab bar that the "+" button takes up. */
 export const ADD_BUTTON_CLEARANCE = sizes.addButton + spacing.lg + spacing.md;
@@ -44,6 +52,7 @@ export const typography = {
   section: { fontFamily: fonts.bold, fontSize: 20 },
   title: { fontFamily: fonts.semibold, fontSize: 16 },
   body: { fontFamily: fonts.regular, fontSize: 16 },
+  notice: { fontFamily: fonts.regular, fontSize: 15 },
   detail: { fontFamily: fonts.regular, fontSize: 13 },
   caption: { fontFamily: fonts.semibold, fontSize: 13 },
   label: { fontFamily: fonts.semibold, fontSize: 13, textTransform: 'uppercase' },

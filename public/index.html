@@ -2,7 +2,7 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="dark" />
     <title>%WEB_TITLE%</title>
     <!-- Inline, since a browser asks for an icon file again on every route, online or not. -->
@@ -22,6 +22,11 @@
       #root {
         display: flex;
         height: 100%;
+      }
+      /* Gesture Handler forgets its `touchAction` prop, and writes `none` on the element itself. */
+      .swipe-surface {
+        position: relative;
+        touch-action: pan-y pinch-zoom !important;
       }
       input:focus-visible,
       textarea:focus-visible {

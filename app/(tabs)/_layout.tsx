@@ -13,6 +13,8 @@ const TABS = [
   { name: 'trash', title: 'Trash', icon: 'trash-2' },
 ] as const;
 
+// Not `NativeTabs`: in a browser they become a bar at the top of the page, and on a phone they do
+// not report their height, which "+" and the snackbars must clear.
 export default function TabsLayout() {
   const { bottom } = useSafeAreaInsets();
   return (

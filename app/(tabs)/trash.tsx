@@ -8,7 +8,7 @@ export default function TrashScreen() {
   return (
     <TabScreen
       title="Trash"
-      action={loaded && loaded.total > 0 && <EmptyTrashButton count={loaded.total} />}
+      action={loaded && loaded.total > 0 && <EmptyTrashButton {...loaded} />}
     >
       {loaded && <TrashList rows={loaded.rows} loadMore={loadMore} />}
     </TabScreen>

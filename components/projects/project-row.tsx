@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { SwipeRow } from '@/components/ui/swipe-row';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
 import type { ListedProject } from '@/libs/listing';
 
 import { openProject } from './navigation';
 import { ProjectRowText } from './project-row-text';
-import { SwipeRow } from './swipe-row';
 import type { ProjectActions } from './use-project-actions';
 
 type Props = { project: ListedProject; actions: ProjectActions };

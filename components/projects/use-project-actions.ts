@@ -2,17 +2,18 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 
-import { showSnackbar, showWriteFailure } from '@/components/ui/snackbar';
+import { showUndo, showWriteFailure } from '@/components/ui/snackbar';
 import { useWrites } from '@/hooks/queries/use-writes';
+import { reportError } from '@/libs/errors';
 import type { ProjectSummary } from '@/libs/project';
 
 type Named = Pick<ProjectSummary, 'id' | 'name'>;
 type Target = Named & Pick<ProjectSummary, 'status'>;
 
-function offerUndo(message: string, undo: () => Promise<void>) {
+function offerUndo(id: string, message: string, undo: () => Promise<void>) {
   // A browser would buzz the whole phone, or log an error if it may not.
-  if (Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
-  showSnackbar(message, { label: 'Undo', onPress: () => void undo().catch(showWriteFailure) });
+  if (Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(reportError);
+  showUndo(id, message, () => void undo().catch(showWriteFailure));
 }
 
 /** Actions that are saved at once and can be taken back. None of them rejects. */
@@ -24,18 +25,18 @@ export function useProjectActions() {
       toggleCompleted: ({ id, name, status }: Target) =>
         writes.setCompleted(id, status !== 'completed').then((change) => {
           const verb = status === 'completed' ? 'Reopened' : 'Completed';
-          if (change) offerUndo(`${verb} “${name}”`, () => writes.undoCompletion(change));
+          if (change) offerUndo(id, `${verb} “${name}”`, () => writes.undoCompletion(change));
         }, showWriteFailure),
 
       moveToTrash: ({ id, name }: Target, onMoved?: () => void) =>
         writes.moveToTrash(id).then(() => {
-          offerUndo(`Moved “${name}” to Trash`, () => writes.restoreProject(id));
+          offerUndo(id, `Moved “${name}” to Trash`, () => writes.restoreProject(id));
           onMoved?.();
         }, showWriteFailure),
 
       restore: ({ id, name }: Named) =>
         writes.restoreProject(id).then(() => {
-          offerUndo(`Restored “${name}”`, () => writes.moveToTrash(id));
+          offerUndo(id, `Restored “${name}”`, () => writes.moveToTrash(id));
         }, showWriteFailure),
     }),
     [writes],

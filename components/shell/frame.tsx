@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { colors, sizes } from '@/constants/theme';
 
@@ -25,7 +26,8 @@ export function Frame({ children }: { children: ReactNode }) {
         <ThemeProvider value={NAVIGATION_THEME}>
           <StatusBar style="light" />
           <View role="main" style={styles.column}>
-            {children}
+            {/* expo-router's own provider reports no insets in a browser. */}
+            <SafeAreaProvider>{children}</SafeAreaProvider>
           </View>
         </ThemeProvider>
       </KeyboardProvider>

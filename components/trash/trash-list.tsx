@@ -1,14 +1,16 @@
+import { useProjectActions } from '@/components/projects/use-project-actions';
 import { confirm } from '@/components/ui/confirm';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
-import { showWriteFailure } from '@/components/ui/snackbar';
+import { showWriteFailure, withdrawUndos } from '@/components/ui/snackbar';
 import type { TrashedProject } from '@/db/trash';
 import { useWrites } from '@/hooks/queries/use-writes';
 
 import { TrashRow } from './trash-row';
 
 export function TrashList({ rows, loadMore }: { rows: TrashedProject[]; loadMore: () => void }) {
-  const { restoreProject, deleteForever } = useWrites();
+  const { deleteForever } = useWrites();
+  const { restore } = useProjectActions();
 
   async function askAndDelete({ id, name }: TrashedProject) {
     const isAccepted = await confirm({
@@ -16,7 +18,7 @@ export function TrashList({ rows, loadMore }: { rows: TrashedProject[]; loadMore
       message: `“${name}” will be deleted. This cannot be undone.`,
       acceptLabel: 'Delete forever',
     });
-    if (isAccepted) await deleteForever(id).catch(showWriteFailure);
+    if (isAccepted) await deleteForever(id).then(() => withdrawUndos([id]), showWriteFailure);
   }
 
   return (
@@ -27,7 +29,7 @@ export function TrashList({ rows, loadMore }: { rows: TrashedProject[]; loadMore
       renderItem={({ item }) => (
         <TrashRow
           project={item}
-          onRestore={() => void restoreProject(item.id).catch(showWriteFailure)}
+          onRestore={() => void restore(item)}
           onDelete={() => void askAndDelete(item)}
         />
       )}

@@ -1,35 +1,63 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { FlatList, Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
 
 import { TextButton } from './button';
 import { cardStyles } from './card';
+import { guardLastTap, isSecondTap } from './double-tap';
 import { Icon } from './icon';
+import { trackQuestion } from './open-questions';
 import { Heading, Text } from './text';
 import { Touchable } from './touchable';
+import { useKeyboardHeight } from './use-keyboard-height';
 
-type DialogProps = { title: string; onCancel: () => void; children: ReactNode };
+type DialogProps = { title: string; onCancel: () => void; isTall?: boolean; children: ReactNode };
 
-function Dialog({ title, onCancel, children }: DialogProps) {
+function Dialog({ title, onCancel, isTall = false, children }: DialogProps) {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const clearance = {
+    paddingTop: insets.top + spacing.xl,
+    paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.xl,
+  };
+
+  // A button or the backdrop now lies under the finger that opened this.
+  useLayoutEffect(() => guardLastTap(), []);
+  // While a field has focus, a scroll view around this would spend the first tap on blurring it.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>
-      <View style={styles.scrim} onAccessibilityEscape={onCancel}>
-        <View style={[cardStyles.surface, styles.panel]}>
-          <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-            <Heading level={2} variant="section">
-              {title}
-            </Heading>
-            {children}
-          </ScrollView>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <View style={[styles.scrim, clearance]} onAccessibilityEscape={onCancel}>
+        <View style={[cardStyles.surface, styles.panel, isTall && styles.tall]}>
+          <Heading level={2} variant="section" maxFontSizeMultiplier={1.5} style={styles.inset}>
+            {title}
+          </Heading>
+          {children}
         </View>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onCancel} />
+        <Pressable
+          testID="dialog-backdrop"
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={(event) => {
+            if (!isSecondTap(event)) onCancel();
+          }}
+        />
       </View>
     </Modal>
   );
 }
 
-type ConfirmProps = Omit<DialogProps, 'children'> & {
+type ConfirmProps = Pick<DialogProps, 'title' | 'onCancel'> & {
   message: string;
   acceptLabel: string;
   cancelLabel?: string;
@@ -41,56 +69,71 @@ export function ConfirmDialog(props: ConfirmProps) {
   const { title, message, acceptLabel, cancelLabel = 'Cancel', isDestructive = true } = props;
   return (
     <Dialog title={title} onCancel={props.onCancel}>
-      <Text color="secondary">{message}</Text>
-      <View style={styles.actions}>
-        <TextButton testID="confirm-cancel" label={cancelLabel} onPress={props.onCancel} />
-        <TextButton
-          testID="confirm-accept"
-          label={acceptLabel}
-          color={isDestructive ? 'danger' : 'accent'}
-          isBold
-          onPress={props.onAccept}
-        />
-      </View>
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <Text color="secondary" style={[styles.inset, styles.message]}>
+          {message}
+        </Text>
+        <View style={[styles.inset, styles.actions]}>
+          <TextButton testID="confirm-cancel" label={cancelLabel} onPress={props.onCancel} />
+          <TextButton
+            testID="confirm-accept"
+            label={acceptLabel}
+            color={isDestructive ? 'danger' : 'accent'}
+            isBold
+            onPress={props.onAccept}
+          />
+        </View>
+      </ScrollView>
     </Dialog>
   );
 }
 
+export type Choice<Value> = { value: Value; label: string };
+
 type ChoiceProps<Value> = {
   title: string;
-  choices: readonly { value: Value; label: string }[];
-  selected: Value;
+  /** Only those in view are drawn, so there may be thousands. */
+  choices: readonly Choice<Value>[];
+  selected: Value | undefined;
   onSelect: (value: Value) => void;
   onClose: () => void;
+  /** A field that narrows the choices. With one, the dialog keeps its full height as they go. */
+  finder?: ReactNode;
+  choiceTestID?: string;
 };
 
-export function ChoiceDialog<Value>({
-  title,
-  choices,
-  selected,
-  onSelect,
-  onClose,
-}: ChoiceProps<Value>) {
+export function ChoiceDialog<Value>(props: ChoiceProps<Value>) {
+  const { title, choices, selected, onSelect, onClose, finder, choiceTestID } = props;
+  useEffect(() => trackQuestion(onClose), [onClose]);
+
   return (
-    <Dialog title={title} onCancel={onClose}>
-      <View role="radiogroup" aria-label={title}>
-        {choices.map(({ value, label }) => (
+    <Dialog title={title} onCancel={onClose} isTall={Boolean(finder)}>
+      {finder && <View style={styles.inset}>{finder}</View>}
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={choices}
+        initialNumToRender={16}
+        windowSize={5}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item: { value, label } }) => (
           <Touchable
-            key={label}
+            testID={choiceTestID}
             role="radio"
             aria-checked={value === selected}
-            style={cardStyles.row}
+            style={[cardStyles.row, styles.inset]}
             onPress={() => {
               onClose();
               onSelect(value);
             }}
           >
-            <Text>{label}</Text>
+            <Text style={styles.choice}>{label}</Text>
             {value === selected && <Icon name="check" color="accent" />}
           </Touchable>
-        ))}
-      </View>
-      <View style={styles.actions}>
+        )}
+      />
+      <View style={[styles.inset, styles.actions]}>
         <TextButton label="Cancel" onPress={onClose} />
       </View>
     </Dialog>
@@ -103,10 +146,21 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.scrim,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
   },
-  panel: { zIndex: 1, width: '100%', maxWidth: sizes.column - 120, maxHeight: '90%' },
-  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.dialog,
+    gap: spacing.md,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  tall: { flexGrow: 1 },
+  inset: { paddingHorizontal: spacing.xl },
+  message: { paddingBottom: spacing.md },
+  choice: { flex: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

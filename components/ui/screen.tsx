@@ -60,9 +60,9 @@ export function StackScreen({
 /** A whole screen that holds one message. */
 export function MessageScreen({ children }: { children: ReactNode }) {
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={styles.message}>
-      {children}
-    </ScrollView>
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.message}>{children}</ScrollView>
+    </SafeAreaView>
   );
 }
 
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   trailing: { flexGrow: 1, minWidth: 56, alignItems: 'flex-end' },
   title: { flexShrink: 1, textAlign: 'center' },
   back: { marginStart: -spacing.md },
-  message: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl * 2 },
+  message: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },
 });

@@ -3,7 +3,6 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { Alert, AppState, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { toast } from 'sonner-native';
 
 import { queryClient } from '@/hooks/queries/query-client';
 
@@ -55,7 +54,6 @@ export async function launch(projects = [], initialUrl = '/') {
 }
 
 export async function quit() {
-  await act(() => toast.dismiss());
   await app?.unmount();
   app = undefined;
   queryClient.clear();
@@ -99,6 +97,10 @@ export const press = (name, scope) => tap(button(name, scope));
 export const field = (label) => screen.getByLabelText(label);
 export const type = (label, text) => fireEvent.changeText(field(label), text);
 export const sees = (text) => screen.queryAllByText(text).length > 0;
+
+/** What the snackbars say, oldest first. */
+export const snackbars = () =>
+  screen.queryAllByTestId('snackbar').map((bar) => within(bar).getByRole('alert').props.children);
 
 export function isSwitchOn() {
   const { props } = screen.getByRole('switch');
@@ -174,14 +176,14 @@ export const rowButton = (name) => within(row(name)).getByRole('button');
 export const openRow = (name) => tap(rowButton(name));
 export const tick = (name) => tap(within(row(name)).getByRole('checkbox'));
 
-export async function swipe(id, translationX, translationY = 0) {
+export async function swipe(id, translationX, translationY = 0, velocityX = 0) {
   const events = [
     { translationX: 0 },
     { translationX, translationY },
-    { translationX, translationY },
+    { translationX, translationY, velocityX },
   ];
   await act(() => fireGestureHandler(getByGestureTestId(`swipe-${id}`), events));
   await settle();
 }
 
-export { fireEvent, screen, within };
+export { act, fireEvent, screen, within };

@@ -1,3 +1,8 @@
+import { Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { showSnackbar } from '@/components/ui/snackbar';
+
 import { failSql, inDays, stored } from '../data';
 import { phone } from '../fakes/phone';
 import * as app from './driver';
@@ -6,6 +11,11 @@ const PROJECTS = [
   { name: 'Logo', category: 'Design', deadline: inDays(2), reminderOffsetMin: 60 },
   { name: 'Shop', category: 'Design', deadline: inDays(3), reminderOffsetMin: 60 },
 ];
+
+function undo(message) {
+  const snackbar = app.screen.getAllByTestId('snackbar')[app.snackbars().indexOf(message)];
+  return app.press('Undo', app.within(snackbar));
+}
 
 let ids;
 beforeEach(async () => {
@@ -33,6 +43,17 @@ describe('swipes', () => {
     expect([stored(), app.pathname()]).toEqual([before, '/projects']);
   });
 
+  test('a firm flick is enough, unless it is a twitch or goes back the way it came', async () => {
+    await app.swipe(ids.Logo, -10, 0, -1500);
+    await app.swipe(ids.Logo, -40, 0, -400);
+    await app.swipe(ids.Logo, -40, 0, 1500);
+    await app.swipe(ids.Logo, -150, 0, 1500);
+    expect(app.snackbars()).toEqual([]);
+    await app.swipe(ids.Logo, -40, 0, -900);
+    await app.swipe(ids.Shop, 40, 0, 900);
+    expect(app.snackbars()).toEqual(['Moved “Logo” to Trash', 'Completed “Shop”']);
+  });
+
   test('are also screen-reader actions', async () => {
     const perform = async (name, label) => {
       const { name: actionName } = app
@@ -50,33 +71,66 @@ describe('swipes', () => {
 });
 
 describe('Undo', () => {
-  test('is replaced by a second swipe, which restarts its five seconds', async () => {
+  test('lasts five seconds for each action, whatever follows it', async () => {
     await app.swipe(ids.Logo, -150);
     await app.wait(4000);
     await app.swipe(ids.Shop, -150);
-    await app.wait(4900);
-    expect(app.screen.getByTestId('snackbar')).toHaveTextContent('Moved “Shop” to TrashUndo');
-    await app.wait(600);
-    expect(app.screen.queryByTestId('snackbar')).toBeNull();
+    await app.wait(900);
+    expect(app.snackbars()).toEqual(['Moved “Logo” to Trash', 'Moved “Shop” to Trash']);
+    await app.wait(200);
+    expect(app.snackbars()).toEqual(['Moved “Shop” to Trash']);
+    await app.wait(4000);
+    expect(app.snackbars()).toEqual([]);
   });
 
-  test('undoes the last action alone, from Detail and across tabs', async () => {
-    await app.swipe(ids.Logo, -150);
+  test('is offered for the last three actions, and no notice takes one away', async () => {
+    for (const name of ['Logo', 'Shop', 'Logo', 'Shop']) await app.tick(name);
+    await app.act(() => {
+      showSnackbar('Old news', undefined, 'news');
+      showSnackbar('Other news', undefined, 'other');
+      showSnackbar('Fresh news', undefined, 'news');
+    });
+    expect(app.snackbars()).toEqual([
+      'Completed “Shop”',
+      'Reopened “Logo”',
+      'Reopened “Shop”',
+      'Other news',
+      'Fresh news',
+    ]);
+  });
+
+  test('undoes its own action alone, from Detail and across tabs', async () => {
     await app.openRow('Shop');
     await app.press('Move to Trash');
+    await app.swipe(ids.Logo, -150);
     await app.tap('tab-dashboard');
-    await app.press('Undo');
+    await undo('Moved “Shop” to Trash');
     expect(stored().map((row) => row.deleted_at !== null)).toEqual([true, false]);
-    expect(phone.armedTitles).toEqual(['Shop']);
+    expect([phone.armedTitles, app.snackbars()]).toEqual([['Shop'], ['Moved “Logo” to Trash']]);
   });
 
-  test('never brings back a project deleted forever', async () => {
+  test.each(['Delete forever', 'Empty Trash'])('goes with its project on %s', async (label) => {
+    await app.tick('Shop');
+    await app.tick('Logo');
     await app.swipe(ids.Logo, -150);
     await app.tap('tab-trash');
-    await app.press('Delete forever');
-    await app.answer('Delete forever');
-    await app.press('Undo');
-    expect([stored().length, app.sees('This project no longer exists')]).toEqual([1, true]);
+    await app.press(label);
+    await app.answer(label);
+    expect([stored().length, app.snackbars()]).toEqual([1, ['Completed “Shop”']]);
+  });
+
+  test('shows above the keyboard', async () => {
+    const withKeyboard = (select) => select({ isVisible: true, height: 336 });
+    await useKeyboardState.withImplementation(withKeyboard, () => app.tick('Logo'));
+    expect(app.screen.getByTestId('snackbars')).toHaveStyle({ bottom: 344 });
+  });
+
+  test('leaves a screen reader free to reach the rest of the screen', async () => {
+    await app.tick('Logo');
+    const overlays = app.screen.container.queryAll(({ type }) => type === 'RNSFullWindowOverlay');
+    expect(overlays.map(({ props }) => props.accessibilityContainerViewIsModal)).toEqual(
+      Platform.OS === 'ios' ? [false] : [],
+    );
   });
 });
 
@@ -99,6 +153,13 @@ describe('Trash', () => {
     await app.press('Restore');
     expect(phone.armedTitles).toEqual(['Logo']);
     expect(await app.tileCounts()).toMatchObject({ total: 2, completed: 1 });
+  });
+
+  test('Restore names the project, and Undo puts it back in Trash', async () => {
+    await app.press('Restore', app.within(rows()[0]));
+    expect(rows()).toHaveLength(1);
+    await undo('Restored “Logo”');
+    expect([rows().length, phone.armed]).toEqual([2, []]);
   });
 
   test('Empty Trash names the count, and waits for a yes', async () => {

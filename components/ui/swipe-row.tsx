@@ -4,15 +4,18 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 import { colors, radius, spacing, type ColorName } from '@/constants/theme';
 
-import { IgnoreDragClicks } from './ignore-drag-clicks';
+import { Icon, type IconName } from './icon';
+import { SwipeSurface } from './swipe-surface';
+import { Text } from './text';
 
 // The drag must get this far sideways before it gets half as far up or down, or it is a scroll.
 const START_DISTANCE = 24;
-const COMMIT_DISTANCE = 96;
+// These two count from where the row began to move.
+const DRAG_DISTANCE = 96;
+const FLICK_DISTANCE = 16;
+const FLICK_POINTS_PER_SECOND = 600;
 const RETURN = { duration: 160 };
 
 type SwipeAction = { label: string; icon: IconName; color: ColorName; onSwipe: () => void };
@@ -25,7 +28,23 @@ type Props = {
   children: ReactNode;
 };
 
-/** A row that acts when dragged far enough and let go. It always slides back, never staying open. */
+type Release = { translationX: number; translationY: number; velocityX: number };
+
+function isSwipe({ translationX, translationY, velocityX }: Release): boolean {
+  'worklet';
+  const distance = Math.abs(translationX);
+  const outwardSpeed = velocityX * Math.sign(translationX);
+  const isThrownBack = outwardSpeed <= -FLICK_POINTS_PER_SECOND;
+  if (isThrownBack || distance <= Math.abs(translationY)) return false;
+  return distance >= (outwardSpeed >= FLICK_POINTS_PER_SECOND ? FLICK_DISTANCE : DRAG_DISTANCE);
+}
+
+/**
+ * A row that acts when flicked, or dragged far enough and let go. It always slides back.
+ *
+ * Not `ReanimatedSwipeable`, which is made to stay open on its buttons: it mounts both sides in
+ * every row, and a recycled row stays open unless it is keyed, which ends the recycling.
+ */
 export function SwipeRow({ id, toRight, toLeft, children }: Props) {
   const offset = useSharedValue(0);
   const draggedId = useSharedValue<string | null>(null);
@@ -49,11 +68,10 @@ export function SwipeRow({ id, toRight, toLeft, children }: Props) {
       }
       offset.set(translationX);
     },
-    onDeactivate: ({ translationX, translationY, canceled }) => {
-      const distance = Math.abs(translationX);
-      const isDeliberate = distance >= COMMIT_DISTANCE && distance > Math.abs(translationY);
-      if (isDeliberate && !canceled && draggedId.get() === id)
-        scheduleOnRN(commit, translationX > 0);
+    onDeactivate: (release) => {
+      if (!release.canceled && draggedId.get() === id && isSwipe(release)) {
+        scheduleOnRN(commit, release.translationX > 0);
+      }
       offset.set(withTiming(0, RETURN, () => scheduleOnRN(setSwipe, null)));
     },
   });
@@ -61,15 +79,13 @@ export function SwipeRow({ id, toRight, toLeft, children }: Props) {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View>
+    <GestureDetector gesture={pan}>
+      <SwipeSurface>
         {swipe?.id === id && (
           <Underlay action={swipe.isRight ? toRight : toLeft} isRight={swipe.isRight} />
         )}
-        <Animated.View style={slide}>
-          <IgnoreDragClicks>{children}</IgnoreDragClicks>
-        </Animated.View>
-      </View>
+        <Animated.View style={slide}>{children}</Animated.View>
+      </SwipeSurface>
     </GestureDetector>
   );
 }

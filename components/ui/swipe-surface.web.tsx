@@ -2,11 +2,15 @@ import { useRef, type ReactNode } from 'react';
 
 const SLOP = 12;
 
-/** A browser ends a drag with a click on the spot where it began. This swallows that click. */
-export function IgnoreDragClicks({ children }: { children: ReactNode }) {
+/**
+ * A browser ends a drag with a click on the spot where it began. This swallows that click. Its
+ * class, in public/index.html, leaves a finger free to scroll.
+ */
+export function SwipeSurface({ children }: { children: ReactNode }) {
   const press = useRef({ x: 0, y: 0, hasMoved: false });
   return (
     <div
+      className="swipe-surface"
       onPointerDownCapture={({ clientX, clientY }) => {
         press.current = { x: clientX, y: clientY, hasMoved: false };
       }}
