@@ -24,6 +24,7 @@ export async function readProject(database: Database, id: string): Promise<Proje
         deadline: projects.deadline,
         notes: projects.notes,
         reminderOffsetMin: projects.reminderOffsetMin,
+        remindAt: projects.remindAt,
         status,
         completedAt: projects.completedAt,
         deletedAt: projects.deletedAt,

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { phone } from './fakes/phone';
 import { closeConnections, sqliteHost } from './node/sqlite';
+import { listenToConsole, reports } from './reports';
 
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./node/sqlite'));
 // It would dial Metro, and hang.
@@ -36,11 +37,13 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 require('@shopify/flash-list/jestSetup');
 
 const { around } = sqliteHost;
+listenToConsole();
 
 beforeEach(() => {
   sqliteHost.directory = mkdtempSync(join(tmpdir(), 'deadlines-'));
   sqliteHost.around = around;
   phone.reset();
+  reports.length = 0;
 });
 
 afterEach(() => {
