@@ -44,6 +44,8 @@ export type ProjectInput = {
 export type Project = ProjectInput & {
   id: string;
   status: Status;
+  /** When the reminder rings, in epoch milliseconds. */
+  remindAt: number | null;
   completedAt: string | null;
   deletedAt: string | null;
   createdAt: string;
