@@ -1,11 +1,12 @@
-import { and, count, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import { Refusal } from '@/libs/refusal';
 
 import type { Database } from './connection/database';
 import { untrashed } from './filters';
-import { projects } from './schema';
+import { drafts, projects } from './schema';
 import type { Page } from './summaries';
+import { markWipePending, wipeIfPending } from './wipe';
 
 export type TrashedProject = {
   id: string;
@@ -52,10 +53,14 @@ export function restoreProject(database: Database, id: string): Promise<void> {
 }
 
 async function erase(database: Database, condition: SQL | undefined): Promise<void> {
-  await database.write(({ orm }) => orm.delete(projects).where(condition).run());
-  // `secure_delete` wipes the rows, but not copies left in pages that they once moved out of.
-  // The delete stands even if the disk has no room for this rewrite; the next one covers it.
-  await database.read(({ run }) => run('vacuum', [])).catch(() => undefined);
+  await database.write(async (session) => {
+    const { orm } = session;
+    const erasedIds = orm.select({ id: projects.id }).from(projects).where(condition);
+    await orm.delete(drafts).where(inArray(drafts.projectId, erasedIds));
+    await orm.delete(projects).where(condition);
+    await markWipePending(session);
+  });
+  await wipeIfPending(database);
 }
 
 export function deleteForever(database: Database, id: string): Promise<void> {

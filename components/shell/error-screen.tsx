@@ -1,26 +1,27 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 
-import { Button, TextButton } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { MessageScreen } from '@/components/ui/screen';
+import { TextButton } from '@/components/ui/button';
+import { reportError } from '@/libs/errors';
+
+import { FailureScreen } from './failure-screen';
+
+const UNEXPECTED = {
+  title: 'Something went wrong',
+  message: 'Your saved projects are not affected.',
+};
 
 /** Each route exports this as its `ErrorBoundary`, so one broken screen leaves the rest standing. */
-export function ErrorScreen({ retry }: ErrorBoundaryProps) {
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => reportError(error), [error]);
+
   function goToDashboard() {
     router.dismissTo('/');
     void retry();
   }
   return (
-    <MessageScreen>
-      <EmptyState
-        level={1}
-        icon="alert-circle"
-        title="Something went wrong"
-        message="Your saved projects are not affected."
-      >
-        <Button label="Retry" onPress={() => void retry()} />
-        <TextButton label="Go to Dashboard" onPress={goToDashboard} />
-      </EmptyState>
-    </MessageScreen>
+    <FailureScreen error={error} fallback={UNEXPECTED} onRetry={() => void retry()}>
+      <TextButton label="Go to Dashboard" onPress={goToDashboard} />
+    </FailureScreen>
   );
 }

@@ -8,8 +8,9 @@ import { useEffect, type ReactNode } from 'react';
 
 import { fonts } from '@/constants/theme';
 import { ServicesContext, useLaunch } from '@/hooks/runtime/services';
+import { reportError } from '@/libs/errors';
 
-import { ProblemScreen } from './problem-screen';
+import { FailureScreen } from './failure-screen';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -20,35 +21,26 @@ const FONT_FILES = {
   ...Feather.font,
 };
 
-const PROBLEMS = {
-  'newer-version': {
-    title: 'Update the app',
-    message:
-      'A newer version of the app saved your projects. They are untouched, and will open once you update.',
-  },
-  'open-elsewhere': {
-    title: 'The app is open elsewhere',
-    message: 'It runs in one tab at a time. Close the other tab, then retry.',
-  },
-  unreadable: {
-    title: 'Could not open your projects',
-    message: 'Nothing was changed or deleted. Check that the device has free space, then retry.',
-  },
+const UNREADABLE = {
+  title: 'Could not open your projects',
+  message: 'Nothing was changed or deleted. Check that the device has free space, then retry.',
 };
 
 /** Keeps the splash up until the fonts and the database are ready. */
 export function LaunchGate({ children }: { children: ReactNode }) {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const { services, problem, retry } = useLaunch();
-  const isSettled =
-    (hasFonts || fontError !== null) && (services !== undefined || problem !== null);
+  const { services, error, retry } = useLaunch();
+  const isSettled = (hasFonts || fontError !== null) && (services !== undefined || error !== null);
 
   useEffect(() => {
     if (isSettled) SplashScreen.hide();
   }, [isSettled]);
 
+  useEffect(() => {
+    if (fontError) reportError(fontError);
+  }, [fontError]);
+
   if (!isSettled) return null;
-  if (!services)
-    return <ProblemScreen {...PROBLEMS[problem ?? 'unreadable']} action="Retry" onPress={retry} />;
+  if (!services) return <FailureScreen error={error} fallback={UNREADABLE} onRetry={retry} />;
   return <ServicesContext value={services}>{children}</ServicesContext>;
 }

@@ -1,56 +1,56 @@
 import { Mutex } from 'async-mutex';
-import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { openDatabaseAsync } from 'expo-sqlite';
 
-import { migrate } from './migrate';
-import { createSqlRunner, type RunSql } from './statements';
+import { reportError } from '@/libs/errors';
+import { Refusal } from '@/libs/refusal';
 
-/** The connection, lent to one read or write at a time. */
-export type Session = { orm: SqliteRemoteDatabase; run: RunSql };
+import { connect, type Connection, type Session } from './connect';
+import { claimStorage, FAILED_WRITE_BREAKS_CONNECTION } from './storage';
+
+export type { Session };
+
+type Job<Result> = (session: Session) => Promise<Result>;
 
 export type Database = {
-  read<Result>(job: (session: Session) => Promise<Result>): Promise<Result>;
+  read<Result>(job: Job<Result>): Promise<Result>;
   /** Runs `job` as one transaction. */
-  write<Result>(job: (session: Session) => Promise<Result>): Promise<Result>;
+  write<Result>(job: Job<Result>): Promise<Result>;
+  /** For upkeep of the file that SQLite refuses inside a transaction. */
+  maintain(job: Job<void>): Promise<void>;
 };
 
-// The rollback journal is SQLite's default. A write-ahead log would keep deleted text.
-// The cache, 32 MB at most, keeps the search index in memory between keystrokes.
-const PRAGMAS = `
-  pragma foreign_keys = on;
-  pragma secure_delete = on;
-  pragma cache_size = -32000;`;
-
 export async function openDatabase(name = 'deadlines.db'): Promise<Database> {
-  const connection = await openDatabaseAsync(name);
-  const run = createSqlRunner(connection);
-  try {
-    // Heeded only by a new file. Larger pages keep most rows of the search index in one piece.
-    await connection.execAsync('pragma page_size = 16384');
-    await migrate(connection, run);
-    await connection.execAsync(PRAGMAS);
-  } catch (error) {
-    await connection.closeAsync();
-    throw error;
-  }
-
-  const orm = drizzle(async (source, params, method) => {
-    const rows = await run(source, params);
-    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
-  });
-  const session = { orm, run };
+  await claimStorage();
+  let connection: Connection | null = await connect(name);
 
   // Transactions on one connection collide, and a stray read would see uncommitted rows.
   const queue = new Mutex();
+  const inTurn = <Result>(job: (connection: Connection) => Promise<Result>) =>
+    queue.runExclusive(async () => job((connection ??= await connect(name))));
+
+  const changeFile = <Result>(job: (connection: Connection) => Promise<Result>) =>
+    inTurn(async (current) => {
+      try {
+        return await job(current);
+      } catch (error) {
+        if (FAILED_WRITE_BREAKS_CONNECTION && !(error instanceof Refusal)) {
+          // Closing rolls back what was half done, and the next job connects afresh.
+          connection = null;
+          await current.sqlite.closeAsync().catch(reportError);
+        }
+        throw error;
+      }
+    });
+
   return {
-    read: (job) => queue.runExclusive(() => job(session)),
-    write: <Result>(job: (session: Session) => Promise<Result>) =>
-      queue.runExclusive(async () => {
+    read: (job) => inTurn(({ session }) => job(session)),
+    write: <Result>(job: Job<Result>) =>
+      changeFile(async ({ sqlite, session }) => {
         let result!: Result;
-        await connection.withTransactionAsync(async () => {
+        await sqlite.withTransactionAsync(async () => {
           result = await job(session);
         });
         return result;
       }),
+    maintain: (job) => changeFile(({ session }) => job(session)),
   };
 }

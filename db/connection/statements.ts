@@ -1,5 +1,7 @@
 import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
+import { reportError } from '@/libs/errors';
+
 export type RunSql = (source: string, params: unknown[]) => Promise<unknown[][]>;
 
 const MOST_PREPARED = 100;
@@ -11,8 +13,8 @@ export function createSqlRunner(connection: SQLiteDatabase): RunSql {
   async function discard(source: string) {
     const statement = prepared.get(source);
     prepared.delete(source);
-    // Finalizing a failed statement throws again, with a vaguer message than the first time.
-    await statement?.finalizeAsync().catch(() => undefined);
+    // Finalizing a failed statement throws again, and must not hide the first, clearer error.
+    await statement?.finalizeAsync().catch(reportError);
   }
 
   return async (source, params) => {

@@ -1,6 +1,9 @@
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+
+import { reportError } from '@/libs/errors';
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: reportError }),
   defaultOptions: {
     queries: {
       networkMode: 'always', // Otherwise reads pause whenever the device is offline.
@@ -16,8 +19,6 @@ export const queryClient = new QueryClient({
 /** The first part of the key of a query that a write waits to see read again. */
 export const STORED = 'stored';
 export const PAGED = [STORED, 'paged'] as const;
-/** As `STORED`, for a query too slow to wait for. It shows nothing until it is read again. */
-export const SLOW = 'slow';
 
 type LoadedPages = InfiniteData<{ rows: unknown[] }, { offset: number; limit: number }>;
 
@@ -33,7 +34,6 @@ export async function refreshStored(): Promise<void> {
   // A first read that is still under way would otherwise be kept, though it predates the change.
   await queryClient.cancelQueries({ queryKey: [STORED] });
   queryClient.setQueriesData({ queryKey: PAGED }, joinPages);
-  void queryClient.resetQueries({ queryKey: [SLOW] });
   await queryClient.invalidateQueries({ queryKey: [STORED] });
 }
 

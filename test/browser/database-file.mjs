@@ -15,11 +15,11 @@ let files = 0;
 
 export const { sampleProjects } = seeding;
 
-/** The bytes of a database holding `projects`, after the optional `sql` has run on it. */
-export async function buildDatabase(projects, sql) {
+/** The bytes of a database holding `projects`, after any statements in `sql` have run on it. */
+export async function buildDatabase(projects, sql = []) {
   const path = join(scratch, `${files++}.db`);
   const database = await seeding.createSeededFile(path, projects);
-  if (sql) await database.write(({ run }) => run(sql, []));
+  for (const statement of [sql].flat()) await database.write(({ run }) => run(statement, []));
   seeding.closeConnections();
   return readFileSync(path);
 }
@@ -36,6 +36,17 @@ export async function installDatabase(page, bytes) {
     const chunk = bytes.subarray(start, start + CHUNK).toString('base64');
     await page.evaluate(writeChunk, { start, chunk });
   }
+}
+
+/** Whether `text` is anywhere in the database's files, free pages included. */
+export function storageHolds(page, text) {
+  return page.evaluate(async (wanted) => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const handle of pool.values()) {
+      if ((await (await handle.getFile()).text()).includes(wanted)) return true;
+    }
+    return false;
+  }, text);
 }
 
 // expo-sqlite keeps a pool of files, each opening with a header that holds its database's path.

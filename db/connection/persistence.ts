@@ -1,2 +1,0 @@
-/** A phone never evicts an app's documents, so there is nothing to ask for. */
-export function requestPersistence(): void {}
