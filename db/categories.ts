@@ -1,30 +1,65 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { count, desc, eq, inArray, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
+import { categoryKey, namesakeKey } from '@/libs/category';
 import { Refusal } from '@/libs/refusal';
 import { fold } from '@/libs/search/fold';
-import { signatureOf } from '@/libs/search/signature';
 import { pluralize } from '@/libs/text';
 import { categoryNameRules, enforce } from '@/libs/validation';
 
+import { compiled } from './connection/compiled';
 import type { Database, Session } from './connection/database';
-import { bySignaturePart, categories, projects } from './schema';
+import { fromJson, jsonArray, jsonObject, type Json } from './connection/json';
+import { categories, projects } from './schema';
+import { reindexCategory } from './search/indexing';
 
-export type Category = typeof categories.$inferSelect;
+export type Category = Pick<typeof categories.$inferSelect, 'id' | 'name' | 'foldedName'>;
 
-export function readCategories(database: Database): Promise<Category[]> {
-  return database.read(({ orm }) => orm.select().from(categories).orderBy(categories.foldedName));
+const categoryFields = {
+  id: categories.id,
+  name: categories.name,
+  foldedName: categories.foldedName,
+};
+
+const selectAll = compiled<Record<never, never>, [Json<Category[]>]>(() => {
+  const order = sql`${categories.foldedName}, ${categories.key}`;
+  return sql`select ${jsonArray(jsonObject<Category>(categoryFields), order)} from ${categories}`;
+});
+
+export async function readCategories(database: Database): Promise<Category[]> {
+  const [row] = await database.read(({ run }) => selectAll(run, {}));
+  return fromJson(row![0]);
 }
 
-function findByFoldedName({ orm }: Session, foldedName: string) {
-  return orm.select().from(categories).where(eq(categories.foldedName, foldedName)).get();
+export async function readCategoryName(database: Database, id: string): Promise<string | null> {
+  const category = await database.read(({ orm }) =>
+    orm.select(categoryFields).from(categories).where(eq(categories.id, id)).get(),
+  );
+  return category?.name ?? null;
+}
+
+/** A name with the columns that follow from it. */
+export function categoryColumns(name: string) {
+  return { name, key: categoryKey(name), foldedName: fold(name) };
+}
+
+function findByName({ orm }: Session, name: string) {
+  return orm
+    .select(categoryFields)
+    .from(categories)
+    .where(inArray(categories.key, [namesakeKey(name), categoryKey(name)]))
+    .orderBy(desc(eq(categories.name, name)))
+    .get();
 }
 
 export async function findOrCreateCategory(session: Session, name: string): Promise<Category> {
-  const foldedName = fold(name);
-  const existing = await findByFoldedName(session, foldedName);
+  const existing = await findByName(session, name);
   if (existing) return existing;
-  const category = { id: randomUUID(), name, foldedName, createdAt: new Date().toISOString() };
+  const category = {
+    id: randomUUID(),
+    ...categoryColumns(name),
+    createdAt: new Date().toISOString(),
+  };
   await session.orm.insert(categories).values(category);
   return category;
 }
@@ -32,21 +67,12 @@ export async function findOrCreateCategory(session: Session, name: string): Prom
 export function renameCategory(database: Database, id: string, typedName: string): Promise<void> {
   return database.write(async (session) => {
     const name = enforce(categoryNameRules, typedName);
-    const foldedName = fold(name);
-    const namesake = await findByFoldedName(session, foldedName);
+    const namesake = await findByName(session, name);
     if (namesake && namesake.id !== id) {
       throw new Refusal(`A category named “${namesake.name}” already exists`);
     }
-    await session.orm.update(categories).set({ name, foldedName }).where(eq(categories.id, id));
-    // The old name's bits may stay: a spare bit only makes a search read that project's text.
-    const added = signatureOf([foldedName]);
-    const signature = bySignaturePart(
-      (part) => sql`${projects[`signature${part}`]} | ${added[part]}`,
-    );
-    await session.orm
-      .update(projects)
-      .set({ foldedCategory: foldedName, ...signature })
-      .where(eq(projects.categoryId, id));
+    await session.orm.update(categories).set(categoryColumns(name)).where(eq(categories.id, id));
+    await reindexCategory(session, id, name);
   });
 }
 

@@ -1,15 +1,16 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { byFilter, FILTERS, type Counts, type Filter, type Status } from '@/libs/project';
+import type { CategoryChoice } from '@/libs/listing';
+import { byFilter, type Counts, type Filter, type Status } from '@/libs/project';
 
+import { placeholders } from './connection/compiled';
 import { jsonObject } from './connection/json';
 import { projects } from './schema';
-
-const now = sql.placeholder('now');
 
 /** The value of the placeholder that every definition here reads. */
 export type Now = { now: string };
 export const currentTime = (): Now => ({ now: new Date().toISOString() });
+const now = placeholders<Now>()('now');
 
 export const untrashed = sql`${projects.deletedAt} is null`;
 export const unfinished = sql`${projects.done} = 0`;
@@ -33,13 +34,13 @@ export const countsColumn = jsonObject<Counts>(
   byFilter((filter) => sql`count(*) filter (where ${FILTER_CONDITIONS[filter]})`),
 );
 
-export type CountColumns = [all: number, completed: number, urgent: number, overdue: number];
+/** The value of the placeholder that `inCategory` reads. Null stands for no category. */
+export type ChosenCategory = { categoryId: string | null };
+export const chosenCategory = (choice: CategoryChoice): ChosenCategory => ({
+  categoryId: typeof choice === 'string' ? null : choice.id,
+});
 
-export const countColumns = sql.join(
-  FILTERS.map((filter) => sql`count(*) filter (where ${FILTER_CONDITIONS[filter]})`),
-  sql`, `,
-);
-
-export function toCounts([all, completed, urgent, overdue]: CountColumns): Counts {
-  return { all, completed, urgent, overdue };
+export function inCategory(isChosen: boolean): SQL {
+  const id = placeholders<ChosenCategory>()('categoryId');
+  return isChosen ? sql`${projects.categoryId} is ${id}` : sql`true`;
 }

@@ -1,64 +1,92 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import type { Counts, Filter, Order, Sort } from '@/libs/project';
+import type { ListedProject, ListPage, ListView } from '@/libs/listing';
+import type { Counts, Filter, ProjectSummary, Sort } from '@/libs/project';
 
-import type { Database, Session } from './connection/database';
+import { compiled } from './connection/compiled';
+import type { Session } from './connection/database';
+import { fromJson, jsonObject, type Json } from './connection/json';
 import {
-  countColumns,
+  chosenCategory,
+  countsColumn,
   currentTime,
   FILTER_CONDITIONS,
-  toCounts,
+  inCategory,
   untrashed,
-  type CountColumns,
+  type ChosenCategory,
+  type Now,
 } from './filters';
-import { readRankedPage } from './ranking';
 import { projects } from './schema';
-import { compiled } from './connection/compiled';
-import { summaryColumn, toSummaries, type Page, type SummaryRow } from './summaries';
-import { holdsTerms, termValues } from './terms';
+import { summaryFields, type Page } from './summaries';
 
-export type ListView = { filter: Filter; order: Order; terms: readonly string[] };
-export type ListPage = { rows: ReturnType<typeof toSummaries>; counts: Counts };
-
-const SORT_COLUMNS: Record<Sort, SQL> = {
+export const SORT_COLUMNS: Record<Sort, SQL> = {
   deadline: sql`${projects.done}, ${projects.deadline}, ${projects.seq}`,
   priority: sql`${projects.done}, ${projects.priorityOrder}, ${projects.deadline}, ${projects.seq}`,
   updated: sql`${projects.updatedAt} desc, ${projects.seq} desc`,
 };
 
-/** A search reads the index that holds its text; left alone, SQLite would visit every row. */
-const source = (termCount: number) =>
-  termCount > 0 ? sql`${projects} indexed by projects_search` : projects;
+/** The values that every read of a list takes. */
+export type ListValues = Now & ChosenCategory & Page;
+
+export function listValues({ category }: ListView, page: Page): ListValues {
+  return { ...currentTime(), ...chosenCategory(category), ...page };
+}
 
 // The inner query sorts keys alone, so only the rows of the page are ever built.
-const selectSorted = compiled<Record<string, unknown>, SummaryRow, [Filter, Sort, number]>(
-  (_, filter, sort, termCount) => sql`
-    select ${summaryColumn(termCount)} from ${projects}
+const selectPage = compiled<ListValues, [Json<ProjectSummary>], [Filter, Sort, boolean]>(
+  (value, filter, sort, hasCategory) => sql`
+    select ${jsonObject<ProjectSummary>(summaryFields)} from ${projects}
     where ${projects.seq} in (
-      select ${projects.seq} from ${source(termCount)}
-      where ${untrashed} and ${FILTER_CONDITIONS[filter]} and ${holdsTerms(termCount)}
+      select ${projects.seq} from ${projects}
+      where ${untrashed} and ${FILTER_CONDITIONS[filter]} and ${inCategory(hasCategory)}
       order by ${SORT_COLUMNS[sort]}
-      limit ${sql.placeholder('limit')} offset ${sql.placeholder('offset')})
+      limit ${value('limit')} offset ${value('offset')})
     order by ${SORT_COLUMNS[sort]}`,
 );
 
-const selectCounts = compiled<Record<string, unknown>, CountColumns, [number]>(
-  (_, termCount) => sql`
-    select ${countColumns} from ${source(termCount)} where ${untrashed} and ${holdsTerms(termCount)}`,
+const selectCounts = compiled<ListValues, [Json<Counts>], [boolean]>(
+  (_, hasCategory) => sql`
+    select ${countsColumn} from ${projects} where ${untrashed} and ${inCategory(hasCategory)}`,
 );
 
-async function readCounts({ run }: Session, termCount: number, values: Record<string, unknown>) {
-  const [columns] = await selectCounts(run, values, termCount);
-  return toCounts(columns ?? [0, 0, 0, 0]);
+const UNSEARCHED = {
+  group: 'match',
+  terms: [],
+  matchedNotes: null,
+} satisfies Partial<ListedProject>;
+
+/** One page of the list when nothing is searched for. */
+export async function readPlainList(
+  { run }: Session,
+  view: ListView,
+  page: Page,
+): Promise<ListPage> {
+  const values = listValues(view, page);
+  const count = async (hasCategory: boolean) =>
+    fromJson((await selectCounts(run, values, hasCategory))[0]![0]);
+  const hasCategory = view.category !== 'all';
+  const sort = view.order === 'best' ? 'deadline' : view.order;
+  const rows = await selectPage(run, values, view.filter, sort, hasCategory);
+  const counts = await count(hasCategory);
+  return {
+    rows: rows.map((row) => Object.assign(fromJson(row[0]), UNSEARCHED)),
+    counts,
+    countInAll: (hasCategory ? await count(false) : counts).all,
+    reading: null,
+  };
 }
 
-/** One page of a list or search, with the count under each filter for the same terms. */
-export function readProjects(database: Database, view: ListView, page: Page): Promise<ListPage> {
-  const { filter, order, terms } = view;
-  return database.read(async (session) => {
-    if (order === 'best') return readRankedPage(session, filter, terms, page);
-    const values = { ...currentTime(), ...termValues(terms), ...page };
-    const rows = await selectSorted(session.run, values, filter, order, terms.length);
-    return { rows: toSummaries(rows), counts: await readCounts(session, terms.length, values) };
-  });
+const selectPosition = compiled<{ id: string }, [number], [Sort]>(
+  (value, sort) => sql`
+    select position from (
+      select ${projects.seq}, row_number() over (order by ${SORT_COLUMNS[sort]}) - 1 as position
+      from ${projects} where ${untrashed})
+    where seq = (select ${projects.seq} from ${projects} where ${projects.id} = ${value('id')})
+    limit 1`,
+);
+
+/** A project's index in the whole list, or null if it is not listed. */
+export async function readPosition({ run }: Session, id: string, sort: Sort) {
+  const [row] = await selectPosition(run, { id }, sort);
+  return row?.[0] ?? null;
 }

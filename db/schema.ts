@@ -2,20 +2,26 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PRIORITIES, SORTS } from '@/libs/project';
-import { SIGNATURE_PARTS, type SignaturePart } from '@/libs/search/signature';
+import {
+  bySearchColumn,
+  PROMINENT_FIELDS,
+  SEARCHED_FIELDS,
+  searchColumn,
+  type SearchedField,
+} from '@/libs/search/fields';
 
 export const categories = sqliteTable('categories', {
   id: text('id').primaryKey(),
   name: text('name').notNull(),
-  foldedName: text('folded_name').notNull().unique(),
+  /** What makes two names one category. */
+  key: text('key').notNull().unique(),
+  /** What categories are sorted and found by. */
+  foldedName: text('folded_name').notNull(),
   createdAt: text('created_at').notNull(),
 });
 
-/** One value for each part of a search signature, under the name of that part's column. */
-export function bySignaturePart<Value>(valueOf: (part: SignaturePart) => Value) {
-  const entries = SIGNATURE_PARTS.map((part) => [`signature${part}`, valueOf(part)]);
-  return Object.fromEntries(entries) as Record<`signature${SignaturePart}`, Value>;
-}
+const searchColumnName = (field: SearchedField) =>
+  searchColumn(field).replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
 const untrashed = sql`deleted_at is null`;
 const reminded = sql`completed_at is null and deleted_at is null and remind_at is not null`;
@@ -23,7 +29,7 @@ const reminded = sql`completed_at is null and deleted_at is null and remind_at i
 export const projects = sqliteTable(
   'projects',
   {
-    /** Creation order: the tie-break of every list, and a short key for search hits. */
+    /** Creation order: the tie-break of every list. */
     seq: integer('seq').primaryKey(),
     id: text('id').notNull().unique(),
     name: text('name').notNull(),
@@ -42,28 +48,24 @@ export const projects = sqliteTable(
     createdAt: text('created_at').notNull(),
     updatedAt: text('updated_at').notNull(),
 
-    ...bySignaturePart((part) => integer(`signature_${part}`).notNull()),
-    /** The folded name, with the start of each word marked. */
-    markedName: text('marked_name').notNull(),
-    foldedClient: text('folded_client').notNull(),
-    foldedCategory: text('folded_category').notNull(),
+    /** A number that no project has had before, taken each time the searched text changes. */
+    revision: integer('revision').notNull(),
     // Long text comes last, so that reading any other column never passes over it.
+    ...bySearchColumn((field) => text(searchColumnName(field)).notNull()),
     notes: text('notes').notNull(),
-    foldedNotes: text('folded_notes').notNull(),
 
     done: integer('done').generatedAlwaysAs(sql`completed_at is not null`),
     priorityOrder: integer('priority_order').generatedAlwaysAs(
       sql`case priority when 'urgent' then 0 when 'high' then 1 else 2 end`,
     ),
-    /** All four fields. A query never holds a line break, so no match spans two. */
+    /** Every searched field. A query never holds a line break, so no match spans two. */
     searchText: text('search_text').generatedAlwaysAs(
-      sql`replace(marked_name, char(1), '') || char(10) || folded_client || char(10) || folded_category || char(10) || folded_notes`,
+      sql.raw(SEARCHED_FIELDS.map(searchColumnName).join(' || char(10) || ')),
     ),
   },
   (table) => {
     const listOrder = [table.done, table.deadline, table.seq, table.priority] as const;
-    const signature = SIGNATURE_PARTS.map((part) => table[`signature${part}`]);
-    const { markedName, foldedClient, foldedCategory, searchText } = table;
+    const prominentText = PROMINENT_FIELDS.map((field) => table[searchColumn(field)]);
     return [
       index('projects_by_deadline')
         .on(...listOrder)
@@ -72,10 +74,17 @@ export const projects = sqliteTable(
         .on(table.done, table.priorityOrder, table.deadline)
         .where(untrashed),
       index('projects_by_update').on(table.updatedAt).where(untrashed),
-      // Holds all that a search reads, in tie-break order: one pass, with no sort and no look-ups.
-      index('projects_search')
-        .on(...listOrder, ...signature, markedName, foldedClient, foldedCategory, searchText)
-        .where(untrashed),
+      // Holds all that a search tests, counts and sorts by, so only the rows of a page are visited.
+      index('projects_search').on(
+        table.revision,
+        table.deletedAt,
+        ...listOrder,
+        table.priorityOrder,
+        table.updatedAt,
+        table.categoryId,
+        ...prominentText,
+        table.searchText,
+      ),
       index('projects_in_trash')
         .on(table.deletedAt)
         .where(sql`deleted_at is not null`),
@@ -119,4 +128,9 @@ export const drafts = sqliteTable('drafts', {
   id: integer('id').primaryKey(),
   projectId: text('project_id'),
   changes: text('changes', { mode: 'json' }).notNull(),
+});
+
+/** A single row that counts revisions. The projects cannot: a deleted one would free its number. */
+export const revisions = sqliteTable('revisions', {
+  last: integer('last').notNull(),
 });

@@ -1,6 +1,22 @@
-import { fold } from './search/fold';
+import { foldCase, plainForm } from './search/fold';
+import { collapseSpaces } from './text';
 
-/** Two names with the same key are the same category. */
+// Turkish has two letters here: "ı" must not pass through "I" to "i", and "İ" is the capital of "i".
+const ALL_BUT_DOTLESS_I = /[^ı]+/g;
+const TWICE_DOTTED_I = /i\u0307/g;
+
+/**
+ * Two names with the same key are the same category: they differ at most by case, runs of spaces,
+ * Unicode form, quote style or invisible characters. The database keeps the key.
+ */
 export function categoryKey(name: string): string {
-  return fold(name);
+  const caseless = plainForm(name)
+    .replace(ALL_BUT_DOTLESS_I, foldCase)
+    .replace(TWICE_DOTTED_I, 'i');
+  return collapseSpaces(caseless).trim().normalize('NFC');
+}
+
+/** The key of a category that format 1 kept apart from another with the same `categoryKey`. */
+export function namesakeKey(name: string): string {
+  return `${categoryKey(name)}\n${name}`;
 }

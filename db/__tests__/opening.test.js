@@ -3,10 +3,10 @@ import { join } from 'node:path';
 
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { search } from '@/bench/app-search';
 import { openWith, stored } from '@/test/data';
 import expected from '@/test/fixtures/format-1.json';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
+import { readFirstPage } from '@/test/sample/first-page';
 
 import { readCategories } from '../categories';
 import { openDatabase } from '../connection/database';
@@ -14,6 +14,7 @@ import { migrate, NewerDatabaseError } from '../connection/migrate';
 import { MIGRATIONS } from '../connection/migrations';
 import { createSqlRunner } from '../connection/statements';
 import { readProject } from '../projects';
+import { createSearch } from '../search';
 import { readSettings } from '../settings';
 
 const path = () => join(sqliteHost.directory, 'deadlines.db');
@@ -42,7 +43,7 @@ test('a database of format 1 opens whole, and its text is still found', async ()
       project.categoryName,
       project.notes,
     ].filter(Boolean)) {
-      const { rows } = await search(database, text);
+      const { rows } = await readFirstPage(createSearch(database), text);
       expect(rows.some(({ id }) => id === project.id)).toBe(project.deletedAt === null);
     }
   }

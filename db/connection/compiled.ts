@@ -10,6 +10,9 @@ const dialect = new SQLiteAsyncDialect();
 /** Stands in a query for the value of that name. */
 export type Placeholder<Values> = (name: keyof Values & string) => SQLWrapper;
 
+/** For a fragment that several queries share. Each of them must take its `Values`. */
+export const placeholders = <Values>(): Placeholder<Values> => sql.placeholder;
+
 /**
  * A query whose text is built once per shape, with values passed as placeholders.
  * Without a JIT, building a query with Drizzle can take longer than running it.
@@ -25,7 +28,7 @@ export function compiled<
     let query = queries.get(key);
     if (!query) {
       if (queries.size >= MOST_SHAPES) queries.clear();
-      queries.set(key, (query = dialect.sqlToQuery(build(sql.placeholder, ...shape))));
+      queries.set(key, (query = dialect.sqlToQuery(build(placeholders(), ...shape))));
     }
     return run(query.sql, fillPlaceholders(query.params, values)) as Promise<Row[]>;
   };

@@ -16,6 +16,11 @@ export function jsonObject<Row>(fields: Record<keyof Row, SQLWrapper>): SQL<Json
   return sql`json_object(${sql.join(pairs, sql`, `)})`;
 }
 
+/** Gathers one `element` from each row. SQLite promises no order unless it is given one here. */
+export function jsonArray<Row>(element: SQL<Json<Row>>, order: SQL): SQL<Json<Row[]>> {
+  return sql`json_group_array(${element} order by ${order})`;
+}
+
 /** Reads the keys of `Row` from the elements of a `json_each` that is named `alias`. */
 export function jsonFields<Row>(alias: string) {
   return (key: keyof Row & string) => sql.raw(`(${alias}.value ->> '${key}')`);

@@ -1,28 +1,46 @@
-import type { ProjectInput } from '@/libs/project';
-import { fold } from '@/libs/search/fold';
-import { markWordStarts } from '@/libs/search/query';
-import { signatureOf } from '@/libs/search/signature';
+import { eq, max, sql } from 'drizzle-orm';
 
+import { bySearchColumn, searchColumn, type SearchedText } from '@/libs/search/fields';
+import { toSearchText } from '@/libs/search/spacing';
+
+import { compiled } from '../connection/compiled';
 import type { Session } from '../connection/database';
-import { bySignaturePart } from '../schema';
+import { projects, revisions } from '../schema';
 
-type SearchedText = Pick<ProjectInput, 'name' | 'clientName' | 'categoryName' | 'notes'>;
+const advanceRevisions = compiled<{ count: number }, [last: number]>((value) => {
+  const last = sql.identifier(revisions.last.name);
+  return sql`update ${revisions} set ${last} = ${last} + ${value('count')} returning ${last}`;
+});
+
+/** Sets aside `count` revisions, and returns the number just before them. */
+async function takeRevisions({ run }: Session, count: number): Promise<number> {
+  const [row] = await advanceRevisions(run, { count });
+  return row![0] - count;
+}
 
 /** Adds the columns that search reads. Every write of a project's text stores what this returns. */
-export async function withSearchColumns<Row extends SearchedText>(_: Session, rows: Row[]) {
-  return rows.map((row) => {
-    const foldedName = fold(row.name);
-    const folded = {
-      foldedClient: fold(row.clientName ?? ''),
-      foldedCategory: fold(row.categoryName ?? ''),
-      foldedNotes: fold(row.notes),
-    };
-    const signature = signatureOf([foldedName, ...Object.values(folded)]);
-    return {
-      ...row,
-      ...folded,
-      ...bySignaturePart((part) => signature[part] ?? 0),
-      markedName: markWordStarts(foldedName),
-    };
-  });
+export async function withSearchColumns<Row extends SearchedText>(session: Session, rows: Row[]) {
+  const before = await takeRevisions(session, rows.length);
+  return rows.map((row, index) => ({
+    ...row,
+    ...bySearchColumn((field) => toSearchText(row[field])),
+    revision: before + index + 1,
+  }));
+}
+
+/** Gives a category's projects its new name to be found by. */
+export async function reindexCategory(session: Session, id: string, name: string): Promise<void> {
+  const { orm } = session;
+  const newest = await orm
+    .select({ seq: max(projects.seq) })
+    .from(projects)
+    .get();
+  const before = await takeRevisions(session, newest?.seq ?? 0);
+  await orm
+    .update(projects)
+    .set({
+      [searchColumn('categoryName')]: toSearchText(name),
+      revision: sql`${before} + ${projects.seq}`,
+    })
+    .where(eq(projects.categoryId, id));
 }

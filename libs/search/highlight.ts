@@ -1,6 +1,5 @@
 import { collapseSpaces } from '../text';
 import { fold, foldSpaced } from './fold';
-import { WORDS } from './query';
 
 export type Segment = { text: string; matched: boolean };
 type Range = { start: number; end: number };
@@ -99,12 +98,12 @@ export function excerpt(notes: string, term: string): string {
   return lead + line.slice(start, end) + tail;
 }
 
-/** Undoes what folding lost ("lumiere", "οδοσ") by spelling each word as `text` does. */
-export function spellAsIn(text: string, foldedPhrase: string): string {
-  const { folded, starts, ends } = foldWithPositions(text);
-  return foldedPhrase.replace(WORDS, (word) => {
-    const at = folded.indexOf(word);
-    const spelling = text.slice(starts[at], ends[at + word.length - 1]).toLowerCase();
-    return at >= 0 && fold(spelling) === word ? spelling : word;
-  });
+/** Undoes what folding lost ("lumiere", "οδοσ") by spelling `term` as `text` does. */
+export function spellAsIn(text: string, term: string): string {
+  const lowered = text.toLowerCase();
+  if (lowered.includes(term)) return term;
+  const line = neighbourhood(collapseSpaces(lowered), term);
+  const [match] = findMatches(line, [term]);
+  const spelling = match ? line.slice(match.start, match.end) : term;
+  return fold(spelling) === term ? spelling : term;
 }

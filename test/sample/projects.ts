@@ -97,23 +97,42 @@ export function sampleProjects(count: number, seed: number, hasFullNotes = false
 
 const wordsOf = (text: string | null | undefined) => text?.match(/\p{L}{3,}/gu) ?? ['report'];
 
-/** What a person has typed when they pause, in equal parts; one in ten is just one or two letters. */
-export function sampleQueries(projects: SampleProject[], count: number, seed: number): string[] {
+type QueryKind = (project: SampleProject) => string;
+
+/** What a person has typed when they pause. One in ten is just one or two letters. */
+export const PLAIN_QUERIES: QueryKind[] = [
+  ({ name }) => name.slice(0, pick([1, 2])),
+  ({ name }) => pick(wordsOf(name)).slice(0, pick([3, 4])),
+  ({ name }) => pick(wordsOf(name)),
+  ({ name }) => pick(wordsOf(name)).slice(1, 5),
+  ({ name }) => name,
+  ({ clientName }) => pick(wordsOf(clientName)),
+  ({ clientName }) => (clientName ?? 'studio').slice(0, 6),
+  ({ category }) => category ?? 'design',
+  ({ notes }) => pick(wordsOf(notes)),
+  ({ name, clientName }) => `${pick(wordsOf(clientName ?? name))} ${pick(wordsOf(name))}`,
+];
+
+/** What seldom finds anything without a guess. */
+export const MISTAKEN_QUERIES: QueryKind[] = [
+  ({ name }) => misspell(pick(wordsOf(name))),
+  ({ clientName }) => misspell(pick(wordsOf(clientName))),
+  ({ name, clientName }) => `${misspell(pick(wordsOf(clientName ?? name)))} ${pick(wordsOf(name))}`,
+  ({ name }) => `${wordsOf(name)[0]} ${misspell(wordsOf(name).at(-1)!.slice(0, 6))}`,
+  ({ name }) => wordsOf(name).slice(-2).join(''),
+];
+
+/** Queries of each of `kinds` in equal parts, about projects that are not in Trash. */
+export function sampleQueries(
+  projects: SampleProject[],
+  count: number,
+  seed: number,
+  kinds = PLAIN_QUERIES,
+): string[] {
   faker.seed(seed);
-  const kinds: ((project: SampleProject) => string)[] = [
-    ({ name }) => name.slice(0, pick([1, 2])),
-    ({ name }) => pick(wordsOf(name)).slice(0, pick([3, 4])),
-    ({ name }) => pick(wordsOf(name)),
-    ({ name }) => pick(wordsOf(name)).slice(1, 5),
-    ({ name }) => name,
-    ({ clientName }) => pick(wordsOf(clientName)),
-    ({ clientName }) => (clientName ?? 'studio').slice(0, 6),
-    ({ category }) => category ?? 'design',
-    ({ notes }) => pick(wordsOf(notes)),
-    ({ name }) => misspell(pick(wordsOf(name))),
-  ];
+  const listed = projects.filter(({ trashed }) => !trashed);
   return Array.from({ length: count }, (_, index) =>
-    kinds[index % kinds.length]!(pick(projects)).trim().toLowerCase(),
+    kinds[index % kinds.length]!(pick(listed)).trim().toLowerCase(),
   );
 }
 

@@ -1,0 +1,142 @@
+import { sql } from 'drizzle-orm';
+
+import type { ListedProject, ListPage, ListView } from '@/libs/listing';
+import { SEARCHED_FIELDS } from '@/libs/search/fields';
+import { spellAsIn } from '@/libs/search/highlight';
+import type { Hunch, Meaning } from '@/libs/search/meanings';
+import { guessReadings, type Reading } from '@/libs/search/readings';
+import { completeAsIn } from '@/libs/search/spacing';
+import type { Holders, WordList } from '@/libs/search/word-list';
+
+import { compiled } from '../connection/compiled';
+import type { Session } from '../connection/database';
+import { fromJson, jsonArray, jsonFields, jsonObject, toJson, type Json } from '../connection/json';
+import { untrashed } from '../filters';
+import { listValues, SORT_COLUMNS, type ListValues } from '../lists';
+import { projects } from '../schema';
+import { summaryFields, type Page } from '../summaries';
+import { matchedNotes, NO_HITS, shapeOf, viewOfHits, type Totals, type ViewShape } from './hits';
+import { BEST_MATCH, isOnlyInNotes, literal, score, scoreOf, WEIGHT } from './ranks';
+import { projectsAt } from './source';
+import { anywhere, termColumns, type Term } from './terms';
+
+// So many words leave few rows to tell apart, and each one more lengthens the statement.
+const MOST_RANKED_TERMS = 4;
+
+const selectSpelled = compiled<
+  { wordStarts: Json<string[]>; holders: Json<Holders> },
+  [spelling: number, holders: Json<Holders>]
+>(
+  (value) => sql`
+    with spellings as materialized (select key as place, value as start from json_each(${value('wordStarts')}))
+    select place, json_group_array(${projects.revision})
+    from ${projectsAt(value('holders'))} cross join spellings
+    where instr(${projects.searchText}, start) group by place`,
+);
+
+async function confirm({ run }: Session, { spellings, doubt, holders }: Hunch): Promise<Meaning[]> {
+  const wordStarts = toJson(spellings.map((spelling) => anywhere(spelling).wordStart));
+  const rows = await selectSpelled(run, { wordStarts, holders: toJson(holders) });
+  return rows.map(([place, held]) => ({ term: spellings[place]!, doubt, holders: fromJson(held) }));
+}
+
+type SentReading = Omit<Reading, 'terms'> & { terms: Term[] };
+type Row = Omit<ListedProject, 'group' | 'terms'> & { reading: number };
+type FirstRow = { reading: number; text: string; searchText: string };
+type Found = Totals & { rows: Row[]; first: FirstRow | null };
+
+const selectGuesses = compiled<
+  ListValues & { readings: Json<SentReading[]> },
+  [Json<Found>],
+  [termCount: number, ...ViewShape]
+>((value, termCount, filter, order, hasCategory) => {
+  const sent = jsonFields<SentReading>('sent');
+  const { columns, terms } = termColumns(sql`terms`, termCount);
+  const view = viewOfHits(filter, order, hasCategory);
+  // Of two readings with the same doubt, the likelier is the one that a row shows.
+  const likeliestFirst = sql`doubt, ${score} / ${literal(WEIGHT.weakHit)}, reading, ${BEST_MATCH}`;
+  const sortKeys = order === 'best' ? likeliestFirst : SORT_COLUMNS[order];
+  const notesCases = terms.map(
+    (term) => sql`when ${isOnlyInNotes(scoreOf(term))} then ${matchedNotes(term('text'))}`,
+  );
+  const row = jsonObject<Row>({
+    ...summaryFields,
+    reading: sql`reading`,
+    matchedNotes: sql`case ${sql.join(notesCases, sql` `)} end`,
+  });
+  const originals = SEARCHED_FIELDS.map(
+    (field) => ({ ...summaryFields, notes: projects.notes })[field],
+  );
+  const firstRow = jsonObject<FirstRow>({
+    reading: sql`reading`,
+    searchText: projects.searchText,
+    text: sql`concat_ws(' ', ${sql.join(originals, sql`, `)})`,
+  });
+  return sql`
+    with received as materialized (
+      select key as place, ${sent('doubt')} as doubt, ${sent('terms')} as terms, ${sent('holders')} as holders
+      from json_each(${value('readings')}) as sent),
+    readings as materialized (select place, doubt as its_doubt, holders, ${columns} from received),
+    hits as materialized (
+      select ${view.columns(sql.join(terms.map(scoreOf), sql` + `))}, place as reading, its_doubt as doubt
+      from readings cross join ${projectsAt(sql`holders`)} where ${untrashed})
+    select ${jsonObject<Found>({
+      ...view.totals,
+      rows: sql`json((
+        select ${jsonArray(row, sortKeys)}
+        from ${view.stretch(sortKeys)} cross join readings on place = reading))`,
+      first: sql`json((select ${firstRow} from ${view.stretch(sortKeys, literal(1), literal(0))}))`,
+    })}`;
+});
+
+/** A reading as a row spells it. A last word that was mended is also typed to its end. */
+function spellReading(terms: string[], row: FirstRow, phrase: string): string {
+  return terms
+    .map((term, index) =>
+      index < terms.length - 1 || phrase.includes(term) ? term : completeAsIn(row.searchText, term),
+    )
+    .map((term) => spellAsIn(row.text, term))
+    .join(' ');
+}
+
+async function readHolders(
+  { run }: Session,
+  readings: Reading[],
+  view: ListView,
+  page: Page,
+): Promise<ListPage> {
+  const sent = readings.map((reading) => ({
+    ...reading,
+    terms: reading.terms.slice(0, MOST_RANKED_TERMS).map(anywhere),
+  }));
+  const termCount = Math.max(...sent.map(({ terms }) => terms.length));
+  const values = { ...listValues(view, page), readings: toJson(sent) };
+  const [result] = await selectGuesses(run, values, termCount, ...shapeOf(view));
+  const { rows, first, ...totals } = fromJson(result![0]);
+  const termsOf = (reading: number) => readings[reading]!.terms;
+  return {
+    ...totals,
+    rows: rows.map((row) =>
+      Object.assign(row, { group: 'guess' as const, terms: termsOf(row.reading) }),
+    ),
+    reading: first && spellReading(termsOf(first.reading), first, view.phrase),
+  };
+}
+
+/** The guesses at a phrase, apart from the revisions that are `listed` above them. */
+export async function readGuesses(
+  session: Session,
+  list: WordList,
+  view: ListView,
+  page: Page,
+  listed: Holders,
+): Promise<ListPage> {
+  for (const isFarFetched of [false, true]) {
+    const guesser = { list, isFarFetched, confirm: (hunch: Hunch) => confirm(session, hunch) };
+    const readings = await guessReadings(guesser, view.phrase, listed);
+    if (readings.length === 0) continue;
+    const guesses = await readHolders(session, readings, view, page);
+    if (guesses.countInAll > 0) return guesses;
+  }
+  return { ...NO_HITS, rows: [], reading: null };
+}

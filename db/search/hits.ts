@@ -1,0 +1,63 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import type { ListedProject, ListView } from '@/libs/listing';
+import { byFilter, type Counts, type Filter, type Order } from '@/libs/project';
+
+import { placeholders } from '../connection/compiled';
+import { jsonObject } from '../connection/json';
+import { countsColumn, FILTER_CONDITIONS, inCategory } from '../filters';
+import type { ListValues } from '../lists';
+import { projects } from '../schema';
+import { literal, score, WEIGHT } from './ranks';
+
+// A search tests text once, into a table named `hits`. Its page and its counts all come from there.
+
+/** What a view decides about the text of a statement. */
+export type ViewShape = [filter: Filter, order: Order, hasCategory: boolean];
+export const shapeOf = (view: ListView): ViewShape => [
+  view.filter,
+  view.order,
+  view.category !== 'all',
+];
+
+export type Totals = { counts: Counts; countInAll: number };
+export const NO_HITS: Totals = { counts: byFilter(() => 0), countInAll: 0 };
+
+const value = placeholders<ListValues>();
+
+// Under this name, the filters and sorts of the plain list apply to hits as they are.
+const hits = sql`hits as ${projects}`;
+
+export function viewOfHits(...[filter, order, hasCategory]: ViewShape) {
+  const columns = [
+    projects.seq,
+    projects.done,
+    projects.deadline,
+    projects.priority,
+    ...(order === 'priority' ? [projects.priorityOrder] : []),
+    ...(order === 'updated' ? [projects.updatedAt] : []),
+    ...(hasCategory ? [projects.categoryId] : []),
+  ];
+  const listed = sql`${hits} where ${inCategory(hasCategory)} and ${FILTER_CONDITIONS[filter]}`;
+  return {
+    /** What `hits` must hold, given the score of a row's terms. */
+    columns: (termScore: SQL) => sql`${sql.join(columns, sql`, `)},
+      ${termScore} + ${projects.done} * ${literal(WEIGHT.completed)} as ${score}`,
+    totals: {
+      counts: sql`json((select ${countsColumn} from ${hits} where ${inCategory(hasCategory)}))`,
+      countInAll: sql`(select count(*) from hits)`,
+    } satisfies Record<keyof Totals, SQL>,
+    /** A stretch of the listed hits, each joined to its project. */
+    stretch: (
+      sortKeys: SQL,
+      limit: SQLWrapper = value('limit'),
+      offset: SQLWrapper = value('offset'),
+    ) => sql`
+      (select * from ${listed} order by ${sortKeys} limit ${limit} offset ${offset}) as hit
+      cross join ${projects} on ${projects.seq} = hit.seq`,
+  };
+}
+
+export function matchedNotes(term: SQLWrapper): SQL {
+  return jsonObject<NonNullable<ListedProject['matchedNotes']>>({ text: projects.notes, term });
+}

@@ -1,0 +1,51 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
+
+import { spaceOut } from '@/libs/search/spacing';
+
+import { projects } from '../schema';
+
+const TERM_PARTS = ['text', 'piece', 'wordStart', 'wholeField'] as const;
+type TermPart = (typeof TERM_PARTS)[number];
+
+/** Folded `text` to look for, with what a searched column holds when it has it in each way. */
+export type Term = Record<TermPart, string>;
+export type TermSql = (part: TermPart) => SQLWrapper;
+
+export function anywhere(text: string): Term {
+  const piece = spaceOut(text);
+  return { text, piece, wordStart: ` ${piece}`, wholeField: ` ${piece} ` };
+}
+
+export function asWholeWord(text: string): Term {
+  const word = ` ${spaceOut(text)} `;
+  return { text, piece: word, wordStart: word, wholeField: word };
+}
+
+export const holds = (term: TermSql) => sql`instr(${projects.searchText}, ${term('piece')})`;
+
+export const startsWord = (term: TermSql) =>
+  sql`instr(${projects.searchText}, ${term('wordStart')})`;
+
+/**
+ * Spreads a JSON array of terms over columns, so that a statement's length does not grow with the
+ * query's. An array of fewer than `width` terms repeats its last.
+ */
+export function termColumns(array: SQLWrapper, width: number) {
+  const indexes = Array.from({ length: width }, (_, index) => index);
+  const name = (part: TermPart, index: number) => sql.raw(`${part}${index}`);
+  const read = (part: TermPart, index: number | '#-1') =>
+    sql`${array} ->> ${sql.raw(`'$[${index}].${part}'`)}`;
+  const columns = indexes.flatMap((index) =>
+    TERM_PARTS.map(
+      (part) => sql`coalesce(${read(part, index)}, ${read(part, '#-1')}) as ${name(part, index)}`,
+    ),
+  );
+  return {
+    columns: sql.join(columns, sql`, `),
+    terms: indexes.map(
+      (index): TermSql =>
+        (part) =>
+          name(part, index),
+    ),
+  };
+}

@@ -1,0 +1,77 @@
+import { sql } from 'drizzle-orm';
+
+import { WordList } from '@/libs/search/word-list';
+
+import { compiled } from '../connection/compiled';
+import type { Database, Session } from '../connection/database';
+import { fromJson, jsonArray, jsonObject, type Json } from '../connection/json';
+import { projects } from '../schema';
+import { everyProject } from './source';
+
+// A slice is split into words in one go, so its size bounds how long the JS thread is held.
+const SLICE_BYTES = 32_000;
+const SLICE_ROWS = 150;
+/** Revisions that lead nowhere are kept until they outnumber the projects by this many. */
+const STALE_ALLOWANCE = 1000;
+
+type Revised = { revision: number; text: string };
+
+const selectLastRevision = compiled<Record<never, never>, [number]>(
+  () => sql`select coalesce(max(${projects.revision}), 0) from ${everyProject}`,
+);
+
+const selectProjectCount = compiled<Record<never, never>, [number]>(
+  () => sql`select count(*) from ${projects}`,
+);
+
+// Trash is included, since a restored project keeps its revision.
+const selectSlice = compiled<{ after: number }, [Json<Revised[]>]>((value) => {
+  const revised = jsonObject<Revised>({ revision: projects.revision, text: projects.searchText });
+  return sql`
+    with sizes as (
+      select ${projects.revision}, octet_length(${projects.searchText}) as bytes from ${everyProject}
+      where ${projects.revision} > ${value('after')} order by ${projects.revision} limit ${SLICE_ROWS}),
+    offsets as (select revision, sum(bytes) over (order by revision) - bytes as bytes_before from sizes)
+    select ${jsonArray(revised, sql`${projects.revision}`)} from ${everyProject}
+    where ${projects.revision} > ${value('after')}
+      and ${projects.revision} <= (select max(revision) from offsets where bytes_before < ${SLICE_BYTES})`;
+});
+
+/** Keeps a word list in step with the database, by reading the revisions that it has not seen. */
+export function keepWordList(database: Database) {
+  let list = new WordList();
+  let lastRead = 0;
+  let isBuilt = false;
+
+  /** Reads one slice at most, and returns whether the list is then up to date. */
+  async function advance({ run }: Session): Promise<boolean> {
+    const [latest] = (await selectLastRevision(run, {}))[0]!;
+    if (lastRead >= latest) return (isBuilt = true);
+    if (isBuilt) {
+      const [count] = (await selectProjectCount(run, {}))[0]!;
+      if (list.size - count > count + STALE_ALLOWANCE) [list, lastRead] = [new WordList(), 0];
+    }
+    const [slice] = (await selectSlice(run, { after: lastRead }))[0]!;
+    for (const { revision, text } of fromJson(slice)) {
+      list.add(revision, text);
+      lastRead = revision;
+    }
+    return (isBuilt = lastRead >= latest);
+  }
+
+  return {
+    /** The list as of this session, or null if catching up would be a wait. */
+    async ifReady(session: Session): Promise<WordList | null> {
+      return isBuilt && (await advance(session)) ? list : null;
+    },
+    /** Runs `job` once the list has caught up. Other reads and writes take turns meanwhile. */
+    async whenReady<Result>(job: (session: Session, list: WordList) => Promise<Result>) {
+      for (;;) {
+        const done = await database.read(
+          async (session) => (await advance(session)) && { result: await job(session, list) },
+        );
+        if (done) return done.result;
+      }
+    },
+  };
+}

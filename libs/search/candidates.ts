@@ -1,0 +1,43 @@
+import { singularsOf } from './singular';
+import { wordsOf } from './spacing';
+import { inAny, inEvery, type Holders, type WordList } from './word-list';
+
+// Past either limit, gathering a piece's holders costs more than the reading that it saves.
+const MOST_WORDS = 200;
+const LARGEST_SHARE = 0.4;
+const ALWAYS_FEW = 50;
+
+/** Null stands for any project. */
+type Candidates = Holders | null;
+
+function holdersOfPiece(list: WordList, piece: string): Candidates {
+  const words = list.wordsWith(piece, MOST_WORDS);
+  if (words.length === MOST_WORDS) return null;
+  const lists = words.map((word) => list.holdersOf(word));
+  const total = lists.reduce((sum, { length }) => sum + length, 0);
+  return total > Math.max(ALWAYS_FEW, list.size * LARGEST_SHARE) ? null : inAny(lists);
+}
+
+function meetingAll(conditions: Candidates[]): Candidates {
+  const known = conditions.filter((one) => one !== null);
+  return known.length > 0 ? inEvery(known) : null;
+}
+
+function holdersOfWord(list: WordList, word: string): Candidates {
+  const forms = [word, ...singularsOf(word)].map((form) =>
+    meetingAll(wordsOf(form).map((piece) => holdersOfPiece(list, piece))),
+  );
+  return forms.every((one) => one !== null) ? inAny(forms) : null;
+}
+
+/**
+ * Revisions among which lies every match and close match for `words`, so that a search need read
+ * no others. Null if the word list cannot narrow them down.
+ */
+export function findCandidates(list: WordList, words: string[]): Candidates {
+  const listed = meetingAll(words.map((word) => holdersOfWord(list, word)));
+  if (!listed || list.partlyListed.length === 0) return listed;
+  return list.partlyListed.length > list.size * LARGEST_SHARE
+    ? null
+    : [...new Set(inAny([listed, list.partlyListed]))];
+}

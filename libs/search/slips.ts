@@ -1,0 +1,108 @@
+import Fuse from 'fuse.js';
+
+import { LONGEST_WORD, type WordList } from './word-list';
+
+// A slip is a letter dropped, added, changed or swapped with the next.
+
+const SHORTEST_BEGINNING = 4;
+const SHORTEST_WORD = 3;
+const SHORTEST_WITH_TWO_SLIPS = 8;
+
+/** One bit per letter of the word; letters 32 code units apart share a bit. */
+function letterBits(word: string): number {
+  let bits = 0;
+  for (let index = 0; index < word.length; index++) bits |= 1 << word.charCodeAt(index);
+  return bits;
+}
+
+function hasAtMostBits(bits: number, most: number): boolean {
+  for (let cleared = 0; cleared < most; cleared++) bits &= bits - 1;
+  return bits === 0;
+}
+
+const digitsOf = (word: string) => word.replace(/\D/g, '');
+
+function adjacentSwaps(word: string): string[] {
+  const swaps: string[] = [];
+  for (let at = 1; at < word.length; at++) {
+    swaps.push(word.slice(0, at - 1) + word.charAt(at) + word.charAt(at - 1) + word.slice(at + 1));
+  }
+  return swaps;
+}
+
+/**
+ * The words that share a piece with `typed`. It is cut into one piece more than it may have slips,
+ * with a letter left out between them, so that one piece is sure to be untouched.
+ */
+function wordsSharingPiece(list: WordList, typed: string, slips: number): string[] {
+  if (typed.length < 2 || typed.length > LONGEST_WORD || digitsOf(typed) === typed) return [];
+  const stride = (typed.length + 1) / (slips + 1);
+  const pieces = Array.from({ length: slips + 1 }, (_, index) =>
+    typed.slice(Math.floor(index * stride), Math.floor((index + 1) * stride) - 1),
+  );
+  return pieces.flatMap((piece, index) =>
+    piece ? list.wordsWith(index === 0 ? ` ${piece}` : piece) : [],
+  );
+}
+
+/** Fuse is slow per word, so it sees only those whose length and letters could be in reach. */
+function mayBeInReach(candidates: string[], typed: string, slips: number): string[] {
+  const letters = letterBits(typed);
+  // Any two letters are one change away from some word, so they may only be swapped.
+  const most = typed.length < SHORTEST_WORD ? 0 : slips;
+  const shortest = typed.length > SHORTEST_WORD ? typed.length - most : typed.length;
+  const longest = typed.length + most;
+  const sized = candidates.filter(({ length }) => length >= shortest && length <= longest);
+  return [...new Set(sized)].filter((word) => {
+    const bits = letterBits(word);
+    return (
+      hasAtMostBits(letters & ~bits, most) &&
+      hasAtMostBits(bits & ~letters, most) &&
+      word !== typed &&
+      // One digit off is another number, not a misspelling.
+      ['', digitsOf(typed)].includes(digitsOf(word))
+    );
+  });
+}
+
+function inReach(candidates: string[], typed: string, slips: number): string[] {
+  const nearby = mayBeInReach(candidates, typed, slips);
+  if (nearby.length === 0) return [];
+  // The spaces anchor both ends, which makes Fuse compare whole words.
+  const pattern = ` ${typed} `;
+  const fuse = new Fuse(
+    nearby.map((word) => ` ${word} `),
+    {
+      threshold: (slips + 0.5) / pattern.length,
+      ignoreLocation: true,
+      ignoreFieldNorm: true,
+      isCaseSensitive: true,
+      shouldSort: false,
+    },
+  );
+  const matched = new Set(fuse.search(pattern).map(({ refIndex }) => refIndex));
+  // Fuse counts two swapped letters as two edits; to a typist they are one slip.
+  const swaps = adjacentSwaps(typed);
+  return nearby.filter((word, index) => matched.has(index) || swaps.includes(word));
+}
+
+export function wordsOneSlipAway(list: WordList, typed: string): string[] {
+  return inReach(wordsSharingPiece(list, typed, 1), typed, 1);
+}
+
+export function wordsTwoSlipsAway(list: WordList, typed: string): string[] {
+  if (typed.length < SHORTEST_WITH_TWO_SLIPS) return [];
+  return inReach(wordsSharingPiece(list, typed, 2), typed, 2);
+}
+
+/** As `wordsOneSlipAway`, and also the beginnings of words: "northw" for "norhtw". */
+export function beginningsOneSlipAway(list: WordList, typed: string): string[] {
+  if (typed.length < SHORTEST_BEGINNING) return wordsOneSlipAway(list, typed);
+  const letters = letterBits(typed);
+  const shortest = Math.max(typed.length - 1, SHORTEST_BEGINNING);
+  const longest = wordsSharingPiece(list, typed, 1).map((word) => word.slice(0, typed.length + 1));
+  const beginnings = [...new Set(longest)]
+    .filter((one) => hasAtMostBits(letters & ~letterBits(one), 1))
+    .flatMap((one) => [one.slice(0, typed.length), one, one.slice(0, shortest)]);
+  return inReach(beginnings, typed, 1);
+}

@@ -1,0 +1,31 @@
+import { fold } from './fold';
+
+/** Punctuation, symbols and emoji: whatever parts two words and is not a space. */
+export const SIGNS = /[^a-z0-9 \p{L}\p{N}\p{M}]/gu;
+
+/**
+ * Puts a space on each side of every sign, so that a space is the only edge a word can have and
+ * SQL can look for one. A phrase is in a text exactly when it is there with both spaced out.
+ */
+export function spaceOut(folded: string): string {
+  return folded.replace(SIGNS, ' $& ');
+}
+
+/** A field as search reads it. The database keeps this, so a change here needs a migration. */
+export function toSearchText(text: string | null): string {
+  return ` ${spaceOut(fold(text ?? ''))} `;
+}
+
+/** The runs of letters and digits in folded text. */
+export function wordsOf(folded: string): string[] {
+  return folded.replace(SIGNS, ' ').split(' ').filter(Boolean);
+}
+
+/** `term` with the rest of the word that it begins in `searchText`. */
+export function completeAsIn(searchText: string, term: string): string {
+  const start = ` ${spaceOut(term)}`;
+  const at = searchText.indexOf(start);
+  if (at < 0 || searchText.includes(`${start} `)) return term;
+  const end = at + start.length;
+  return term + searchText.slice(end, searchText.indexOf(' ', end));
+}
