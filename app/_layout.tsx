@@ -5,7 +5,11 @@ import { Provider as AtomProvider } from 'jotai';
 import { BackgroundWork } from '@/components/shell/background-work';
 import { Frame } from '@/components/shell/frame';
 import { LaunchGate } from '@/components/shell/launch-gate';
-import { screenLayout, stackPresentation } from '@/components/shell/screen-layout';
+import {
+  detailPresentation,
+  screenLayout,
+  stackPresentation,
+} from '@/components/shell/screen-layout';
 import { QuestionHost } from '@/components/ui/question';
 import { SnackbarHost } from '@/components/ui/snackbar';
 import { queryClient } from '@/hooks/queries/query-client';
@@ -26,6 +30,13 @@ export default function RootLayout() {
               screenOptions={{ headerShown: false, presentation: stackPresentation }}
             >
               <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
+              <Stack.Screen
+                name="project/[id]"
+                options={({ navigation, route }) => ({
+                  presentation: detailPresentation(navigation.getState().routes, route.key),
+                })}
+              />
+              {/* Not a form sheet: on Android, dragging one away cannot be held back for "Discard changes?". */}
               <Stack.Screen
                 name="editor"
                 options={{ presentation: stackPresentation ?? 'modal' }}

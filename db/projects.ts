@@ -1,85 +1,104 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
+import { difference, isEmpty } from '@/libs/difference';
 import type { Project, ProjectInput } from '@/libs/project';
 import { Refusal } from '@/libs/refusal';
-import { exactTime } from '@/libs/reminder-time';
+import { decideReminderTime, type ReminderChoice } from '@/libs/reminder-time';
 import { enforce, projectRules } from '@/libs/validation';
 
 import { findOrCreateCategory } from './categories';
 import type { Database, Session } from './connection/database';
+import { removeDraft } from './drafts';
 import { currentTime, status } from './filters';
 import { categories, projects } from './schema';
 import { withSearchColumns } from './search/indexing';
 
-export async function readProject(database: Database, id: string): Promise<Project | null> {
-  const project = await database.read(({ orm }) =>
-    orm
-      .select({
-        id: projects.id,
-        name: projects.name,
-        clientName: projects.clientName,
-        categoryName: categories.name,
-        priority: projects.priority,
-        deadline: projects.deadline,
-        notes: projects.notes,
-        reminderOffsetMin: projects.reminderOffsetMin,
-        remindAt: projects.remindAt,
-        status,
-        completedAt: projects.completedAt,
-        deletedAt: projects.deletedAt,
-        createdAt: projects.createdAt,
-        updatedAt: projects.updatedAt,
-      })
-      .from(projects)
-      .leftJoin(categories, eq(categories.id, projects.categoryId))
-      .where(eq(projects.id, id))
-      .get(currentTime()),
-  );
+async function selectProject({ orm }: Session, id: string): Promise<Project | null> {
+  const project = await orm
+    .select({
+      id: projects.id,
+      name: projects.name,
+      clientName: projects.clientName,
+      categoryName: categories.name,
+      priority: projects.priority,
+      deadline: projects.deadline,
+      notes: projects.notes,
+      reminderOffsetMin: projects.reminderOffsetMin,
+      remindAt: projects.remindAt,
+      status,
+      completedAt: projects.completedAt,
+      deletedAt: projects.deletedAt,
+      createdAt: projects.createdAt,
+      updatedAt: projects.updatedAt,
+    })
+    .from(projects)
+    .leftJoin(categories, eq(categories.id, projects.categoryId))
+    .where(eq(projects.id, id))
+    .get(currentTime());
   return project ?? null;
 }
 
-async function toColumns(session: Session, input: ProjectInput) {
-  const { categoryName, ...fields } = enforce(projectRules, input);
-  const category = categoryName === null ? null : await findOrCreateCategory(session, categoryName);
-  const [columns] = await withSearchColumns(session, [
-    { ...fields, categoryName: category?.name ?? null },
-  ]);
-  const { deadline, reminderOffsetMin } = fields;
-  return {
-    ...columns!,
-    categoryId: category?.id ?? null,
-    remindAt: reminderOffsetMin === null ? null : exactTime(deadline, reminderOffsetMin),
-    updatedAt: new Date().toISOString(),
-  };
+export function readProject(database: Database, id: string): Promise<Project | null> {
+  return database.read((session) => selectProject(session, id));
 }
 
 /** The gate of every change to a project: it must exist, and not be in Trash. */
-async function requireEditable({ orm }: Session, id: string) {
-  const { completedAt, updatedAt, deletedAt } = projects;
-  const found = await orm
-    .select({ completedAt, updatedAt, deletedAt })
-    .from(projects)
-    .where(eq(projects.id, id))
-    .get();
-  if (!found) throw new Refusal('This project no longer exists');
-  if (found.deletedAt) throw new Refusal('This project is in Trash; restore it first');
-  return { completedAt: found.completedAt, updatedAt: found.updatedAt };
+async function requireEditable(session: Session, id: string): Promise<Project> {
+  const project = await selectProject(session, id);
+  if (!project) throw new Refusal('This project no longer exists');
+  if (project.deletedAt) throw new Refusal('This project is in Trash; restore it first');
+  return project;
 }
 
-export function createProject(database: Database, input: ProjectInput): Promise<string> {
+async function toColumns(session: Session, input: ProjectInput) {
+  const { categoryName } = input;
+  const category = categoryName === null ? null : await findOrCreateCategory(session, categoryName);
+  const [columns] = await withSearchColumns(session, [
+    { ...input, categoryName: category?.name ?? null },
+  ]);
+  return { ...columns!, categoryId: category?.id ?? null, updatedAt: new Date().toISOString() };
+}
+
+/** The draft of the editor that saves goes in the same transaction, so it cannot be saved twice. */
+type SaveOptions = { draftId?: number };
+
+export function createProject(
+  database: Database,
+  typed: ProjectInput,
+  { draftId, isFallback }: SaveOptions & Pick<ReminderChoice, 'isFallback'> = {},
+): Promise<string> {
   return database.write(async (session) => {
     const id = randomUUID();
+    const input = enforce(projectRules, typed);
     const columns = await toColumns(session, input);
-    await session.orm.insert(projects).values({ ...columns, id, createdAt: columns.updatedAt });
+    const remindAt = decideReminderTime({ ...input, isFallback }, Date.now());
+    await session.orm
+      .insert(projects)
+      .values({ ...columns, id, remindAt, createdAt: columns.updatedAt });
+    if (draftId !== undefined) await removeDraft(session, draftId);
     return id;
   });
 }
 
-export function updateProject(database: Database, id: string, input: ProjectInput): Promise<void> {
+/** Lays `changes` over the project as it is stored now. If none differs, nothing is written. */
+export function updateProject(
+  database: Database,
+  id: string,
+  changes: Partial<ProjectInput>,
+  { draftId }: SaveOptions = {},
+): Promise<void> {
   return database.write(async (session) => {
-    await requireEditable(session, id);
-    const columns = await toColumns(session, input);
+    const stored = await requireEditable(session, id);
+    const input = enforce(projectRules, { ...stored, ...changes });
+    const changed = difference(input, stored);
+    if (draftId !== undefined) await removeDraft(session, draftId);
+    if (isEmpty(changed)) return;
+
+    // Deciding at any other edit could move a reminder that has rung to a time still ahead.
+    const isRetimed = 'deadline' in changed || 'reminderOffsetMin' in changed;
+    const reminder = isRetimed && { remindAt: decideReminderTime(input, Date.now()) };
+    const columns = { ...(await toColumns(session, input)), ...reminder };
     await session.orm.update(projects).set(columns).where(eq(projects.id, id));
   });
 }
@@ -90,12 +109,12 @@ export type CompletionChange = { id: string; before: Completion; after: Completi
 /** Returns the change for `undoCompletion`, or null if the project was already as asked. */
 export function setCompleted(database: Database, id: string, completed: boolean) {
   return database.write(async (session): Promise<CompletionChange | null> => {
-    const before = await requireEditable(session, id);
-    if (completed === (before.completedAt !== null)) return null;
+    const { completedAt, updatedAt } = await requireEditable(session, id);
+    if (completed === (completedAt !== null)) return null;
     const now = new Date().toISOString();
     const after = { completedAt: completed ? now : null, updatedAt: now };
     await session.orm.update(projects).set(after).where(eq(projects.id, id));
-    return { id, before, after };
+    return { id, before: { completedAt, updatedAt }, after };
   });
 }
 

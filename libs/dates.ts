@@ -24,6 +24,26 @@ function format(instant: Instant, locale: string, options: Intl.DateTimeFormatOp
   return formatter.format(date.getTime() - date.getTimezoneOffset() * 60_000);
 }
 
+const pad = (value: number, digits = 2) => String(value).padStart(digits, '0');
+
+/** yyyy-MM-dd */
+export function toLocalDate(instant: Instant): string {
+  const date = new Date(instant);
+  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+}
+
+/** HH:mm */
+export function toLocalTime(instant: Instant): string {
+  const date = new Date(instant);
+  return `${pad(date.getHours())}:${pad(date.getMinutes())}`;
+}
+
+/** That local hour, `days` after the date of `instant`. */
+export function atHour(instant: Instant, hour: number, days = 0): number {
+  const date = new Date(instant);
+  return new Date(date.getFullYear(), date.getMonth(), date.getDate() + days, hour).getTime();
+}
+
 /** A deadline given only a date is at 23:59. */
 export function isEndOfDay(instant: Instant): boolean {
   const date = new Date(instant);
@@ -46,6 +66,12 @@ export function createDates(now: number, { locale, uses24Hours }: DateStyle) {
     return format(instant, locale, { hour, minute: '2-digit', hourCycle });
   }
 
+  /** "today", "in 2 days" or "3 days ago". */
+  function relativeDay(instant: Instant): string {
+    const days = daysUntil(instant);
+    return NEAR_DAYS[days] ?? (days > 0 ? `in ${days} days` : `${-days} days ago`);
+  }
+
   return {
     now,
     uses24Hours,
@@ -53,6 +79,7 @@ export function createDates(now: number, { locale, uses24Hours }: DateStyle) {
     daysUntil,
     dayWithYear,
     time,
+    relativeDay,
 
     /** "Sat, Mar 6, 23:59", with the year when it is not this one. */
     dateTime: (instant: Instant) => `${day(instant)}, ${time(instant)}`,
@@ -64,10 +91,10 @@ export function createDates(now: number, { locale, uses24Hours }: DateStyle) {
       return isEndOfDay(instant) ? date : `${date}, ${time(instant)}`;
     },
 
-    /** "today", "in 2 days" or "3 days ago". */
-    relativeDay(instant: Instant): string {
-      const days = daysUntil(instant);
-      return NEAR_DAYS[days] ?? (days > 0 ? `in ${days} days` : `${-days} days ago`);
+    /** As `relativeDay`, with the hour for today and tomorrow: "today, 9:00 AM". */
+    relativeDeadline(instant: Instant): string {
+      const showsHour = [0, 1].includes(daysUntil(instant)) && !isEndOfDay(instant);
+      return showsHour ? `${relativeDay(instant)}, ${time(instant)}` : relativeDay(instant);
     },
   };
 }

@@ -1,12 +1,12 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
-import type { Priority, Project, ProjectInput } from './project';
+import { atHour, toLocalDate, toLocalTime } from './dates';
+import type { Priority, ProjectInput } from './project';
+import { offsetThatCanRing } from './reminder-time';
 import { projectRules } from './validation';
 
-const END_OF_DAY = '23:59';
+export const END_OF_DAY = '23:59';
 
 /** Stands for a date or time that is half typed, which a browser reports as empty. */
-export const UNFINISHED = 'unfinished';
+export const HALF_TYPED = 'half-typed';
 
 /** The editor's fields as typed. */
 export type Draft = {
@@ -22,14 +22,10 @@ export type Draft = {
   reminderOffsetMin: number | null;
 };
 
+/** The fields that the person has set. The others follow the stored project, or the defaults. */
+export type DraftChanges = Partial<Draft>;
+
 export type DraftErrors = Partial<Record<keyof ProjectInput, string>>;
-
-export const toDateField = (instant: Date) => lightFormat(instant, 'yyyy-MM-dd');
-export const toTimeField = (instant: Date) => lightFormat(instant, 'HH:mm');
-
-export function fromFields(date: string, time: string): Date {
-  return new Date(`${date}T${time || END_OF_DAY}:00`);
-}
 
 export function blankDraft(reminderOffsetMin: number | null): Draft {
   return {
@@ -44,48 +40,70 @@ export function blankDraft(reminderOffsetMin: number | null): Draft {
   };
 }
 
-export function draftOf(project: Project): Draft {
-  const deadline = new Date(project.deadline);
+export function draftOf(project: ProjectInput): Draft {
   return {
     name: project.name,
     clientName: project.clientName ?? '',
     categoryName: project.categoryName ?? '',
     priority: project.priority,
-    date: toDateField(deadline),
-    time: toTimeField(deadline),
+    date: toLocalDate(project.deadline),
+    time: toLocalTime(project.deadline),
     notes: project.notes,
     reminderOffsetMin: project.reminderOffsetMin,
   };
 }
 
-export function hasChanges(draft: Draft, initial: Draft): boolean {
-  return (Object.keys(draft) as (keyof Draft)[]).some((field) => draft[field] !== initial[field]);
+/** The instant that the date and time fields name, or null while they name none. */
+export function deadlineOf({ date, time }: Pick<Draft, 'date' | 'time'>): string | null {
+  if (date === '' || date === HALF_TYPED || time === HALF_TYPED) return null;
+  const instant = new Date(`${date}T${time || END_OF_DAY}:00`);
+  // A time that the clocks skip reads as later. If that is tomorrow, the day's last minute serves.
+  return (toLocalDate(instant) === date ? instant : new Date(atHour(instant, 0) - 60_000)).toJSON();
 }
 
-/** The instant that the date and time fields name, or null while they name none. */
-export function deadlineOf({ date, time }: Draft, stored?: string): string | null {
-  if (stored) {
-    // When the clocks go back, one hour happens twice: untouched fields keep the stored one.
-    const instant = new Date(stored);
-    if (toDateField(instant) === date && toTimeField(instant) === time) return stored;
-  }
-  const isComplete = date !== '' && date !== UNFINISHED && time !== UNFINISHED;
-  return isComplete ? fromFields(date, time).toJSON() : null;
+export function isTimeSkipped({ time }: Draft, deadline: string): boolean {
+  return toLocalTime(deadline) !== (time || END_OF_DAY);
+}
+
+/** A new project's draft. Until a reminder is picked, a default that has passed gives way. */
+export function newDraft(changes: DraftChanges, defaultOffsetMin: number | null, now: number) {
+  const draft = { ...blankDraft(defaultOffsetMin), ...changes };
+  const deadline = deadlineOf(draft);
+  if (deadline === null || 'reminderOffsetMin' in changes) return { draft, deadline };
+  const reminderOffsetMin = offsetThatCanRing(deadline, defaultOffsetMin, now);
+  const isFallback = reminderOffsetMin !== defaultOffsetMin;
+  return { draft: { ...draft, reminderOffsetMin }, deadline, isFallback };
+}
+
+/** A stored project's draft. An untouched deadline keeps its instant, whatever the zone does. */
+export function editedDraft(changes: DraftChanges, project: ProjectInput) {
+  const draft = { ...draftOf(project), ...changes };
+  const isMoved = 'date' in changes || 'time' in changes;
+  return { draft, deadline: isMoved ? deadlineOf(draft) : project.deadline, isFallback: false };
 }
 
 export function checkDraft(
   draft: Draft,
-  storedDeadline?: string,
+  deadline: string | null,
 ): { input: ProjectInput | null; errors: DraftErrors } {
   // A date that is filled in but names no instant is out of range, not missing.
-  const deadline = deadlineOf(draft, storedDeadline) ?? (draft.date ? '' : null);
-  const result = projectRules.safeParse({ ...draft, deadline });
+  const result = projectRules.safeParse({
+    ...draft,
+    deadline: deadline ?? (draft.date ? '' : null),
+  });
   if (result.success) return { input: result.data, errors: {} };
   const errors: DraftErrors = {};
   for (const { path, message } of result.error.issues) {
     errors[path[0] as keyof ProjectInput] ??= message;
   }
-  if (draft.time === UNFINISHED) errors.deadline = 'Enter a complete time, or none';
-  if (draft.date === UNFINISHED) errors.deadline = 'Enter a complete date that exists';
+  if (draft.time === HALF_TYPED) errors.deadline = 'Enter a complete time, or none';
+  if (draft.date === HALF_TYPED) errors.deadline = 'Enter a complete date that exists';
   return { input: null, errors };
+}
+
+/** The fields of `input` that the person has set. */
+export function changedFields(input: ProjectInput, changes: DraftChanges): Partial<ProjectInput> {
+  const isChanged = (field: string) =>
+    field === 'deadline' ? 'date' in changes || 'time' in changes : field in changes;
+  return Object.fromEntries(Object.entries(input).filter(([field]) => isChanged(field)));
 }

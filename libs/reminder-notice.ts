@@ -1,38 +1,71 @@
 import type { Dates } from './dates';
+import type { Project } from './project';
 import { exactTime } from './reminder-time';
 
-export type ReminderFacts = {
-  deadline: string | null;
-  offsetMin: number | null;
-  isCompleted: boolean;
-  isTrashed: boolean;
-  remindersEnabled: boolean;
-  isBlocked: boolean;
+export type Permission = 'granted' | 'refused' | 'unanswered' | 'unsupported';
+
+/** Why no reminder can ring. */
+export type Silence = Exclude<Permission, 'granted'> | 'off';
+
+export function silenceOf(permission: Permission, remindersEnabled: boolean): Silence | null {
+  if (permission === 'refused' || permission === 'unsupported') return permission;
+  if (!remindersEnabled) return 'off';
+  return permission === 'granted' ? null : permission;
+}
+
+const SILENCE_REASONS = {
+  off: 'reminders are off in Settings',
+  refused: 'notifications are not allowed. See Settings.',
+  unsupported: 'this browser cannot show notifications',
 };
 
-export type ReminderNotice = { willRing: boolean; tone: 'note' | 'warning'; text: string };
+/** A stored project, or what the editor would store. */
+export type Reminded = Pick<Project, 'reminderOffsetMin' | 'remindAt'> &
+  Partial<Pick<Project, 'completedAt' | 'deletedAt'>> & { deadline: string | null };
 
-function silent(text: string, tone: ReminderNotice['tone'] = 'warning'): ReminderNotice {
-  return { willRing: false, tone, text };
+type ReminderNotice = {
+  /** Its time is `ahead` or `past`, or it is `silenced` whatever its time. */
+  state: 'ahead' | 'past' | 'silenced';
+  tone: 'note' | 'warning';
+  text: string;
+  whyMoved?: string;
+};
+
+const PASSED: ReminderNotice = { state: 'past', tone: 'warning', text: 'Reminder time has passed' };
+
+function silenced(reason: string, tone: ReminderNotice['tone']): ReminderNotice {
+  return { state: 'silenced', tone, text: `Will not ring: ${reason}` };
 }
 
 /** When a chosen reminder will ring, or why it will not. Null when there is nothing to say. */
 export function describeReminder(
-  facts: ReminderFacts,
+  { deadline, reminderOffsetMin, remindAt, completedAt, deletedAt }: Reminded,
+  silence: Silence | null,
   now: number,
   dates: Dates,
 ): ReminderNotice | null {
-  if (facts.offsetMin === null) return null;
-  if (facts.isTrashed) return silent('Will not ring: the project is in Trash', 'note');
-  if (facts.isCompleted) return silent('Will not ring: the project is completed', 'note');
-  const fireAt = facts.deadline === null ? null : exactTime(facts.deadline, facts.offsetMin);
-  if (fireAt !== null && fireAt <= now) return silent('Reminder time has passed');
-  if (facts.isBlocked) return silent('Will not ring: notifications are not allowed. See Settings.');
-  if (!facts.remindersEnabled) return silent('Will not ring: reminders are off in Settings');
-  if (fireAt === null) return null;
+  if (reminderOffsetMin === null) return null;
+  if (deletedAt) return silenced('the project is in Trash', 'note');
+  if (completedAt) return silenced('the project is completed', 'note');
+  const exact = deadline === null ? null : exactTime(deadline, reminderOffsetMin);
+  if (exact !== null && exact <= now) return PASSED;
+  if (silence && silence !== 'unanswered') return silenced(SILENCE_REASONS[silence], 'warning');
+  if (exact === null || remindAt === null) return null;
+
+  const time = dates.dateTime(remindAt);
+  if (remindAt <= now) return { state: 'past', tone: 'note', text: `The reminder was ${time}` };
   return {
-    willRing: true,
+    state: 'ahead',
     tone: 'note',
-    text: `Reminds you ${dates.dateTime(fireAt)}`,
+    text: silence ? `Rings ${time} only if you allow notifications` : `Reminds you ${time}`,
+    ...(remindAt !== exact && {
+      whyMoved: `Moved from ${dates.time(exact)}, so as not to ring at night.`,
+    }),
   };
+}
+
+export function describeSave(...facts: Parameters<typeof describeReminder>): string {
+  const notice = describeReminder(...facts);
+  if (notice === null) return 'Saved with no reminder';
+  return `Saved. ${notice.state === 'past' ? 'No reminder is left to ring' : notice.text}`;
 }

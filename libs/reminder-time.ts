@@ -1,3 +1,4 @@
+import { atHour } from './dates';
 import { REMINDER_CHOICES } from './reminder-offset';
 
 const NIGHT = { fromHour: 22, untilHour: 7 };
@@ -5,6 +6,9 @@ const MORNING_HOUR = 9;
 const EVENING_HOUR = 18;
 const HOUR_MIN = 60;
 const DAY_MIN = 1440;
+
+/** No reminder moves further than this from its exact time. */
+export const LONGEST_MOVE_MS = DAY_MIN * 60_000;
 
 /** What a reminder's time is decided from. */
 export type ReminderChoice = {
@@ -24,9 +28,7 @@ function isNight(time: number): boolean {
 }
 
 function hourBefore(time: number, hour: number): number {
-  const date = new Date(time);
-  const day = date.getDate() - (date.getHours() < hour ? 1 : 0);
-  return new Date(date.getFullYear(), date.getMonth(), day, hour).getTime();
+  return atHour(time, hour, new Date(time).getHours() < hour ? -1 : 0);
 }
 
 function daytimeHours(offsetMin: number, isFallback: boolean): number[] {

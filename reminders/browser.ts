@@ -1,36 +1,63 @@
+import { reportError } from '@/libs/errors';
+
 import { createListeners } from './listeners';
-import type { ContentLookup, ReminderContent, ReminderPlatform } from './types';
+import type { Notice, NotificationId } from './slots';
+import type { ReminderDevice } from './types';
 
 // Timers stand still while the computer sleeps, and overflow after 24 days. So no wait is long,
 // and the wall clock decides what is due.
 const LONGEST_WAIT_MS = 5000;
 
-// Browsers on iPhones, and pages served without HTTPS, have no `Notification`.
-const isSupported = () => 'Notification' in globalThis;
-const hasPermission = async () => isSupported() && Notification.permission === 'granted';
+const PERMISSIONS = { granted: 'granted', denied: 'refused', default: 'unanswered' } as const;
+
+/** Browsers on iPhones have no `Notification`. Those on Android have one that always throws. */
+function canMakeNotifications(): boolean {
+  if (typeof Notification === 'undefined') return false;
+  // The trial must show nothing: it either lacks permission, or is refused for lacking a tag.
+  if (Notification.permission === 'granted' && !('renotify' in Notification.prototype)) return true;
+  try {
+    new Notification('', { renotify: true } as NotificationOptions).close();
+    return true;
+  } catch (error) {
+    return /renotify/i.test(String(error));
+  }
+}
 
 /** Reminders that ring while the page is open. */
-export function createBrowserReminders(lookUp: ContentLookup): ReminderPlatform {
-  const pending = new Map<string, ReminderContent & { fireAt: number }>();
-  const delivered = new Map<string, Notification>();
-  const taps = createListeners<[notificationId: string]>();
-  const deliveries = createListeners<[]>();
+export function createBrowserDevice(): ReminderDevice {
+  const pending = new Map<NotificationId, Notice>();
+  const delivered = new Map<NotificationId, Notification>();
+  const taps = createListeners<[NotificationId]>();
+  const changes = createListeners<[]>();
+  let isSupported = canMakeNotifications();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function dismiss(id: string) {
+  // The address bar can change the permission without the page ever leaving the foreground.
+  if (isSupported) {
+    navigator.permissions
+      .query({ name: 'notifications' })
+      .then((status) => status.addEventListener('change', () => changes.notify()), reportError);
+  }
+
+  function dismiss(id: NotificationId) {
     delivered.get(id)?.close();
     delivered.delete(id);
   }
 
-  function show({ id, title, body }: ReminderContent) {
-    const notification = new Notification(title, { body, tag: id, requireInteraction: true });
-    notification.onclick = () => {
-      window.focus();
-      dismiss(id);
-      taps.notify(id);
-    };
-    notification.onclose = () => delivered.delete(id);
-    delivered.set(id, notification);
+  function show({ id, title, body }: Notice) {
+    try {
+      const notification = new Notification(title, { body, tag: id, requireInteraction: true });
+      notification.onclick = () => {
+        window.focus();
+        dismiss(id);
+        taps.notify(id);
+      };
+      notification.onclose = () => delivered.delete(id);
+      delivered.set(id, notification);
+    } catch (error) {
+      reportError(error);
+      isSupported = false;
+    }
   }
 
   function waitForNext() {
@@ -45,39 +72,30 @@ export function createBrowserReminders(lookUp: ContentLookup): ReminderPlatform 
     for (const { id } of due) pending.delete(id);
     waitForNext();
     due.forEach(show);
-    if (due.length > 0) deliveries.notify();
+    if (due.length > 0) changes.notify();
   }
 
   return {
-    scheduler: {
-      async schedule(projectId, fireAt) {
-        if (!(await hasPermission()) || fireAt.getTime() <= Date.now()) return null;
-        const content = await lookUp(projectId, fireAt);
-        if (!content) return null;
-        pending.set(content.id, { ...content, fireAt: fireAt.getTime() });
-        waitForNext();
-        return content.id;
-      },
-      cancel: async (id) => void pending.delete(id),
-      cancelAll: async () => pending.clear(),
+    capacity: 200,
+    ringsWhileClosed: false,
+    readPermission: async () =>
+      isSupported ? PERMISSIONS[Notification.permission] : 'unsupported',
+    async requestPermission() {
+      if (isSupported) await Notification.requestPermission();
     },
-    device: {
-      capacity: 200,
-      hasPermission,
-      async requestPermission() {
-        if (isSupported()) await Notification.requestPermission();
-      },
-      hasExactAlarms: async () => true,
-      requestExactAlarms: async () => undefined,
-      listPending: async () => [...pending.keys()],
-      listDelivered: async () => [...delivered.keys()],
-      async showNow(projectId, fireAt) {
-        const content = await lookUp(projectId, fireAt);
-        if (content) show(content);
-      },
-      dismiss: async (id) => dismiss(id),
-      onTap: taps.add,
-      onDelivered: deliveries.add,
+    hasExactAlarms: async () => true,
+    requestExactAlarms: async () => undefined,
+    async arm(notice) {
+      pending.set(notice.id, notice);
+      waitForNext();
     },
+    cancel: async (id) => void pending.delete(id),
+    cancelAll: async () => pending.clear(),
+    listPending: async () => [...pending.keys()],
+    showNow: async (notice) => show(notice),
+    listDelivered: async () => [...delivered.keys()],
+    dismiss: async (id) => dismiss(id),
+    onTap: taps.add,
+    onChange: changes.add,
   };
 }

@@ -1,13 +1,11 @@
 import type { Database } from '@/db/connection/database';
 import type { DateStyle } from '@/libs/dates';
 
-import { createContentLookup } from './content';
-import { createReminderPlatform } from './platform';
+import { createReminderDevice } from './device';
 import { ReminderService } from './service';
 
 export type { ReminderService };
 
 export function createReminderService(database: Database, dateStyle: () => DateStyle) {
-  const platform = createReminderPlatform(createContentLookup(database, dateStyle));
-  return new ReminderService(database, platform, dateStyle);
+  return new ReminderService(database, createReminderDevice(), dateStyle);
 }

@@ -1,76 +1,57 @@
-import { slotKey } from './content';
 import { createListeners } from './listeners';
-import type { ContentLookup, ReminderPlatform } from './types';
+import type { Notice, NotificationId } from './slots';
+import type { DevicePermission, ReminderDevice } from './types';
 
-type Item = { id: string; projectId: string; fireAt: Date };
-
-/**
- * The scheduler for tests: a list in memory that records calls and rings only when told to.
- * Without `lookUp`, its ids are made up.
- */
-export function createMemoryReminders(lookUp?: ContentLookup) {
-  const scheduled = new Map<string, Item>();
-  const delivered = new Map<string, Item>();
+/** The device for tests: a list in memory that records calls and rings only when told to. */
+export function createMemoryDevice() {
+  const scheduled = new Map<NotificationId, Notice>();
+  const delivered = new Map<NotificationId, Notice>();
   const calls: string[] = [];
-  const taps = createListeners<[notificationId: string]>();
-  const deliveries = createListeners<[]>();
-  let isAllowed = true;
+  const taps = createListeners<[NotificationId]>();
+  const changes = createListeners<[]>();
+  let permission: DevicePermission = 'granted';
 
-  async function toItem(projectId: string, fireAt: Date): Promise<Item> {
-    const madeUpId = `${slotKey({ projectId, fireAt: fireAt.getTime() })}_fake`;
-    return { id: (await lookUp?.(projectId, fireAt))?.id ?? madeUpId, projectId, fireAt };
-  }
-
-  const platform: ReminderPlatform = {
-    scheduler: {
-      async schedule(projectId, fireAt) {
-        calls.push('schedule');
-        if (!isAllowed || fireAt.getTime() <= Date.now()) return null;
-        const item = await toItem(projectId, fireAt);
-        scheduled.set(item.id, item);
-        return item.id;
-      },
-      async cancel(id) {
-        calls.push('cancel');
-        scheduled.delete(id);
-      },
-      async cancelAll() {
-        calls.push('cancelAll');
-        scheduled.clear();
-      },
+  const device: ReminderDevice = {
+    capacity: 200,
+    ringsWhileClosed: true,
+    readPermission: async () => permission,
+    requestPermission: async () => void calls.push('requestPermission'),
+    hasExactAlarms: async () => true,
+    requestExactAlarms: async () => undefined,
+    async arm(notice) {
+      calls.push('schedule');
+      scheduled.set(notice.id, notice);
     },
-    device: {
-      capacity: 60,
-      hasPermission: async () => isAllowed,
-      requestPermission: async () => void calls.push('requestPermission'),
-      hasExactAlarms: async () => true,
-      requestExactAlarms: async () => undefined,
-      listPending: async () => [...scheduled.keys()],
-      listDelivered: async () => [...delivered.keys()],
-      async showNow(projectId, fireAt) {
-        const item = await toItem(projectId, fireAt);
-        delivered.set(item.id, item);
-      },
-      dismiss: async (id) => void delivered.delete(id),
-      onTap: taps.add,
-      onDelivered: deliveries.add,
+    async cancel(id) {
+      calls.push('cancel');
+      scheduled.delete(id);
     },
+    async cancelAll() {
+      calls.push('cancelAll');
+      scheduled.clear();
+    },
+    listPending: async () => [...scheduled.keys()],
+    showNow: async (notice) => void delivered.set(notice.id, notice),
+    listDelivered: async () => [...delivered.keys()],
+    dismiss: async (id) => void delivered.delete(id),
+    onTap: taps.add,
+    onChange: changes.add,
   };
 
   return {
-    ...platform,
+    ...device,
     scheduled,
     delivered,
     calls,
     refusePermission() {
-      isAllowed = false;
+      permission = 'refused';
     },
-    fire(id: string) {
-      const item = scheduled.get(id);
-      if (!item) throw new Error(`Nothing is scheduled as ${id}`);
+    fire(id: NotificationId) {
+      const notice = scheduled.get(id);
+      if (!notice) throw new Error(`Nothing is scheduled as ${id}`);
       scheduled.delete(id);
-      delivered.set(id, item);
-      deliveries.notify();
+      delivered.set(id, notice);
+      changes.notify();
     },
     tap: taps.notify,
   };

@@ -2,34 +2,39 @@ import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { ContentLookup, ReminderPlatform } from './types';
+import { CHANNEL_ID, openChannel } from './android-channel';
+import { projectIdOf, type Notice, type NotificationId } from './slots';
+import type { DevicePermission, ReminderDevice } from './types';
 
 // iOS silently keeps only 64 pending notifications; Android throws past 500 alarms.
 const CAPACITY = Platform.OS === 'ios' ? 60 : 200;
 // iOS rejects a time that has passed by the moment the call reaches it.
 const SHORTEST_LEAD_MS = 2000;
 // Expo Go may reject a channel of ours, and delivers through one of its own.
-const USES_CHANNEL = Platform.OS === 'android' && !isRunningInExpoGo();
-const channelId = USES_CHANNEL ? 'deadlines' : undefined;
+const channelId = Platform.OS === 'android' && !isRunningInExpoGo() ? CHANNEL_ID : undefined;
 
-/** Creating a channel that exists changes nothing that the person has set, and reports it. */
-async function isChannelOpen(): Promise<boolean> {
-  if (!channelId) return true;
-  const channel = await Notifications.setNotificationChannelAsync(channelId, {
-    name: 'Deadline reminders',
-    importance: Notifications.AndroidImportance.HIGH,
+const idOf = ({ identifier }: Notifications.NotificationRequest) => identifier as NotificationId;
+
+async function readPermission(): Promise<DevicePermission> {
+  const { status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+  if (status === 'granted' || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) {
+    return !channelId || (await openChannel()) ? 'granted' : 'refused';
+  }
+  if (status === 'undetermined') return 'unanswered';
+  return canAskAgain ? 'withheld' : 'refused';
+}
+
+async function post(notice: Notice, trigger: Notifications.NotificationTriggerInput) {
+  const { id, title, body } = notice;
+  const projectId = projectIdOf(notice);
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: projectId ? { projectId } : {} },
+    trigger,
   });
-  return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
-async function hasPermission(): Promise<boolean> {
-  const { status, ios } = await Notifications.getPermissionsAsync();
-  const isAllowed =
-    status === 'granted' || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
-  return isAllowed && (await isChannelOpen());
-}
-
-function onTap(listener: (notificationId: string) => void) {
+function onTap(listener: (id: NotificationId) => void) {
   let lastTap: string | undefined;
   // A tap that launches the app can arrive both as an event and as the last response.
   function report(response: Notifications.NotificationResponse | null) {
@@ -37,7 +42,7 @@ function onTap(listener: (notificationId: string) => void) {
     const { request, date } = response.notification;
     const tap = `${request.identifier} ${date}`;
     Notifications.clearLastNotificationResponse();
-    if (tap !== lastTap) listener(request.identifier);
+    if (tap !== lastTap) listener(idOf(request));
     lastTap = tap;
   }
   const subscription = Notifications.addNotificationResponseReceivedListener(report);
@@ -45,7 +50,7 @@ function onTap(listener: (notificationId: string) => void) {
   return () => subscription.remove();
 }
 
-export function createPhoneReminders(lookUp: ContentLookup): ReminderPlatform {
+export function createPhoneDevice(): ReminderDevice {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -55,60 +60,35 @@ export function createPhoneReminders(lookUp: ContentLookup): ReminderPlatform {
     }),
   });
 
-  async function post(
-    projectId: string,
-    fireAt: Date,
-    trigger: () => Notifications.NotificationTriggerInput,
-  ) {
-    const content = await lookUp(projectId, fireAt);
-    if (!content) return null;
-    return Notifications.scheduleNotificationAsync({
-      identifier: content.id,
-      content: { title: content.title, body: content.body, sound: true, data: { projectId } },
-      trigger: trigger(),
-    });
-  }
-
   return {
-    scheduler: {
-      async schedule(projectId, fireAt) {
-        // The system accepts a notification that it will never show, without a word.
-        if (!(await hasPermission()) || fireAt.getTime() <= Date.now()) return null;
-        return post(projectId, fireAt, () => ({
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: Math.max(fireAt.getTime(), Date.now() + SHORTEST_LEAD_MS),
-          channelId,
-        }));
-      },
-      cancel: Notifications.cancelScheduledNotificationAsync,
-      cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    capacity: CAPACITY,
+    ringsWhileClosed: true,
+    readPermission,
+    async requestPermission() {
+      if (channelId) await openChannel(); // Android 13 shows no prompt until a channel exists.
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
-    device: {
-      capacity: CAPACITY,
-      hasPermission,
-      async requestPermission() {
-        await isChannelOpen(); // Android 13 shows no prompt until a channel exists.
-        await Notifications.requestPermissionsAsync({
-          ios: { allowAlert: true, allowSound: true },
-        });
-      },
-      hasExactAlarms: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
-      async requestExactAlarms() {
-        await Notifications.requestExactAlarmPermissionsAsync();
-      },
-      listPending: async () =>
-        (await Notifications.getAllScheduledNotificationsAsync()).map((one) => one.identifier),
-      listDelivered: async () =>
-        (await Notifications.getPresentedNotificationsAsync()).map((one) => one.request.identifier),
-      async showNow(projectId, fireAt) {
-        await post(projectId, fireAt, () => (channelId ? { channelId } : null));
-      },
-      dismiss: Notifications.dismissNotificationAsync,
-      onTap,
-      onDelivered(listener) {
-        const subscription = Notifications.addNotificationReceivedListener(listener);
-        return () => subscription.remove();
-      },
+    hasExactAlarms: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+    async requestExactAlarms() {
+      await Notifications.requestExactAlarmPermissionsAsync();
+    },
+    arm: (notice) =>
+      post(notice, {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: Math.max(notice.fireAt, Date.now() + SHORTEST_LEAD_MS),
+        channelId,
+      }),
+    cancel: Notifications.cancelScheduledNotificationAsync,
+    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(idOf),
+    showNow: (notice) => post(notice, channelId ? { channelId } : null),
+    listDelivered: async () =>
+      (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => idOf(request)),
+    dismiss: Notifications.dismissNotificationAsync,
+    onTap,
+    onChange(listener) {
+      const subscription = Notifications.addNotificationReceivedListener(listener);
+      return () => subscription.remove();
     },
   };
 }

@@ -1,40 +1,65 @@
 import type { Database } from '@/db/connection/database';
-import { readRemindersAt, readUpcomingReminders } from '@/db/reminders';
-import type { DateStyle } from '@/libs/dates';
+import { readRemindersAt, readUpcomingReminders, type StoredReminder } from '@/db/reminders';
+import { createDates, toLocalDate, type DateStyle } from '@/libs/dates';
 
-import { OVERFLOW, overflowContent, projectContent, slotKey, slotOf, type Slot } from './content';
+import { writeSummaries } from './morning-summary';
+import {
+  createNotice,
+  OVERFLOW,
+  slotKey,
+  summaryDateOf,
+  type Notice,
+  type Slot,
+  type SlotKey,
+} from './slots';
 
-export type Plan = {
-  /** What should be pending, by notification id, soonest first. */
-  wanted: Map<string, Slot>;
-  /** When the first reminder that did not fit is due. */
-  firstWaitingAt: number | null;
-};
+const slotFor = ({ id, remindAt }: StoredReminder): Slot => ({ subject: id, fireAt: remindAt });
 
-export const EMPTY_PLAN: Plan = { wanted: new Map(), firstWaitingAt: null };
+function reminderNotice(reminder: StoredReminder, style: DateStyle): Notice {
+  // No "tomorrow": the text may sit in the tray for days.
+  const due = `Due ${createDates(reminder.remindAt, style).dateTime(reminder.deadline)}`;
+  const owner = reminder.clientName ?? reminder.categoryName;
+  return createNotice(slotFor(reminder), reminder.name, owner ? `${owner} · ${due}` : due);
+}
 
+function overflowNotice(fireAt: number): Notice {
+  return createNotice(
+    { subject: OVERFLOW, fireAt },
+    'More reminders are due',
+    'Open the app to see what is due and to set the next reminders.',
+  );
+}
+
+/** The soonest reminders that fit in `room`, and a notice at the time of the first that does not. */
 export async function planReminders(
   database: Database,
   now: number,
   room: number,
   style: DateStyle,
-): Promise<Plan> {
+): Promise<Notice[]> {
   const upcoming = await readUpcomingReminders(database, now, room + 1);
-  const wanted = new Map<string, Slot>(
-    upcoming.slice(0, room).map((one) => [projectContent(one, one, style).id, one]),
+  return upcoming.map((reminder, index) =>
+    index < room ? reminderNotice(reminder, style) : overflowNotice(reminder.remindAt),
   );
-  const fireAt = upcoming[room]?.fireAt ?? null;
-  if (fireAt !== null) wanted.set(overflowContent(fireAt).id, { projectId: OVERFLOW, fireAt });
-  return { wanted, firstWaitingAt: fireAt };
 }
 
-/** Those of `ids` whose project is unfinished, untrashed and still to be reminded at that time. */
-export async function filterStillTrue(database: Database, ids: string[]): Promise<string[]> {
-  if (ids.length === 0) return [];
-  const times = ids.map((id) => slotOf(id).fireAt);
-  const slots = new Set<string>();
-  for (const slot of await readRemindersAt(database, times)) {
-    slots.add(slotKey(slot)).add(slotKey({ ...slot, projectId: OVERFLOW }));
+/** What each of these past slots would say now. One that is no longer true is left out. */
+export async function readStillTrue(
+  database: Database,
+  slots: Slot[],
+  style: DateStyle,
+): Promise<Map<SlotKey, Notice>> {
+  const today = toLocalDate(Date.now());
+  const summaries = slots.filter((slot) => summaryDateOf(slot) === today);
+  const notices = await writeSummaries(database, summaries, style);
+
+  const keys = new Set(slots.map(slotKey));
+  const times = slots.filter((slot) => !summaryDateOf(slot)).map(({ fireAt }) => fireAt);
+  for (const reminder of times.length > 0 ? await readRemindersAt(database, times) : []) {
+    const slot = slotFor(reminder);
+    if (keys.has(slotKey(slot))) notices.push(reminderNotice(reminder, style));
+    if (keys.delete(slotKey({ ...slot, subject: OVERFLOW })))
+      notices.push(overflowNotice(slot.fireAt));
   }
-  return ids.filter((id) => slots.has(slotKey(slotOf(id))));
+  return new Map(notices.map((notice) => [notice.key, notice]));
 }

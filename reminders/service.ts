@@ -1,18 +1,23 @@
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/db/connection/database';
-import { readUpcomingReminders } from '@/db/reminders';
-import { readSettings, updateSettings } from '@/db/settings';
+import { hasRemindedDeadline } from '@/db/reminders';
+import { readSettings } from '@/db/settings';
 import type { DateStyle } from '@/libs/dates';
+import { reportError } from '@/libs/errors';
+import type { Permission } from '@/libs/reminder-notice';
 
-import { OVERFLOW, slotOf } from './content';
+import { Consent } from './consent';
 import { createListeners } from './listeners';
-import { Reconciler, type Attempt } from './reconciler';
-import type { ReminderPlatform } from './types';
+import { Reconciler } from './reconciler';
+import { projectIdOf, slotOf } from './slots';
+import type { Attempt, ReminderDevice } from './types';
+
+const WATCH_EVERY_MS = 5000;
+const RETRY_AFTER_MS = 55_000;
 
 export type ReminderStatus = {
-  /** Permission was refused or revoked. Never having asked is not that. */
-  isBlocked: boolean;
+  permission: Permission;
   /** Android may deliver late, for want of the exact alarm permission. */
   mayBeLate: boolean;
   hasScheduled: boolean;
@@ -21,10 +26,12 @@ export type ReminderStatus = {
   lastPassFailed: boolean;
 };
 
-/** The app's one door to reminders: permission, the queue of passes, and what came of them. */
+const readClock = () => ({ time: Date.now(), zoneOffset: new Date().getTimezoneOffset() });
+
+/** The app's one door to reminders: the queue of passes, what starts one, and what came of it. */
 export class ReminderService {
   status: ReminderStatus = {
-    isBlocked: false,
+    permission: 'granted',
     mayBeLate: false,
     hasScheduled: false,
     firstWaitingAt: null,
@@ -32,35 +39,45 @@ export class ReminderService {
   };
 
   private readonly reconciler: Reconciler;
+  private readonly consent: Consent;
   private readonly passes = new Mutex();
-  private readonly changes = createListeners<[]>();
+  private readonly statusChanges = createListeners<[]>();
+  private readonly writes = createListeners<[]>();
   private nextPass: Promise<void> | undefined;
-  private asking: Promise<void> | undefined;
+  private lastPass = readClock();
   private wasExact = true;
 
   constructor(
     private readonly database: Database,
-    private readonly platform: ReminderPlatform,
-    dateStyle: () => DateStyle,
+    private readonly device: ReminderDevice,
+    private readonly dateStyle: () => DateStyle,
   ) {
-    this.reconciler = new Reconciler(database, platform, dateStyle);
+    this.reconciler = new Reconciler(database, device, this.writes.notify);
+    this.consent = new Consent(database, device, this.writes.notify);
   }
 
-  /** Called when `status` changes, or when a pass has changed the settings. */
-  readonly subscribe = this.changes.add;
+  /** Called when `status` changes. */
+  readonly subscribe = this.statusChanges.add;
 
-  /** The project id is null for the overflow notice. */
+  /** Called when the switch, or a reminder's time, has changed in the database. */
+  readonly onWrite = this.writes.add;
+
+  /** The project id is null for a summary, and for the overflow notice. */
   onTap(listener: (projectId: string | null) => void) {
-    return this.platform.device.onTap((notificationId) => {
-      const { projectId } = slotOf(notificationId);
-      listener(projectId === OVERFLOW ? null : projectId);
-    });
+    return this.device.onTap((id) => listener(projectIdOf(slotOf(id))));
   }
 
-  /** Runs the launch pass, and another whenever a delivery frees a place. Returns its stop. */
+  /** Runs the launch pass, and another whenever the last no longer holds. Returns its stop. */
   start() {
     void this.reconcile();
-    return this.platform.device.onDelivered(() => void this.reconcile());
+    const unsubscribe = this.device.onChange(() => void this.reconcile());
+    const watch = setInterval(() => {
+      if (this.isLastPassOutdated()) void this.reconcile();
+    }, WATCH_EVERY_MS);
+    return () => {
+      unsubscribe();
+      clearInterval(watch);
+    };
   }
 
   /** Never rejects. Calls made while a pass runs share the one pass that follows it. */
@@ -71,83 +88,72 @@ export class ReminderService {
     }));
   }
 
-  /** Never rejects. The first write that leaves a reminder to schedule asks for permission. */
+  /** Never rejects. The first write that leaves something to ring asks for permission. */
   async afterWrite(): Promise<void> {
     await this.reconcile();
+    if (this.status.permission !== 'unanswered') return;
     try {
       const { remindersEnabled, permissionAsked } = await readSettings(this.database);
       if (!remindersEnabled || permissionAsked) return;
-      const upcoming = await readUpcomingReminders(this.database, Date.now(), 1);
-      if (upcoming.length > 0) await this.setEnabled(true);
-    } catch {
-      this.publish({ lastPassFailed: true });
+      if (await hasRemindedDeadline(this.database)) await this.askPermission();
+    } catch (error) {
+      reportError(error);
     }
   }
 
   async setEnabled(isEnabled: boolean): Promise<void> {
-    if (isEnabled) await (this.asking ??= this.ask().finally(() => (this.asking = undefined)));
-    else await updateSettings(this.database, { remindersEnabled: false });
-    this.changes.notify();
+    await this.consent.setEnabled(isEnabled);
+    await (isEnabled ? this.askPermission() : this.reconcile());
+  }
+
+  /** Never rejects. */
+  async askPermission(): Promise<void> {
+    await this.consent.ask().catch(reportError);
     await this.reconcile();
   }
 
   async allowExactAlarms(): Promise<void> {
-    await this.platform.device.requestExactAlarms();
+    await this.device.requestExactAlarms();
     await this.reconcile();
   }
 
-  // Outside the queue of passes, since a prompt can stay open for any length of time.
-  private async ask(): Promise<void> {
-    await this.platform.device.requestPermission();
-    const remindersEnabled = await this.platform.device.hasPermission();
-    await updateSettings(this.database, { permissionAsked: true, remindersEnabled });
+  /** No event tells an open app that its clock was set back, or that its time zone changed. */
+  private isLastPassOutdated(): boolean {
+    const { time, zoneOffset } = readClock();
+    const elapsed = time - this.lastPass.time;
+    const isRetryDue = this.status.lastPassFailed && elapsed >= RETRY_AFTER_MS;
+    return isRetryDue || elapsed < 0 || zoneOffset !== this.lastPass.zoneOffset;
   }
 
   private async runPass(): Promise<void> {
+    this.lastPass = readClock();
     const found: Partial<ReminderStatus> = { lastPassFailed: false };
     const attempt: Attempt = async (call) => {
       try {
         return await call();
-      } catch {
+      } catch (error) {
+        reportError(error);
         found.lastPassFailed = true;
         return undefined;
       }
     };
     await attempt(async () => {
-      const { isOn, isBlocked } = await this.settlePermission(attempt);
-      const isExact = (await attempt(this.platform.device.hasExactAlarms)) ?? this.wasExact;
+      const { settings, permission } = await this.consent.settle(attempt);
+      const isExact = (await attempt(this.device.hasExactAlarms)) ?? this.wasExact;
       if (isExact !== this.wasExact) this.reconciler.rearm();
       this.wasExact = isExact;
-      Object.assign(found, { isBlocked, mayBeLate: !isExact });
-      const { wanted, firstWaitingAt } = await this.reconciler.pass(isOn, attempt);
-      Object.assign(found, { hasScheduled: wanted.size > 0, firstWaitingAt });
+      Object.assign(found, { permission, mayBeLate: !isExact });
+      const isOn = settings.remindersEnabled && permission === 'granted';
+      const style = this.dateStyle();
+      Object.assign(found, await this.reconciler.reconcile({ settings, style, isOn, attempt }));
     });
     this.publish(found);
-  }
-
-  /** Brings the settings into line with the system's permission. */
-  private async settlePermission(attempt: Attempt) {
-    // Settings first: they say "asked" only after the answer, so the permission read is no older.
-    const { remindersEnabled, permissionAsked } = await readSettings(this.database);
-    const isAllowed = await attempt(this.platform.device.hasPermission);
-    if (isAllowed === undefined) {
-      return { isOn: remindersEnabled && permissionAsked, isBlocked: this.status.isBlocked };
-    }
-    const isBlocked = !isAllowed && permissionAsked;
-    if (isBlocked && remindersEnabled) {
-      await updateSettings(this.database, { remindersEnabled: false });
-      this.changes.notify();
-    } else if (isAllowed && !permissionAsked) {
-      // Android 12 and older allow notifications unasked; taking that away is still a refusal.
-      await updateSettings(this.database, { permissionAsked: true });
-    }
-    return { isOn: remindersEnabled && isAllowed, isBlocked };
   }
 
   private publish(found: Partial<ReminderStatus>): void {
     const status = { ...this.status, ...found };
     if (JSON.stringify(status) === JSON.stringify(this.status)) return;
     this.status = status;
-    this.changes.notify();
+    this.statusChanges.notify();
   }
 }

@@ -1,33 +1,34 @@
-export interface ReminderScheduler {
-  /** Null when `fireAt` has passed, notifications are not allowed, or the project is gone. */
-  schedule(projectId: string, fireAt: Date): Promise<string | null>;
-  cancel(notificationId: string): Promise<void>;
-  cancelAll(): Promise<void>;
-}
+import type { Permission } from '@/libs/reminder-notice';
+
+import type { Notice, NotificationId } from './slots';
+
+/** Android answers alike before it has asked and after one refusal: that is "withheld". */
+export type DevicePermission = Permission | 'withheld';
 
 type Unsubscribe = () => void;
 
-/** What the scheduler's three calls cannot express. */
+/** The notification system: a phone's, a browser's, or a list in memory. */
 export interface ReminderDevice {
-  /** How many reminders may be pending, leaving room for the overflow notice. */
+  /** How many reminders and summaries may be pending, leaving room for the overflow notice. */
   readonly capacity: number;
-  hasPermission(): Promise<boolean>;
+  readonly ringsWhileClosed: boolean;
+  readPermission(): Promise<DevicePermission>;
   requestPermission(): Promise<void>;
   hasExactAlarms(): Promise<boolean>;
   /** Opens the system page, and resolves on return to the app. */
   requestExactAlarms(): Promise<void>;
-  listPending(): Promise<string[]>;
-  listDelivered(): Promise<string[]>;
-  showNow(projectId: string, fireAt: Date): Promise<void>;
-  dismiss(notificationId: string): Promise<void>;
+  arm(notice: Notice): Promise<void>;
+  cancel(id: NotificationId): Promise<void>;
+  cancelAll(): Promise<void>;
+  listPending(): Promise<NotificationId[]>;
+  showNow(notice: Notice): Promise<void>;
+  listDelivered(): Promise<NotificationId[]>;
+  dismiss(id: NotificationId): Promise<void>;
   /** Reports each tap once, including the one that launched the app. */
-  onTap(listener: (notificationId: string) => void): Unsubscribe;
-  onDelivered(listener: () => void): Unsubscribe;
+  onTap(listener: (id: NotificationId) => void): Unsubscribe;
+  /** Reports a delivery, or a change of permission that the app saw happen. */
+  onChange(listener: () => void): Unsubscribe;
 }
 
-export type ReminderPlatform = { scheduler: ReminderScheduler; device: ReminderDevice };
-
-export type ReminderContent = { id: string; title: string; body: string };
-
-/** Looks up what a project's reminder says; null if the project is gone. */
-export type ContentLookup = (projectId: string, fireAt: Date) => Promise<ReminderContent | null>;
+/** Runs one call. A failure is noted by whoever made this, and comes back as undefined. */
+export type Attempt = <Result>(call: () => Promise<Result>) => Promise<Result | undefined>;

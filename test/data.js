@@ -59,6 +59,15 @@ export function failSql(pattern) {
   return () => void (sqliteHost.around = around);
 }
 
+/** Holds up statements that match `pattern` until the returned function is called. */
+export function holdSql(pattern) {
+  const { around } = sqliteHost;
+  const { promise, resolve } = Promise.withResolvers();
+  sqliteHost.around = (source, execute) =>
+    pattern.test(source) ? promise.then(() => around(source, execute)) : around(source, execute);
+  return () => resolve();
+}
+
 /** Returns a list that grows with every statement that matches `pattern`. */
 export function watchSql(pattern) {
   const seen = [];

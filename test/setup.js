@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { phone } from './fakes/phone';
 import { closeConnections, sqliteHost } from './node/sqlite';
 import { listenToConsole, reports } from './reports';
+import { travelTo } from './time-zone';
 
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./node/sqlite'));
 // It would dial Metro, and hang.
@@ -47,6 +48,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  travelTo(process.env.TZ);
   closeConnections();
   rmSync(sqliteHost.directory, { recursive: true });
 });

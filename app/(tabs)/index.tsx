@@ -2,16 +2,19 @@ import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { CountTiles } from '@/components/dashboard/count-tiles';
-import { DueSoon } from '@/components/dashboard/due-soon';
+import { Deadlines } from '@/components/dashboard/deadlines';
+import { SilenceLine } from '@/components/dashboard/silence-line';
 import { AddButton } from '@/components/projects/add-button';
 import { NoProjects } from '@/components/projects/no-projects';
 import { IconButton } from '@/components/ui/button';
 import { screenStyles, TabScreen } from '@/components/ui/screen';
 import { ADD_BUTTON_CLEARANCE } from '@/constants/theme';
 import { useDashboard } from '@/hooks/queries/use-dashboard';
+import { useSilence } from '@/hooks/runtime/use-reminders';
 
 export default function DashboardScreen() {
   const dashboard = useDashboard();
+  const silence = useSilence();
   return (
     <TabScreen
       title="Dashboard"
@@ -26,11 +29,12 @@ export default function DashboardScreen() {
     >
       {dashboard && (
         <ScrollView contentContainerStyle={[screenStyles.content, styles.content]}>
+          {silence && <SilenceLine silence={silence} />}
           <CountTiles counts={dashboard.counts} />
           {dashboard.counts.all === 0 ? (
             <NoProjects title="No projects yet" />
           ) : (
-            <DueSoon projects={dashboard.dueSoon} />
+            <Deadlines dashboard={dashboard} />
           )}
         </ScrollView>
       )}

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { DetailActions } from '@/components/detail/detail-actions';
 import { MissingProject } from '@/components/detail/missing-project';
 import { ProjectFacts } from '@/components/detail/project-facts';
+import { ProjectHeading } from '@/components/detail/project-heading';
 import { TextButton } from '@/components/ui/button';
 import { screenStyles, StackScreen } from '@/components/ui/screen';
 import { useProject } from '@/hooks/queries/use-project';
@@ -23,8 +24,9 @@ export default function ProjectScreen() {
       {project === null && <MissingProject />}
       {project && (
         <ScrollView contentContainerStyle={screenStyles.content}>
-          <ProjectFacts project={project} />
+          <ProjectHeading project={project} />
           <DetailActions project={project} />
+          <ProjectFacts project={project} />
         </ScrollView>
       )}
     </StackScreen>

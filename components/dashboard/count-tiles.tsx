@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import { useSetAtom } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/card';
@@ -7,8 +5,9 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { showFilterAtom } from '@/hooks/state/list';
 import type { Counts } from '@/libs/project';
+
+import { useOpenFilter } from './use-open-filter';
 
 const TILES = [
   { filter: 'all', label: 'Total', icon: 'layers', color: 'text' },
@@ -18,32 +17,32 @@ const TILES = [
 ] as const;
 
 export function CountTiles({ counts }: { counts: Counts }) {
-  const showFilter = useSetAtom(showFilterAtom);
+  const openFilter = useOpenFilter();
   return (
     <View style={styles.grid}>
-      {TILES.map(({ filter, label, icon, color }) => (
-        <View key={filter} style={styles.cell}>
-          <Touchable
-            testID={`tile-${label.toLowerCase()}`}
-            aria-label={`${label} ${counts[filter]}`}
-            style={[cardStyles.surface, styles.tile]}
-            onPress={() => {
-              showFilter(filter);
-              router.navigate('/projects');
-            }}
-          >
-            <View style={styles.heading}>
-              <Text variant="caption" color="secondary">
-                {label}
+      {TILES.map(({ filter, label, icon, ...tile }) => {
+        const color = counts[filter] === 0 ? 'secondary' : tile.color;
+        return (
+          <View key={filter} style={styles.cell}>
+            <Touchable
+              testID={`tile-${label.toLowerCase()}`}
+              aria-label={`${label} ${counts[filter]}`}
+              style={[cardStyles.surface, styles.tile]}
+              onPress={() => openFilter(filter)}
+            >
+              <View style={styles.heading}>
+                <Text variant="caption" color="secondary">
+                  {label}
+                </Text>
+                <Icon name={icon} color={color} size={18} />
+              </View>
+              <Text variant="pageTitle" color={color}>
+                {counts[filter]}
               </Text>
-              <Icon name={icon} color={color} size={18} />
-            </View>
-            <Text variant="pageTitle" color={color}>
-              {counts[filter]}
-            </Text>
-          </Touchable>
-        </View>
-      ))}
+            </Touchable>
+          </View>
+        );
+      })}
     </View>
   );
 }

@@ -1,37 +1,30 @@
+import { useAtomValue } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 
 import { PriorityLabel } from '@/components/projects/priority-label';
 import { Card, cardStyles, Section } from '@/components/ui/card';
 import { Message } from '@/components/ui/message';
-import { Heading, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { useReminderNotice } from '@/hooks/runtime/use-reminder-notice';
+import { useSilence } from '@/hooks/runtime/use-reminders';
+import { nowAtom } from '@/hooks/state/now';
 import { useDates } from '@/hooks/state/use-dates';
 import type { Project } from '@/libs/project';
+import { describeReminder } from '@/libs/reminder-notice';
 import { describeOffset } from '@/libs/reminder-offset';
-
-import { StatusBadge } from './status-badge';
 
 export function ProjectFacts({ project }: { project: Project }) {
   const dates = useDates();
-  const when = (instant: string) => dates.dateTime(instant);
-  const { status, deadline, reminderOffsetMin, completedAt, deletedAt } = project;
-  const notice = useReminderNotice(deadline, reminderOffsetMin, project);
+  const when = dates.dateTime;
+  const { deadline, reminderOffsetMin, remindAt, completedAt, deletedAt } = project;
+  const silence = useSilence();
+  const notice = describeReminder(project, silence, useAtomValue(nowAtom), dates);
+  // A reminder that will ring, or whose time has come, needs no word beyond its time.
+  const isInDoubt = notice?.state === 'silenced' || (notice?.state === 'ahead' && silence !== null);
 
   return (
     <>
-      <View style={styles.summary}>
-        <StatusBadge status={status} />
-        <Heading level={2} variant="headline" selectable>
-          {project.name}
-        </Heading>
-        <Text color={status === 'overdue' ? 'danger' : 'secondary'}>
-          {completedAt
-            ? `Completed ${dates.relativeDay(completedAt)}`
-            : `${status === 'overdue' ? 'Was due' : 'Due'} ${dates.relativeDay(deadline)}`}
-        </Text>
-      </View>
-      <View style={styles.summary}>
+      <View style={styles.facts}>
         <Card>
           <Fact label="Client" value={project.clientName ?? 'None'} />
           <Fact label="Category" value={project.categoryName ?? 'None'} />
@@ -41,11 +34,12 @@ export function ProjectFacts({ project }: { project: Project }) {
           </View>
           <Fact label="Deadline" value={when(deadline)} />
           <Fact label="Reminder" value={describeOffset(reminderOffsetMin)} />
+          {remindAt !== null && <Fact label="Reminder time" value={when(remindAt)} />}
           <Fact label="Created" value={when(project.createdAt)} />
           {completedAt && <Fact label="Completed" value={when(completedAt)} />}
           {deletedAt && <Fact label="Moved to Trash" value={when(deletedAt)} />}
         </Card>
-        {notice && !notice.willRing && <Message tone={notice.tone}>{notice.text}</Message>}
+        {isInDoubt && <Message tone={notice.tone}>{notice.text}</Message>}
       </View>
       {project.notes !== '' && (
         <Section title="Notes">
@@ -72,6 +66,6 @@ function Fact({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
+  facts: { gap: spacing.sm },
   value: { flexShrink: 1 },
 });

@@ -8,9 +8,10 @@ const BADGES = {
   active: { label: 'Active', text: 'accent', fill: 'accentSurface' },
   overdue: { label: 'Overdue', text: 'danger', fill: 'dangerSurface' },
   completed: { label: 'Completed', text: 'success', fill: 'successSurface' },
+  trashed: { label: 'In Trash', text: 'secondary', fill: 'input' },
 } as const;
 
-export function StatusBadge({ status }: { status: Status }) {
+export function StatusBadge({ status }: { status: Status | 'trashed' }) {
   const { label, text, fill } = BADGES[status];
   return (
     <View testID="status-badge" style={[styles.badge, { backgroundColor: colors[fill] }]}>

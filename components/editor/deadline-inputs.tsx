@@ -8,35 +8,49 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
 import { useDates } from '@/hooks/state/use-dates';
-import { fromFields, toDateField, toTimeField } from '@/libs/draft';
+import { toLocalDate } from '@/libs/dates';
+import { deadlineOf, END_OF_DAY } from '@/libs/draft';
 
 import type { DeadlineInputsProps } from './deadline-inputs.types';
 
 type Mode = 'date' | 'time';
 
+// After a trip, the pickers use the new zone before `Date` does. So they are kept out of it: they
+// work in UTC, on instants whose UTC fields are the wall-clock date and time.
+const timeZoneName = 'UTC';
+
 export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInputsProps) {
   const dates = useDates();
-  const today = new Date(dates.now);
   const [expanded, setExpanded] = useState<Mode | null>(null);
-  const value = fromFields(date || toDateField(today), time);
+  const day = date || toLocalDate(dates.now);
+  const value = new Date(`${day}T${time || END_OF_DAY}:00Z`);
+  const deadline = deadlineOf({ date: day, time }) ?? dates.now;
 
   // Each picker sets its own half, so changing the date keeps the time.
-  const pick = (mode: Mode) => (_: unknown, picked: Date) =>
-    onChange(mode === 'date' ? { date: toDateField(picked) } : { time: toTimeField(picked) });
+  const pick = (mode: Mode) => (_: unknown, picked: Date) => {
+    const [date = '', time = ''] = picked.toISOString().split('T');
+    onChange(mode === 'date' ? { date } : { time: time.slice(0, END_OF_DAY.length) });
+  };
 
   function open(mode: Mode) {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
       const is24Hour = dates.uses24Hours ?? undefined;
-      return DateTimePickerAndroid.open({ mode, value, is24Hour, onValueChange: pick(mode) });
+      return DateTimePickerAndroid.open({
+        mode,
+        value,
+        timeZoneName,
+        is24Hour,
+        onValueChange: pick(mode),
+      });
     }
     // The calendar opens with today selected, and reports no tap on the selected day.
-    if (mode === 'date' && !date) onChange({ date: toDateField(today) });
+    if (mode === 'date' && !date) onChange({ date: day });
     setExpanded(expanded === mode ? null : mode);
   }
 
-  const dateText = date ? dates.dayWithYear(value) : 'Choose a date';
-  const timeText = dates.time(value);
+  const dateText = date ? dates.dayWithYear(deadline) : 'Choose a date';
+  const timeText = dates.time(deadline);
 
   return (
     <>
@@ -71,6 +85,7 @@ export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInpu
           themeVariant="dark"
           accentColor={colors.accent}
           value={value}
+          timeZoneName={timeZoneName}
           onValueChange={pick(expanded)}
           style={styles.picker}
         />

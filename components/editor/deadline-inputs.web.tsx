@@ -2,7 +2,7 @@ import type { CSSProperties, SyntheticEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
-import { UNFINISHED } from '@/libs/draft';
+import { HALF_TYPED } from '@/libs/draft';
 import { DEADLINE_YEARS } from '@/libs/validation';
 
 import type { DeadlineInputsProps } from './deadline-inputs.types';
@@ -10,9 +10,9 @@ import type { DeadlineInputsProps } from './deadline-inputs.types';
 export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInputsProps) {
   function bind(field: 'date' | 'time', value: string) {
     const report = ({ currentTarget }: SyntheticEvent<HTMLInputElement>) =>
-      onChange({ [field]: currentTarget.validity.badInput ? UNFINISHED : currentTarget.value });
+      onChange({ [field]: currentTarget.validity.badInput ? HALF_TYPED : currentTarget.value });
     // Going from empty to half typed, or back, fires no change event.
-    return { value: value === UNFINISHED ? '' : value, onChange: report, onBlur: report };
+    return { value: value === HALF_TYPED ? '' : value, onChange: report, onBlur: report };
   }
 
   return (

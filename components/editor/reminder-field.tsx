@@ -1,36 +1,35 @@
+import { useAtomValue } from 'jotai';
 import { Platform } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Message } from '@/components/ui/message';
-import { useReminderNotice } from '@/hooks/runtime/use-reminder-notice';
-import type { Project } from '@/libs/project';
+import { useSilence } from '@/hooks/runtime/use-reminders';
+import { nowAtom } from '@/hooks/state/now';
+import { useDates } from '@/hooks/state/use-dates';
+import { describeReminder, type Reminded } from '@/libs/reminder-notice';
 import { REMINDER_CHOICES } from '@/libs/reminder-offset';
 
-type Props = {
-  value: number | null;
-  deadline: string | null;
-  project: Project | undefined;
-  onChange: (offsetMin: number | null) => void;
-};
+type Props = { reminder: Reminded; onChange: (offsetMin: number | null) => void };
 
-export function ReminderField({ value, deadline, project, onChange }: Props) {
-  const notice = useReminderNotice(deadline, value, project);
+export function ReminderField({ reminder, onChange }: Props) {
+  const notice = describeReminder(reminder, useSilence(), useAtomValue(nowAtom), useDates());
   return (
     <Field label="Reminder">
       <ChipGroup label="Reminder">
-        {REMINDER_CHOICES.map((choice) => (
+        {REMINDER_CHOICES.map(({ value, label }) => (
           <Chip
-            key={choice.label}
-            testID={`reminder-${choice.value ?? 'none'}`}
-            label={choice.label}
-            isSelected={choice.value === value}
-            onPress={() => onChange(choice.value)}
+            key={label}
+            testID={`reminder-${value ?? 'none'}`}
+            label={label}
+            isSelected={value === reminder.reminderOffsetMin}
+            onPress={() => onChange(value)}
           />
         ))}
       </ChipGroup>
       {notice && <Message tone={notice.tone}>{notice.text}</Message>}
-      {Platform.OS === 'web' && value !== null && (
+      {notice?.whyMoved && <Message tone="note">{notice.whyMoved}</Message>}
+      {Platform.OS === 'web' && notice?.state === 'ahead' && (
         <Message tone="note">In a browser, reminders ring only while this page is open.</Message>
       )}
     </Field>

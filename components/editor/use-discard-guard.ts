@@ -1,26 +1,27 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 
+import { cancelQuestions, confirm } from '@/components/ui/confirm';
+
+type Guarded = { hasChanges: boolean; isSaving: () => boolean };
+
 /** Holds back every way out of the screen (Cancel, Back, the dismiss gesture) while it has changes. */
-export function useDiscardGuard(hasChanges: boolean) {
-  const [heldExit, setHeldExit] = useState<{ repeat: () => void } | null>(null);
-  const [isReleased, setReleased] = useState(false);
-  const disablePrevention = usePreventRemove(hasChanges && !isReleased, ({ repeat }) =>
-    setHeldExit({ repeat }),
-  );
+export function useDiscardGuard({ hasChanges, isSaving }: Guarded, onDiscard: () => void): void {
+  const [isDiscarded, setDiscarded] = useState(false);
 
-  /** Leaves by `exit` without asking. */
-  function release(exit: () => void) {
-    setHeldExit(null);
-    setReleased(true);
-    disablePrevention();
-    exit();
-  }
-
-  return {
-    isAsking: heldExit !== null,
-    stay: () => setHeldExit(null),
-    discard: () => heldExit && release(heldExit.repeat),
-    release,
-  };
+  usePreventRemove(hasChanges && !isDiscarded, async ({ repeat }) => {
+    // It is too late to discard, and the form must still be here if the write fails.
+    if (isSaving()) return;
+    cancelQuestions();
+    const isAccepted = await confirm({
+      title: 'Discard changes?',
+      message: 'What you entered has not been saved.',
+      acceptLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+    if (!isAccepted) return;
+    onDiscard();
+    setDiscarded(true);
+    repeat();
+  });
 }

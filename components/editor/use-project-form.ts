@@ -1,48 +1,107 @@
-import { useRef, useState } from 'react';
+import { useAtomValue } from 'jotai';
+import { useEffect, useRef, useState } from 'react';
 
 import { useWrites } from '@/hooks/queries/use-writes';
+import type { DraftKeeper } from '@/hooks/runtime/use-draft-keeper';
+import { nowAtom } from '@/hooks/state/now';
+import { difference, isEmpty } from '@/libs/difference';
 import {
   blankDraft,
+  changedFields,
   checkDraft,
   draftOf,
-  hasChanges,
-  type Draft,
+  editedDraft,
+  newDraft,
+  type DraftChanges,
   type DraftErrors,
 } from '@/libs/draft';
-import type { Project } from '@/libs/project';
+import type { Project, ProjectInput } from '@/libs/project';
 import { describeWriteFailure } from '@/libs/refusal';
+import type { Reminded } from '@/libs/reminder-notice';
+import { decideReminderTime } from '@/libs/reminder-time';
 
-export function useProjectForm(project: Project | undefined, defaultOffsetMin: number | null) {
+export type FormSource = {
+  project: Project | undefined;
+  defaultOffsetMin: number | null;
+  keeper: DraftKeeper;
+};
+
+/** The form holds only what the person has set, so Save can undo nothing that happened elsewhere. */
+export function useProjectForm({ project, defaultOffsetMin, keeper }: FormSource) {
   const { createProject, updateProject } = useWrites();
-  const [initial] = useState(() => (project ? draftOf(project) : blankDraft(defaultOffsetMin)));
-  const [draft, setDraft] = useState(initial);
+  const now = useAtomValue(nowAtom);
+  const [changes, setChanges] = useState(keeper.draft.changes);
   const [showsErrors, setShowsErrors] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
+  const [savedId, setSavedId] = useState<string | null>(null);
   // A ref, since a second tap can land before the next render. It stays set after a success.
   const isSaving = useRef(false);
 
-  async function save(onSaved: () => void, onInvalid: (errors: DraftErrors) => void) {
+  const base = project ? draftOf(project) : blankDraft(defaultOffsetMin);
+  const hasChanges = savedId === null && !isEmpty(difference(changes, base));
+  const compose = (at: number) =>
+    project ? editedDraft(changes, project) : newDraft(changes, defaultOffsetMin, at);
+  const { draft, deadline, isFallback } = compose(now);
+
+  useEffect(() => {
+    if (!isSaving.current) keeper.follow(hasChanges ? changes : null);
+  }, [keeper, changes, hasChanges]);
+
+  function change(fields: DraftChanges) {
     if (isSaving.current) return;
-    const { input, errors } = checkDraft(draft, project?.deadline);
+    // In a new project, even a tap on the default reminder is a pick.
+    setChanges((set) =>
+      project ? difference({ ...set, ...fields }, base) : { ...set, ...fields },
+    );
+  }
+
+  function planReminder(): Reminded {
+    const { reminderOffsetMin } = draft;
+    if (project && isEmpty(difference<Reminded>({ deadline, reminderOffsetMin }, project)))
+      return project;
+    const remindAt =
+      deadline === null
+        ? null
+        : decideReminderTime({ deadline, reminderOffsetMin, isFallback }, now);
+    return { ...project, deadline, reminderOffsetMin, remindAt };
+  }
+
+  async function write(input: ProjectInput, isFallback?: boolean): Promise<string> {
+    const draftId = keeper.draft.id;
+    keeper.hold();
+    if (!project) return createProject(input, { draftId, isFallback });
+    if (hasChanges) await updateProject(project.id, changedFields(input, changes), { draftId });
+    else keeper.discard();
+    return project.id;
+  }
+
+  async function save(onInvalid: (errors: DraftErrors) => void) {
+    if (isSaving.current) return;
+    const latest = compose(Date.now());
+    const { input, errors } = checkDraft(latest.draft, latest.deadline);
     setShowsErrors(true);
     setFailure(null);
     if (!input) return onInvalid(errors);
     isSaving.current = true;
     try {
-      await (project ? updateProject(project.id, input) : createProject(input));
+      setSavedId(await write(input, latest.isFallback));
     } catch (error) {
       isSaving.current = false;
-      return setFailure(describeWriteFailure(error));
+      keeper.follow(changes);
+      setFailure(describeWriteFailure(error));
     }
-    onSaved();
   }
 
   return {
     draft,
-    change: (change: Partial<Draft>) => setDraft((current) => ({ ...current, ...change })),
-    hasChanges: hasChanges(draft, initial),
-    errors: showsErrors ? checkDraft(draft, project?.deadline).errors : {},
+    deadline,
+    reminder: planReminder(),
+    change,
+    hasChanges,
+    errors: showsErrors ? checkDraft(draft, deadline).errors : {},
     failure,
     save,
+    isSaving: () => isSaving.current,
+    savedId,
   };
 }

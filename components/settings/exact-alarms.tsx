@@ -1,10 +1,13 @@
-import { ConfirmDialog } from '@/components/ui/dialog';
-import { showSnackbar, showWriteFailure } from '@/components/ui/snackbar';
-import { useServices } from '@/hooks/runtime/services';
-import { useReminderStatus } from '@/hooks/runtime/use-reminders';
+import { useEffect, useEffectEvent } from 'react';
+
+import { confirm } from '@/components/ui/confirm';
+import { showSnackbar } from '@/components/ui/snackbar';
 import { useSettings } from '@/hooks/queries/use-settings';
 import { useWrites } from '@/hooks/queries/use-writes';
-import { useState } from 'react';
+import { useServices } from '@/hooks/runtime/services';
+import { useReminderStatus } from '@/hooks/runtime/use-reminders';
+import { reportError } from '@/libs/errors';
+import { describeFailure } from '@/libs/refusal';
 
 import { Banner } from './banner';
 
@@ -15,7 +18,9 @@ const ACTION = 'Allow exact alarms';
 function useAllowExactAlarms() {
   const { reminders } = useServices();
   return () =>
-    void reminders.allowExactAlarms().catch(() => showSnackbar('Could not open system settings'));
+    void reminders
+      .allowExactAlarms()
+      .catch((error) => showSnackbar(describeFailure(error, 'Could not open system settings')));
 }
 
 export function ExactAlarmsBanner() {
@@ -30,33 +35,25 @@ export function ExactAlarmsBanner() {
 }
 
 /** Offers the system page once, when the first reminder is set. */
-export function ExactAlarmsOffer() {
+export function useExactAlarmsOffer(): void {
   const { mayBeLate, hasScheduled } = useReminderStatus();
-  const settings = useSettings();
+  const isDue = useSettings()?.exactAlarmsOffered === false && mayBeLate && hasScheduled;
   const { updateSettings } = useWrites();
   const allow = useAllowExactAlarms();
-  // Closes the dialog even if the answer cannot be stored.
-  const [isAnswered, setAnswered] = useState(false);
-  if (isAnswered || !mayBeLate || !hasScheduled || settings?.exactAlarmsOffered !== false)
-    return null;
 
-  function close() {
-    setAnswered(true);
-    updateSettings({ exactAlarmsOffered: true }).catch(showWriteFailure);
-  }
+  const offer = useEffectEvent(async () => {
+    const isAccepted = await confirm({
+      title: 'Get reminders on time',
+      message: EXPLANATION,
+      acceptLabel: ACTION,
+      cancelLabel: 'Not now',
+      isDestructive: false,
+    });
+    updateSettings({ exactAlarmsOffered: true }).catch(reportError);
+    if (isAccepted) allow();
+  });
 
-  return (
-    <ConfirmDialog
-      title="Get reminders on time"
-      message={EXPLANATION}
-      acceptLabel={ACTION}
-      cancelLabel="Not now"
-      isDestructive={false}
-      onCancel={close}
-      onAccept={() => {
-        close();
-        allow();
-      }}
-    />
-  );
+  useEffect(() => {
+    if (isDue) void offer();
+  }, [isDue]);
 }

@@ -1,7 +1,8 @@
 import { Linking, Platform } from 'react-native';
 
+import type { Settings } from '@/db/settings';
 import { useServices } from '@/hooks/runtime/services';
-import { useReminderStatus } from '@/hooks/runtime/use-reminders';
+import { useReminderStatus, useSilence } from '@/hooks/runtime/use-reminders';
 
 import { Banner } from './banner';
 import { ExactAlarmsBanner } from './exact-alarms';
@@ -9,22 +10,43 @@ import { ExactAlarmsBanner } from './exact-alarms';
 // No page may open the browser's own settings.
 const HOW_TO_ALLOW =
   Platform.OS === 'web'
-    ? {
-        message:
-          'Allow notifications for this site in the browser’s settings, then switch reminders on.',
-      }
+    ? { step: 'Allow notifications for this site in the browser’s settings' }
     : {
-        message: 'Allow notifications for this app in system settings, then switch reminders on.',
+        step: 'Allow notifications for this app in system settings',
         action: { label: 'Open system settings', onPress: () => void Linking.openSettings() },
       };
 
-export function ReminderBanners({ remindersEnabled }: { remindersEnabled: boolean }) {
+export function ReminderBanners({ settings }: { settings: Settings }) {
   const { reminders } = useServices();
-  const { isBlocked, mayBeLate, lastPassFailed } = useReminderStatus();
+  const { mayBeLate, lastPassFailed } = useReminderStatus();
+  const silence = useSilence();
+  const nextStep = settings.offByRefusal
+    ? 'and reminders come back by themselves'
+    : 'then switch reminders on';
+
   return (
     <>
-      {isBlocked && <Banner title="Notifications are not allowed" {...HOW_TO_ALLOW} />}
-      {mayBeLate && remindersEnabled && <ExactAlarmsBanner />}
+      {silence === 'refused' && (
+        <Banner
+          title="Notifications are not allowed"
+          message={`${HOW_TO_ALLOW.step}, ${nextStep}.`}
+          action={HOW_TO_ALLOW.action}
+        />
+      )}
+      {silence === 'unanswered' && (
+        <Banner
+          title="Reminders need your permission"
+          message="None can ring until you allow notifications."
+          action={{ label: 'Allow notifications', onPress: () => void reminders.askPermission() }}
+        />
+      )}
+      {silence === 'unsupported' && (
+        <Banner
+          title="This browser cannot show notifications"
+          message="For reminders, use the phone app or a desktop browser."
+        />
+      )}
+      {mayBeLate && silence === null && <ExactAlarmsBanner />}
       {lastPassFailed && (
         <Banner
           title="Some reminders could not be updated"

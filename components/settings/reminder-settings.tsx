@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, cardStyles, Section } from '@/components/ui/card';
 import { ChoiceDialog } from '@/components/ui/dialog';
@@ -8,20 +8,18 @@ import { Message } from '@/components/ui/message';
 import { showWriteFailure } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import type { Settings } from '@/db/settings';
 import { useServices } from '@/hooks/runtime/services';
 import { useReminderStatus } from '@/hooks/runtime/use-reminders';
 import { useWrites } from '@/hooks/queries/use-writes';
 import { useDates } from '@/hooks/state/use-dates';
+import { atHour } from '@/libs/dates';
 import { describeOffset, REMINDER_CHOICES } from '@/libs/reminder-offset';
+import { SUMMARY_HOUR } from '@/reminders/morning-summary';
 
 import { ReminderBanners } from './reminder-banners';
-
-// The browser's switch is small unless sized, and colours its thumb by a prop of its own.
-const WEB_SWITCH = Platform.select({
-  web: { activeThumbColor: colors.text, style: { width: 52, height: 28 } },
-});
+import { SwitchRow } from './switch-row';
 
 export function ReminderSettings({ settings }: { settings: Settings }) {
   const { reminders } = useServices();
@@ -32,20 +30,20 @@ export function ReminderSettings({ settings }: { settings: Settings }) {
 
   return (
     <Section title="Reminders">
-      <ReminderBanners remindersEnabled={settings.remindersEnabled} />
+      <ReminderBanners settings={settings} />
       <Card>
-        <View style={cardStyles.row}>
-          <Text>Reminders</Text>
-          <Switch
-            accessible
-            accessibilityLabel="Reminders"
-            value={settings.remindersEnabled}
-            onValueChange={(isOn) => void reminders.setEnabled(isOn).catch(showWriteFailure)}
-            trackColor={{ true: colors.success, false: colors.separator }}
-            thumbColor={colors.text}
-            {...WEB_SWITCH}
-          />
-        </View>
+        <SwitchRow
+          label="Reminders"
+          value={settings.remindersEnabled}
+          onValueChange={(isOn) => void reminders.setEnabled(isOn).catch(showWriteFailure)}
+        />
+        <SwitchRow
+          label="Morning summary"
+          value={settings.summaryEnabled}
+          onValueChange={(summaryEnabled) =>
+            void updateSettings({ summaryEnabled }).catch(showWriteFailure)
+          }
+        />
         <Touchable style={cardStyles.row} onPress={() => setChoosing(true)}>
           <Text style={styles.shrinks}>Default reminder</Text>
           <View style={[styles.value, styles.shrinks]}>
@@ -56,7 +54,7 @@ export function ReminderSettings({ settings }: { settings: Settings }) {
           </View>
         </Touchable>
       </Card>
-      <Message tone="note">The default applies to new projects only.</Message>
+      <Message tone="note">{`While reminders are on, the summary comes at ${dates.time(atHour(dates.now, SUMMARY_HOUR))} if anything is due or newly overdue. The default applies to new projects only.`}</Message>
       {firstWaitingAt !== null && (
         <Message tone="note">
           {`Reminders are set until ${dates.dateTime(firstWaitingAt)}. Later ones are added whenever you open the app.`}

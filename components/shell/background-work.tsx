@@ -1,17 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { ExactAlarmsOffer } from '@/components/settings/exact-alarms';
+import { useExactAlarmsOffer } from '@/components/settings/exact-alarms';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { useClock } from '@/hooks/runtime/use-clock';
 import { onRefreshFailure, refreshStored } from '@/hooks/queries/query-client';
 import { useReminderLifecycle, useReminderStatus } from '@/hooks/runtime/use-reminders';
 
-// Pushed on top of whatever is open, so a draft in the editor is still there on Back.
-function openFromReminder(id: string | null) {
-  if (id === null) router.dismissTo('/');
-  else router.push({ pathname: '/project/[id]', params: { id } });
-}
+import { useArrivals } from './use-arrivals';
 
 function reportStaleScreen() {
   showSnackbar(
@@ -24,7 +19,9 @@ function reportStaleScreen() {
 /** What runs behind every screen: the clock, the reminders, and word of their troubles. */
 export function BackgroundWork() {
   useClock();
-  useReminderLifecycle(openFromReminder);
+  useReminderLifecycle();
+  useArrivals();
+  useExactAlarmsOffer();
   const { lastPassFailed } = useReminderStatus();
 
   useEffect(() => {
@@ -34,5 +31,5 @@ export function BackgroundWork() {
 
   useEffect(() => onRefreshFailure(reportStaleScreen), []);
 
-  return <ExactAlarmsOffer />;
+  return null;
 }

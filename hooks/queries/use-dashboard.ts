@@ -1,11 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
 
 import { readDashboard } from '@/db/dashboard';
 
-import { STORED } from './query-client';
 import { useServices } from '../runtime/services';
+import { todayAtom } from '../state/now';
+import { STORED } from './query-client';
 
 export function useDashboard() {
   const { database } = useServices();
-  return useQuery({ queryKey: [STORED, 'dashboard'], queryFn: () => readDashboard(database) }).data;
+  const today = useAtomValue(todayAtom);
+  return useQuery({
+    queryKey: [STORED, 'dashboard', today],
+    queryFn: () => readDashboard(database, today),
+    placeholderData: keepPreviousData,
+  }).data;
 }

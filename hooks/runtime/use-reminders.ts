@@ -1,39 +1,28 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
-import { queryClient } from '../queries/query-client';
+import { silenceOf } from '@/libs/reminder-notice';
+
+import { refreshStored } from '../queries/query-client';
+import { useSettings } from '../queries/use-settings';
 import { useServices } from './services';
-import { SETTINGS_KEY } from '../queries/use-settings';
 import { useAppState } from './use-app-state';
-
-const RETRY_MS = 60_000;
 
 export function useReminderStatus() {
   const { reminders } = useServices();
   return useSyncExternalStore(reminders.subscribe, () => reminders.status);
 }
 
-/** Keeps reminders in step for as long as the app runs. Call it once, beneath the navigator. */
-export function useReminderLifecycle(onTap: (projectId: string | null) => void): void {
-  const { reminders } = useServices();
-  const handleTap = useEffectEvent(onTap);
+/** Why no reminder can ring, or null if they can. */
+export function useSilence() {
+  return silenceOf(useReminderStatus().permission, useSettings()?.remindersEnabled ?? true);
+}
 
+/** Keeps reminders in step for as long as the app runs. Call it once. */
+export function useReminderLifecycle(): void {
+  const { reminders } = useServices();
+  useEffect(() => reminders.onWrite(() => void refreshStored()), [reminders]);
+  useEffect(() => reminders.start(), [reminders]);
   useAppState((isActive) => {
     if (isActive) void reminders.reconcile();
   });
-
-  const { lastPassFailed } = useReminderStatus();
-  useEffect(() => {
-    if (!lastPassFailed) return undefined;
-    const timer = setInterval(() => void reminders.reconcile(), RETRY_MS);
-    return () => clearInterval(timer);
-  }, [lastPassFailed, reminders]);
-
-  useEffect(() => {
-    const stops = [
-      reminders.subscribe(() => void queryClient.invalidateQueries({ queryKey: SETTINGS_KEY })),
-      reminders.onTap((projectId) => handleTap(projectId)),
-      reminders.start(),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [reminders]);
 }

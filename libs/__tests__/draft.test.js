@@ -1,7 +1,11 @@
-import { blankDraft, checkDraft, draftOf } from '../draft';
+import { travelTo } from '@/test/time-zone';
 
-const check = (fields) =>
-  checkDraft({ ...blankDraft(null), name: 'Logo', date: '2027-03-06', ...fields });
+import { checkDraft, deadlineOf, editedDraft, isTimeSkipped, newDraft } from '../draft';
+
+function check(fields) {
+  const { draft, deadline } = newDraft({ name: 'Logo', date: '2027-03-06', ...fields }, null, 0);
+  return checkDraft(draft, deadline);
+}
 
 test('a deadline without a time is 23:59 local, stored as UTC', () => {
   expect(check({ time: '' }).input.deadline).toBe('2027-03-07T04:59:00.000Z');
@@ -49,6 +53,17 @@ test.each(['0027-03-06', '20277-03-06', '3000-01-01'])('the date %s is refused',
 
 test('an untouched deadline keeps its instant in the hour that happens twice', () => {
   const deadline = '2027-11-07T06:30:00.000Z'; // The second 01:30 of that night.
-  const draft = draftOf({ ...check({}).input, deadline });
-  expect(checkDraft(draft, deadline).input.deadline).toBe(deadline);
+  expect(editedDraft({ notes: 'Blue' }, { ...check({}).input, deadline }).deadline).toBe(deadline);
+});
+
+test.each([
+  ['America/New_York', '2027-03-14', '02:30', '2027-03-14T07:30:00.000Z', true],
+  ['America/Nuuk', '2027-03-27', '23:59', '2027-03-28T00:59:00.000Z', true],
+  ['America/Nuuk', '2027-03-27', '', '2027-03-28T00:59:00.000Z', true],
+  ['America/Havana', '2027-03-14', '00:00', '2027-03-14T05:00:00.000Z', true],
+  ['America/Nuuk', '2027-03-28', '23:59', '2027-03-29T00:59:00.000Z', false],
+])('in %s, %s at “%s” stays on that day', (zone, date, time, expected, isSkipped) => {
+  travelTo(zone);
+  expect(deadlineOf({ date, time })).toBe(expected);
+  expect(isTimeSkipped({ time }, expected)).toBe(isSkipped);
 });

@@ -1,28 +1,38 @@
 import { DATE_STYLE } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 
-import { createContentLookup } from '../content';
-import { createPhoneReminders } from '../phone';
+import { createPhoneDevice } from '../phone';
 import { ReminderService } from '../service';
 
 export const dateStyle = () => DATE_STYLE;
 
-export function phonePlatform(database) {
-  return createPhoneReminders(createContentLookup(database, dateStyle));
+/** An instant, from a local time in March 2027 such as "4 09:00". The 3rd is a Wednesday. */
+export function march(text) {
+  const [day, time] = text.split(' ');
+  return new Date(`2027-03-${day.padStart(2, '0')}T${time}`).getTime();
 }
 
+export const due = (text, fields) => ({
+  name: 'Logo',
+  deadline: new Date(march(text)).toISOString(),
+  reminderOffsetMin: 1440,
+  ...fields,
+});
+
+let stopApp;
+
 /** A new process of the app, with the real phone adapter. Its launch pass has been asked for. */
-export function startApp(database, { capacity } = {}) {
+export function startApp(database, deviceChanges) {
+  stopApp?.();
   phone.endProcess();
-  const platform = phonePlatform(database);
-  if (capacity) platform.device.capacity = capacity;
-  const reminders = new ReminderService(database, platform, dateStyle);
-  reminders.start();
+  const device = { ...createPhoneDevice(), ...deviceChanges };
+  const reminders = new ReminderService(database, device, dateStyle);
+  stopApp = reminders.start();
   return reminders;
 }
 
-export async function launch(database) {
-  const reminders = startApp(database);
+export async function launch(database, deviceChanges) {
+  const reminders = startApp(database, deviceChanges);
   await reminders.reconcile();
   return reminders;
 }

@@ -1,57 +1,63 @@
 import { setCompleted } from '@/db/projects';
+import { updateSettings } from '@/db/settings';
 import { inMinutes, NOW, openWith, stored, fixTheClock } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 
-import { createContentLookup } from '../content';
-import { createMemoryReminders } from '../memory';
+import { createMemoryDevice } from '../memory';
+import { createPhoneDevice } from '../phone';
+import { createScheduler } from '../scheduler';
 import { ReminderService } from '../service';
-import { dateStyle, phonePlatform } from './harness';
+import { createNotice } from '../slots';
+import { dateStyle } from './harness';
 
 fixTheClock();
 
-const PLATFORMS = {
-  phone(database) {
+const NOTICES = new Map(
+  [-1, 0, 400, 60_000, 120_000]
+    .map((ms) => createNotice({ subject: 'logo', fireAt: NOW + ms }, 'Logo', 'Due'))
+    .map((notice) => [notice.key, notice]),
+);
+
+describe.each([
+  ['phone', createPhoneDevice],
+  ['memory', createMemoryDevice],
+])('the %s scheduler', (_, createDevice) => {
+  let device, scheduler;
+  const schedule = (ms) => scheduler.schedule('logo', new Date(NOW + ms));
+
+  beforeEach(() => {
     phone.permission = 'granted';
-    return { ...phonePlatform(database), refusePermission: () => (phone.permission = 'denied') };
-  },
-  memory: () => createMemoryReminders(),
-};
-
-describe.each(Object.keys(PLATFORMS))('the %s scheduler', (name) => {
-  let platform, schedule;
-
-  beforeEach(async () => {
-    const { database, ids } = await openWith([{ name: 'Logo' }]);
-    platform = PLATFORMS[name](database);
-    schedule = (ms) => platform.scheduler.schedule(ids.Logo, new Date(NOW + ms));
+    device = createDevice();
+    scheduler = createScheduler(device, true, NOTICES);
   });
 
   test('schedules, cancels one and cancels all', async () => {
     const [first, second] = [await schedule(60_000), await schedule(120_000)];
-    await platform.scheduler.cancel(first);
-    expect(await platform.device.listPending()).toEqual([second]);
-    await platform.scheduler.cancelAll();
-    expect(await platform.device.listPending()).toEqual([]);
+    await scheduler.cancel(first);
+    expect(await device.listPending()).toEqual([second]);
+    await scheduler.cancelAll();
+    expect(await device.listPending()).toEqual([]);
   });
 
   test('accepts a time under a second away', async () => {
-    expect(await platform.device.listPending()).toEqual([]);
-    expect([await schedule(400)]).toEqual(await platform.device.listPending());
+    expect(await device.listPending()).toEqual([]);
+    expect([await schedule(400)]).toEqual(await device.listPending());
   });
 
   test('returns null for a past time, and without permission', async () => {
     expect([await schedule(-1), await schedule(0)]).toEqual([null, null]);
-    platform.refusePermission();
+    scheduler = createScheduler(device, false, NOTICES);
     expect(await schedule(60_000)).toBeNull();
-    expect(await platform.device.listPending()).toEqual([]);
+    expect(await device.listPending()).toEqual([]);
   });
 });
 
-test('the in-memory scheduler records calls, and rings and is tapped when told', async () => {
+test('the in-memory device records calls, and rings, is tapped and refuses when told', async () => {
   const { database, ids } = await openWith([
     { name: 'Logo', deadline: inMinutes(5), reminderOffsetMin: 0 },
   ]);
-  const memory = createMemoryReminders(createContentLookup(database, dateStyle));
+  await updateSettings(database, { summaryEnabled: false });
+  const memory = createMemoryDevice();
   const reminders = new ReminderService(database, memory, dateStyle);
   const onTap = jest.fn();
   reminders.onTap(onTap);
@@ -59,10 +65,12 @@ test('the in-memory scheduler records calls, and rings and is tapped when told',
   expect(memory.calls).toEqual(['cancelAll', 'schedule']);
 
   const id = stored()[0].notification_id;
+  jest.setSystemTime(Date.parse(inMinutes(5)));
   memory.fire(id);
   memory.tap(id);
   expect(onTap.mock.calls).toEqual([[ids.Logo]]);
   await setCompleted(database, ids.Logo, true);
+  memory.refusePermission();
   await reminders.reconcile();
-  expect(memory.delivered.size).toBe(0);
+  expect([memory.delivered.size, reminders.status.permission]).toEqual([0, 'refused']);
 });

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { createProject, setCompleted, updateProject } from '@/db/projects';
-import { readSettings } from '@/db/settings';
+import { setCompleted, updateProject } from '@/db/projects';
+import { updateSettings } from '@/db/settings';
 import { moveToTrash } from '@/db/trash';
 import { inMinutes, numbered, openWith, projectInput, stored, fixTheClock } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
@@ -11,7 +11,8 @@ import { launch, startApp } from './harness';
 fixTheClock();
 beforeEach(() => void (phone.permission = 'granted'));
 
-const CAP = Platform.OS === 'ios' ? 60 : 200;
+// Deadlines of today are in three summaries, which take places too.
+const CAP = (Platform.OS === 'ios' ? 60 : 200) - 3;
 const OVERFLOW = 'More reminders are due';
 const onAndroid = Platform.OS === 'android';
 
@@ -60,9 +61,11 @@ describe('caps', () => {
   });
 
   test('with 5,000 reminders an edit costs at most 4 calls, and an idle foreground none', async () => {
-    const { reminders, edit } = await launchWith(
+    const { database, reminders, edit } = await launchWith(
       numbered(5000, (index) => at(10 + index, `P${index}`)),
     );
+    await updateSettings(database, { summaryEnabled: false });
+    await reminders.reconcile();
     changes();
     await reminders.reconcile();
     expect(changes()).toEqual([]);
@@ -92,7 +95,18 @@ test('a reminder follows edits, and is recorded without touching updatedAt', asy
   setClock(60);
   await phone.deliverDue();
   await reminders.reconcile();
-  expect(stored()).toEqual([{ ...before, notification_id: null }]);
+  expect(stored()).toEqual([{ ...before, notification_id: null, reminded_at: before.remind_at }]);
+});
+
+test('a reminder names the category when there is no client', async () => {
+  await launchWith([
+    { ...at(5), category: 'Design' },
+    { ...at(6), category: 'Design', clientName: 'Acme' },
+  ]);
+  expect(phone.armed.map(({ request }) => request.content.body)).toEqual([
+    'Design · Due Wed, Mar 3, 10:05',
+    'Acme · Due Wed, Mar 3, 10:06',
+  ]);
 });
 
 test('finishing or trashing a project clears its delivered reminder, and no other', async () => {
@@ -110,10 +124,17 @@ describe('a reminder that is due but not yet delivered', () => {
     const { edit } = await launchWith([at(1, 'Late'), at(9, 'Other')]);
     setClock(2);
     await edit('Other', at(10, 'Other'));
-    await edit('Late', at(1, 'Late, renamed'));
     expect(phone.rung).toEqual([]);
     await phone.deliverDue();
     expect(phone.rungTitles).toEqual(['Late']);
+  });
+
+  test('is shown at once, in its new words, when an edit outdates it', async () => {
+    const { edit } = await launchWith([at(1)]);
+    setClock(2);
+    await edit('Logo', at(1, 'Renamed'));
+    await phone.deliverDue();
+    expect(phone.rungTitles).toEqual(['Renamed']);
   });
 
   test('is shown by the launch pass, once', async () => {
@@ -141,45 +162,6 @@ describe('a reminder that is due but not yet delivered', () => {
     await launch(database);
     expect(phone.rungTitles).toEqual(['Logo']);
   });
-});
-
-describe('permission', () => {
-  test('is asked at the first save with a reminder to schedule, once', async () => {
-    phone.permission = 'unasked';
-    const { database, reminders } = await launchWith([at(-5, 'Past')]);
-    await reminders.afterWrite();
-    expect([phone.prompts, reminders.status.isBlocked]).toEqual([0, false]);
-    await createProject(database, projectInput(at(5)));
-    await Promise.all([reminders.afterWrite(), reminders.afterWrite()]);
-    expect([phone.prompts, phone.armedTitles]).toEqual([1, ['Logo']]);
-  });
-
-  test('a foreground while the prompt is open is no refusal', async () => {
-    const answer = Promise.withResolvers();
-    Object.assign(phone, { permission: 'unasked', promptAnswer: answer.promise });
-    const { reminders } = await launchWith([at(5)]);
-    const saving = reminders.afterWrite();
-    await jest.advanceTimersByTimeAsync(0);
-    await reminders.reconcile();
-    expect([phone.prompts, reminders.status.isBlocked]).toEqual([1, false]);
-    answer.resolve('granted');
-    await saving;
-    expect(phone.armedTitles).toEqual(['Logo']);
-  });
-
-  test(
-    onAndroid
-      ? 'a blocked channel counts as a refusal'
-      : 'provisional permission counts as granted',
-    async () => {
-      const { database, reminders } = await launchWith([at(5)]);
-      if (onAndroid) phone.channel.isBlocked = true;
-      else phone.permission = 'provisional';
-      await reminders.reconcile();
-      expect(reminders.status.isBlocked).toBe(onAndroid);
-      expect((await readSettings(database)).remindersEnabled).toBe(!onAndroid);
-    },
-  );
 });
 
 test('a change to exact alarms re-arms everything', async () => {

@@ -3,37 +3,57 @@ import assert from 'node:assert/strict';
 
 import { openDatabase } from '@/db/connection/database';
 import { createProject, setCompleted, updateProject } from '@/db/projects';
-import { readSettings } from '@/db/settings';
+import { readSettings, updateSettings } from '@/db/settings';
 import { deleteForever, moveToTrash, restoreProject } from '@/db/trash';
 import { NOW, projectInput, stored } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
-import { closeConnections } from '@/test/node/sqlite';
+import { closeConnections, sqliteHost } from '@/test/node/sqlite';
+import { travelTo } from '@/test/time-zone';
 
+import { installVersion1 } from './format-1';
 import { startApp } from './harness';
+import { exactTimeOf, MINUTE, ringTime, summariesOf } from './reference';
 
 // Small, so that short sequences run into it.
-const CAPACITY = 3;
-const MINUTE = 60_000;
+const CAPACITY = 6;
+const ZONES = ['America/New_York', 'Europe/Berlin', 'America/Los_Angeles', 'Asia/Tokyo'];
 
 const slotOf = ({ identifier }) => identifier.split('_').slice(0, 2).join('_');
 const ownSlot = ({ id, fireAt }) => `${id}_${fireAt}`;
+const timeOf = (slot) => Number(slot.split('_')[1]);
+const isSummary = (slot) => slot.startsWith('summary');
+
+const toInput = ({ name, deadline, offset }) =>
+  projectInput({ name, deadline: new Date(deadline).toISOString(), reminderOffsetMin: offset });
 
 export class World {
   projects = [];
+  names = 0;
+  wantsReminders = true;
   /** Slots that fell due while they were set, and so must ring unless the person calls them off. */
   promised = new Set();
+  /** Slots of which a kill, a reboot or a wrong clock has left the app unable to tell if they rang. */
+  inDoubt = new Set();
   /** What was set when the last step had settled. */
   set = [];
+  summariesSet = [];
   rungSlots = new Set();
-  ringsChecked = 0;
+  seen = { reminders: 0, moved: 0, summaries: 0, decidedAgain: 0, rungEarly: 0 };
 
-  static async begin() {
+  static async begin(version1Steps) {
     closeConnections();
     phone.reset();
+    travelTo(ZONES[0]);
     jest.setSystemTime(NOW);
     const world = new World();
-    world.database = await openDatabase(':memory:');
-    await world.perform({ kind: 'relaunch' });
+    if (version1Steps) {
+      world.projects = version1Steps.map((step) => world.invent(step));
+      const ids = installVersion1(world.projects.map(toInput));
+      world.projects.forEach((project, index) => (project.id = ids[index]));
+    }
+    world.database = await openDatabase(version1Steps ? undefined : ':memory:');
+    sqliteHost.connections.forEach((connection) => connection.exec('pragma synchronous = off'));
+    await world.perform({ kind: 'relaunch', fault: version1Steps?.[0].fault });
     return world;
   }
 
@@ -61,7 +81,9 @@ export class World {
     ]);
     phone.beforeCall = () => undefined;
     if (wasKilled) {
-      if (['relaunch', 'reboot', 'forceStop', 'exactAlarms'].includes(step.kind))
+      this.promised.forEach((slot) => this.inDoubt.add(slot));
+      // These take a late reminder off the phone before they show it.
+      if (['relaunch', 'reboot', 'forceStop', 'exactAlarms', 'rename', 'trip'].includes(step.kind))
         this.promised.clear();
       await this.relaunch();
     }
@@ -69,26 +91,26 @@ export class World {
     await this.check();
   }
 
-  async create({ minutes, offset }) {
-    const project = { isDone: false, isTrashed: false };
-    project.id = await createProject(this.database, this.describe(project, minutes, offset));
-    this.projects.push(project);
-    await this.reminders.afterWrite();
+  invent({ minutes, isOnlyADate, ...step }) {
+    const offset = isOnlyADate ? 1440 : step.offset;
+    const time = Date.now() + (minutes + (offset ?? 0)) * MINUTE;
+    const deadline = isOnlyADate ? new Date(time).setHours(23, 59) : time;
+    const fireAt = ringTime({ deadline, offset });
+    return {
+      name: `Project ${++this.names}`,
+      deadline,
+      offset,
+      fireAt,
+      isDone: false,
+      isTrashed: false,
+    };
   }
 
-  describe(project, minutes, offset) {
-    const deadline = Date.now() + (minutes + (offset ?? 0)) * MINUTE;
-    const name = `Project ${(this.names = (this.names ?? 0) + 1)}`;
-    Object.assign(project, {
-      name,
-      offset,
-      fireAt: offset === null ? null : Date.now() + minutes * MINUTE,
-    });
-    return projectInput({
-      name,
-      deadline: new Date(deadline).toISOString(),
-      reminderOffsetMin: offset,
-    });
+  async create(step) {
+    const project = this.invent(step);
+    project.id = await createProject(this.database, toInput(project));
+    this.projects.push(project);
+    await this.reminders.afterWrite();
   }
 
   async change(target, isTrashed, write) {
@@ -98,15 +120,18 @@ export class World {
     await this.reminders.afterWrite();
   }
 
-  move = ({ target, minutes, offset }) =>
-    this.change(target, false, (one) =>
-      updateProject(this.database, one.id, this.describe(one, minutes, offset)),
-    );
+  move = (step) =>
+    this.change(step.target, false, (one) => {
+      const { deadline, offset, fireAt } = this.invent(step);
+      if (deadline !== one.deadline || offset !== one.offset)
+        Object.assign(one, { deadline, offset, fireAt });
+      return updateProject(this.database, one.id, toInput(one));
+    });
 
   rename = ({ target }) =>
     this.change(target, false, (one) => {
-      const minutes = ((one.fireAt ?? Date.now()) - Date.now()) / MINUTE;
-      return updateProject(this.database, one.id, this.describe(one, minutes, one.offset));
+      one.name = `Project ${++this.names}`;
+      return updateProject(this.database, one.id, toInput(one));
     });
 
   completeOrReopen = ({ target }) =>
@@ -130,7 +155,9 @@ export class World {
       return deleteForever(this.database, one.id);
     });
 
-  toggle = ({ flag }) => this.reminders.setEnabled(flag).catch(() => undefined);
+  toggle = ({ flag }) => this.reminders.setEnabled((this.wantsReminders = flag));
+
+  toggleSummary = ({ flag }) => updateSettings(this.database, { summaryEnabled: flag });
 
   async permission({ flag }) {
     const answer = flag ? 'granted' : 'denied';
@@ -155,6 +182,28 @@ export class World {
     phone.isForeground = true;
   }
 
+  /** To just past the next reminder's time, be its project open or not. */
+  waitForNext(step) {
+    const ahead = this.projects
+      .map(({ fireAt }) => (fireAt - Date.now()) / MINUTE)
+      .filter((minutes) => minutes > 0);
+    return this.wait({ ...step, minutes: Math.min(...ahead, 2000) + 1 });
+  }
+
+  async setClockBack({ minutes }) {
+    jest.setSystemTime(Date.now() - Math.abs(minutes) * MINUTE);
+    for (const slot of [...this.rungSlots, ...this.promised]) {
+      if (timeOf(slot) <= Date.now()) continue;
+      this.seen.rungEarly += this.rungSlots.delete(slot);
+      this.promised.delete(slot);
+      this.inDoubt.add(slot);
+    }
+  }
+
+  async trip({ target }) {
+    travelTo(ZONES[target % ZONES.length]);
+  }
+
   async relaunch() {
     this.reminders = startApp(this.database, { capacity: CAPACITY });
   }
@@ -168,7 +217,10 @@ export class World {
   async reboot({ minutes }) {
     this.passTime(minutes);
     phone.reboot();
-    if (phone.isAndroid) this.promised.clear();
+    if (phone.isAndroid) {
+      this.promised.forEach((slot) => this.inDoubt.add(slot));
+      this.promised.clear();
+    }
     await this.relaunch();
   }
 
@@ -177,41 +229,84 @@ export class World {
   }
 
   async check() {
-    const { remindersEnabled, permissionAsked } = await readSettings(this.database);
-    if (permissionAsked && !phone.canShow)
+    const { remindersEnabled, summaryEnabled } = await readSettings(this.database);
+    if (phone.permission === 'denied')
       assert(!remindersEnabled, 'A refusal switches reminders off');
-    this.isOn = remindersEnabled && phone.canShow;
-    const live = new Set(this.live.map(ownSlot));
-    const isWanted = (slot) =>
-      live.has(slot) || this.live.some(({ fireAt }) => slot === `overflow_${fireAt}`);
+    this.isOn = this.wantsReminders && phone.permission === 'granted';
+    this.checkWhatRang();
+    const late = this.checkWhatIsLate();
+    this.decideLapsed(late);
+    this.checkWhatIsAhead(late, summaryEnabled);
+    this.checkRecords();
+  }
 
+  isWanted(slot) {
+    if (isSummary(slot)) return this.live.length > 0;
+    return this.live.some((one) => slot === ownSlot(one) || slot === `overflow_${one.fireAt}`);
+  }
+
+  checkWhatRang() {
     for (const { request, date } of phone.rung.splice(0)) {
       const slot = slotOf(request);
-      assert(!this.rungSlots.has(slot), 'Nothing rings twice');
-      assert(isWanted(slot), 'Nothing rings for finished work');
-      assert(date >= Number(slot.split('_')[1]), 'Nothing rings early');
+      const [subject] = slot.split('_');
+      const repeats = (other) => (isSummary(slot) ? other.startsWith(subject) : other === slot);
+      assert(![...this.rungSlots].some(repeats), 'Nothing rings twice');
+      assert(this.isWanted(slot), 'Nothing rings for finished work');
+      assert(date >= timeOf(slot), 'Nothing rings early');
       this.rungSlots.add(slot);
-      this.ringsChecked++;
+      this.seen[isSummary(slot) ? 'summaries' : 'reminders']++;
+      this.seen.moved += this.live.some(
+        (one) => ownSlot(one) === slot && one.fireAt < exactTimeOf(one),
+      );
     }
+  }
 
-    assert.equal(phone.armed.length, phone.pending.size, 'All that is listed is armed');
-    const late = phone.armed
+  checkWhatIsLate() {
+    assert.equal(phone.alarms.length, phone.pending.size, 'All that is listed is armed');
+    const late = phone.alarms
       .filter(({ at }) => at <= Date.now())
       .map(({ request }) => slotOf(request));
-    assert(late.every(isWanted), 'A late reminder is still wanted');
+    assert(
+      late.every((slot) => this.isWanted(slot)),
+      'A late reminder is still wanted',
+    );
     for (const slot of this.promised) {
-      if (!live.has(slot) || this.rungSlots.has(slot)) this.promised.delete(slot);
+      if (!this.isWanted(slot) || this.rungSlots.has(slot)) this.promised.delete(slot);
       else assert(late.includes(slot), 'Nothing is lost');
     }
+    return late;
+  }
+
+  decideLapsed(late) {
+    for (const one of this.live) {
+      const slot = ownSlot(one);
+      if (one.fireAt > Date.now() || exactTimeOf(one) <= Date.now()) continue;
+      if (this.rungSlots.has(slot) || late.includes(slot)) continue;
+      const isKept = () => stored().find(({ id }) => id === one.id).remind_at === one.fireAt;
+      if (this.inDoubt.has(slot) && isKept()) continue;
+      one.fireAt = ringTime(one);
+      this.seen.decidedAgain++;
+    }
+  }
+
+  checkWhatIsAhead(late, summaryEnabled) {
+    const spent = this.summariesSet.filter(({ at }) => at <= Date.now());
+    const summaries = (summaryEnabled ? summariesOf(this.live) : [])
+      .filter(({ date }) => !spent.some((other) => other.date === date))
+      .slice(0, 10);
+    this.summariesSet = [...spent, ...summaries];
 
     const upcoming = this.live
       .filter(({ fireAt }) => fireAt > Date.now())
       .sort((a, b) => a.fireAt - b.fireAt);
-    const room = Math.max(0, CAPACITY - late.length);
+    const room = Math.max(0, CAPACITY - late.length - summaries.length);
     this.set = upcoming.slice(0, room);
-    const expected = this.set.map(({ name, fireAt }) => `${fireAt} ${name}`);
+    const expected = [
+      ...this.set.map(({ name, fireAt }) => `${fireAt} ${name}`),
+      ...summaries.map(({ at, title }) => `${at} ${title}`),
+    ];
     if (upcoming[room]) expected.push(`${upcoming[room].fireAt} More reminders are due`);
-    const actual = phone.armed
+    const actual = phone.alarms
       .filter(({ at }) => at > Date.now())
       .map(({ at, request }) => `${at} ${request.content.title}`);
     assert.deepEqual(
@@ -219,17 +314,20 @@ export class World {
       expected.sort(),
       'What is pending is what the database calls for',
     );
+  }
 
-    const recorded = stored()
-      .map((row) => row.notification_id)
-      .filter(Boolean);
-    const pendingIds = [...phone.pending.keys()].filter((id) => !id.startsWith('overflow'));
-    assert.equal(recorded.sort().join(), pendingIds.sort().join(), 'notificationId is true');
-    for (const { request } of phone.tray.values()) {
-      const project = this.projects.find(({ id }) => request.identifier.startsWith(id));
-      const isOpen = project
-        ? !project.isDone && !project.isTrashed
-        : request.identifier.startsWith('overflow');
+  checkRecords() {
+    const recorded = stored().flatMap((row) => row.notification_id ?? []);
+    const pending = [...phone.pending.keys()].filter((id) => !/^(overflow|summary)/.test(id));
+    assert.equal(recorded.sort().join(), pending.sort().join(), 'notificationId is true');
+
+    const open = this.projects.filter((one) => !one.isDone && !one.isTrashed);
+    for (const [id, { request }] of phone.tray) {
+      const isOpen = isSummary(id)
+        ? request.content.body
+            .match(/Project \d+/g)
+            .every((name) => open.some((one) => one.name === name))
+        : id.startsWith('overflow') || open.some((one) => id.startsWith(one.id));
       assert(isOpen, 'The tray holds no finished work');
     }
   }

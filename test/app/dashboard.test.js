@@ -1,3 +1,5 @@
+import { colors } from '@/constants/theme';
+
 import { inDays, inMinutes, MIXED, NOW, numbered, stored, watchSql } from '../data';
 import * as app from './driver';
 
@@ -11,7 +13,7 @@ describe('Dashboard', () => {
     ]);
     const rows = app.screen.getAllByTestId('due-soon-row');
     const expected = [
-      /^Soon.*today/,
+      /^Soontoday, 11:00/,
       /^Rush.*in 2 days.*Urgent/,
       /^Project 0/,
       /^Project 1/,
@@ -23,9 +25,34 @@ describe('Dashboard', () => {
     expect(app.pathname()).toBe(`/project/${ids.Rush}`);
   });
 
-  test('with projects but none upcoming, it says so', async () => {
+  test('the sun shines only when nothing is upcoming or overdue, and a tile at zero is grey', async () => {
     await app.launch(MIXED.slice(0, 2));
+    const overdueCount = () => app.within(app.screen.getByTestId('tile-overdue')).getByText(/^\d$/);
+    expect(app.sees('Nothing upcoming')).toBe(false);
+    expect(overdueCount()).toHaveStyle({ color: colors.danger });
+    await app.tap('overdue-row');
+    await app.press('Mark complete');
+    await app.press('Back');
     expect([app.sees('Nothing upcoming'), app.sees('No projects yet')]).toEqual([true, false]);
+    expect(overdueCount()).toHaveStyle({ color: colors.secondary });
+  });
+
+  test('Overdue has the three most recently missed, and leads to the rest', async () => {
+    await app.launch(numbered(5, (index) => ({ deadline: inDays(index - 5), category: 'Admin' })));
+    const rows = app.screen.getAllByTestId('overdue-row');
+    const expected = [/^Project 4Adminyesterday/, /^Project 3/, /^Project 2/];
+    expect(rows).toHaveLength(3);
+    rows.forEach((row, index) => expect(row).toHaveTextContent(expected[index]));
+    await app.press('2 more');
+    expect(app.screen.getByTestId('filter-overdue')).toBeChecked();
+  });
+
+  test('Due soon counts what else falls in the next 7 days, by the date', async () => {
+    await app.launch(numbered(9, (index) => ({ deadline: inDays(index + 1) })));
+    expect(app.button('2 more in the next 7 days')).toBeVisible();
+    jest.setSystemTime(new Date('2027-03-04T00:00:00'));
+    await app.setAppState('active');
+    expect(app.button('3 more in the next 7 days')).toBeVisible();
   });
 
   test('each tile lists as many rows as it counts, whatever was searched before', async () => {
@@ -74,9 +101,9 @@ describe('time', () => {
   test('"tomorrow" becomes "today" at midnight', async () => {
     jest.setSystemTime(new Date('2027-03-03T23:59:00'));
     await app.launch([{ name: 'Pitch', deadline: inDays(1) }]);
-    expect(app.sees('tomorrow')).toBe(true);
+    expect(app.sees('tomorrow, 10:00')).toBe(true);
     await app.passMinutes(1);
-    expect(app.sees('today')).toBe(true);
+    expect(app.sees('today, 10:00')).toBe(true);
   });
 });
 

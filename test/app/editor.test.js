@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act } from 'expo-router/testing-library';
 
-import { failSql, inDays, inMinutes, stored } from '../data';
+import { failSql, inDays, inMinutes, numbered, stored } from '../data';
 import { phone } from '../fakes/phone';
 import * as app from './driver';
 
@@ -36,6 +36,7 @@ test('a past deadline warns and still saves, with no reminder and no prompt', as
 });
 
 test('changing the date keeps the time, and the editor says when the reminder rings', async () => {
+  phone.permission = 'granted';
   await openEditor();
   await app.fillEditor({ name: 'Logo', time: inMinutes(30), reminder: 60 });
   await app.pick('Deadline date', inDays(20));
@@ -53,6 +54,81 @@ test('a category is picked from the chips, which typing narrows', async () => {
   expect(app.screen.queryByRole('radio', { name: 'Design' })).toBeNull();
   await app.tap(app.screen.getByRole('radio', { name: 'Édition' }));
   expect(app.field('Category')).toHaveDisplayValue('Édition');
+});
+
+test('the chosen category’s chip is shown among any number, and a second tap clears it', async () => {
+  await openEditor(numbered(30, (index) => ({ category: `Kind ${index + 10}` })));
+  await app.type('Category', 'kind 39');
+  await app.tap(app.screen.getByRole('radio', { name: 'Kind 39', checked: true }));
+  expect(app.field('Category')).toHaveDisplayValue('');
+});
+
+test('known clients are offered most recent first, narrowed by what is typed', async () => {
+  await openEditor([
+    { name: 'A', clientName: 'acme studio' },
+    { name: 'B', clientName: 'Café Lumière' },
+    { name: 'C', clientName: 'Northwind', completed: true },
+    { name: 'D', clientName: 'Acme Studio' },
+    { name: 'E', clientName: 'Binned Ltd', trashed: true },
+  ]);
+  const offered = () =>
+    app.screen
+      .getAllByTestId('client-suggestion')
+      .map((chip) => app.within(chip).getByText(/./).props.children);
+  expect(offered()).toEqual(['Acme Studio', 'Northwind', 'Café Lumière']);
+  await app.type('Client', 'LUMIE');
+  await app.tap('client-suggestion');
+  expect(app.field('Client')).toHaveDisplayValue('Café Lumière');
+});
+
+test('a completed project’s past deadline draws no warning', async () => {
+  const project = { name: 'Logo', deadline: inDays(-1), reminderOffsetMin: 60, completed: true };
+  await app.launch([project], (ids) => `/editor?id=${ids.Logo}`);
+  expect([app.sees('Edit project'), app.sees(/has (already )?passed/)]).toEqual([true, false]);
+});
+
+describe('the reminder', () => {
+  beforeEach(async () => {
+    phone.permission = 'granted';
+    await openEditor();
+  });
+
+  test('of a deadline with only a date is shown moved, with the reason, and told after Save', async () => {
+    await app.fillEditor({ name: 'Logo', date: inDays(3) });
+    expect(app.sees('Reminds you Fri, Mar 5, 09:00')).toBe(true);
+    expect(app.sees('Moved from 23:59, so as not to ring at night.')).toBe(true);
+    await app.press('Save');
+    expect(app.snackbars()).toEqual(['Saved. Reminds you Fri, Mar 5, 09:00']);
+  });
+
+  test('gives way while the default has passed, until a chip is picked', async () => {
+    await app.fillEditor({ name: 'Logo', date: inDays(0) });
+    expect(app.screen.getByTestId('reminder-60')).toBeChecked();
+    expect(app.sees('Reminds you Wed, Mar 3, 18:00')).toBe(true);
+    await app.tap(app.field('Deadline time'));
+    await app.pick('Deadline date', inDays(3));
+    expect(app.screen.getByTestId('reminder-1440')).toBeChecked();
+    await app.tap('reminder-1440');
+    await app.tap(app.field('Deadline time')); // Closes the calendar, so that a pick opens it.
+    await app.pick('Deadline date', inDays(0));
+    expect(app.sees('Reminder time has passed')).toBe(true);
+    await app.press('Save');
+    expect(app.snackbars()).toEqual(['Saved. No reminder is left to ring']);
+  });
+
+  test('that has rung at a moved time is a plain fact in Detail, and has not “passed” in the editor', async () => {
+    await app.fillEditor({ name: 'Logo', date: inDays(0) });
+    await app.press('Save');
+    jest.setSystemTime(Date.parse(inMinutes(479)));
+    await app.passMinutes(1);
+    await app.tapNotification();
+    expect([app.sees('Wed, Mar 3, 18:00'), app.sees(/passed|not ring/)]).toEqual([true, false]);
+    await app.press('Edit');
+    expect([app.sees('The reminder was Wed, Mar 3, 18:00'), app.sees(/passed/)]).toEqual([
+      true,
+      false,
+    ]);
+  });
 });
 
 test('a double tap on Save makes one project', async () => {
@@ -100,10 +176,10 @@ describe.each([
     await openEditor();
     await app.type('Name', 'Logo');
     await leave();
-    await app.tap('confirm-cancel');
+    await app.answer('Keep editing');
     expect(app.field('Name')).toHaveDisplayValue('Logo');
     await leave();
-    await app.tap('confirm-accept');
+    await app.answer('Discard');
     expect([app.pathname(), stored()]).toEqual(['/', []]);
   });
 });
@@ -125,6 +201,7 @@ test('an edit returns to Detail, whose Back returns to the list', async () => {
 
 test('a link to edit a trashed or deleted project shows it read-only, or that it is gone', async () => {
   await app.launch([{ name: 'Logo', trashed: true }], (ids) => `/editor?id=${ids.Logo}`);
+  expect(app.screen.getByTestId('status-badge')).toHaveTextContent('In Trash');
   expect(app.screen.getAllByRole('button')).toEqual([app.button('Back'), app.button('Restore')]);
   await app.quit();
   await app.launch([], '/editor?id=gone');

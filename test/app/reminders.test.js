@@ -10,6 +10,9 @@ const PITCH = { name: 'Pitch', deadline: inMinutes(1), reminderOffsetMin: 0 };
 
 const toggle = () => app.screen.getByRole('switch', { name: 'Reminders' });
 
+const isSwitchOn = () => toggle().props[onAndroid ? 'on' : 'value'];
+const silenceLine = () => app.screen.queryByTestId('reminders-silent');
+
 async function switchReminders(isOn) {
   await app.fireEvent(toggle(), 'valueChange', isOn);
   await app.settle();
@@ -24,7 +27,7 @@ describe('permission', () => {
   test('is asked at the first save, not at launch, and the reminder follows the answer', async () => {
     await app.launch();
     await app.press('Settings');
-    expect([phone.prompts, app.sees(BANNER), app.isSwitchOn()]).toEqual([0, false, true]);
+    expect([phone.prompts, app.sees(BANNER), isSwitchOn()]).toEqual([0, false, true]);
     await app.press('Back');
     await app.create({ name: 'Logo', date: inDays(3) });
     expect([phone.prompts, phone.armedTitles]).toEqual([1, ['Logo']]);
@@ -34,23 +37,48 @@ describe('permission', () => {
     phone.promptAnswer = 'denied';
     await app.launch();
     await app.create({ name: 'Logo', date: inDays(3) });
+    expect(app.snackbars()).toEqual([expect.stringMatching(/^Saved. Will not ring/)]);
     await app.openRow('Logo');
     expect([
       app.sees(/^Will not ring: notifications are not allowed/),
       app.sees('1 day before'),
     ]).toEqual([true, true]);
     await app.press('Back');
-    await openSettings();
+    await app.tap('tab-dashboard');
+    await app.tap(silenceLine());
     await switchReminders(true);
-    expect([app.sees(BANNER), app.isSwitchOn()]).toEqual([true, false]);
+    expect([app.sees(BANNER), isSwitchOn()]).toEqual([true, false]);
     await app.press('Open system settings');
     expect(Linking.openSettings).toHaveBeenCalled();
 
     phone.permission = 'granted';
     await app.setAppState('active');
     expect(app.sees(BANNER)).toBe(false);
-    await switchReminders(true);
-    expect([app.isSwitchOn(), phone.armedTitles]).toEqual([true, ['Logo']]);
+    expect([isSwitchOn(), phone.armedTitles]).toEqual([true, ['Logo']]);
+  });
+
+  test('a prompt that was never answered is said everywhere, and the Dashboard asks again', async () => {
+    phone.promptAnswer = new Promise(() => {});
+    await app.launch();
+    await app.create({ name: 'Logo', date: inDays(3) });
+    const [{ id }] = stored();
+    await app.quit();
+    await app.launch([], `/project/${id}`);
+    expect(app.sees(/only if you allow notifications/)).toBe(true);
+    await app.press('Edit');
+    expect([app.sees(/only if you allow notifications/), app.sees(/^Reminds you/)]).toEqual([
+      true,
+      false,
+    ]);
+    await app.press('Cancel');
+    await app.press('Back');
+    await openSettings();
+    expect(app.sees('Reminders need your permission')).toBe(true);
+    await app.press('Back');
+
+    phone.promptAnswer = 'granted';
+    await app.tap(silenceLine());
+    expect([phone.prompts, phone.armedTitles, silenceLine()]).toEqual([2, ['Logo'], null]);
   });
 });
 
@@ -61,7 +89,7 @@ describe('with permission', () => {
     await app.launch([PITCH], '/settings');
     phone.permission = 'denied';
     await app.setAppState('active');
-    expect([app.sees(BANNER), app.isSwitchOn(), phone.armed]).toEqual([true, false, []]);
+    expect([app.sees(BANNER), isSwitchOn(), phone.armed]).toEqual([true, false, []]);
   });
 
   test('the toggle cancels all, the editor says so, and the default is for new projects only', async () => {
@@ -75,6 +103,41 @@ describe('with permission', () => {
     expect(app.screen.getByTestId('reminder-60')).toBeChecked();
     expect(app.sees('Will not ring: reminders are off in Settings')).toBe(true);
     expect(stored()[0].reminder_offset_min).toBe(0);
+  });
+
+  test('the Dashboard says that reminders are off for as long as one is ahead', async () => {
+    await app.launch([PITCH, { ...PITCH, deadline: inDays(1), completed: true }]);
+    expect(silenceLine()).toBeNull();
+    await openSettings();
+    await switchReminders(false);
+    await app.press('Back');
+    expect(silenceLine()).toHaveTextContent(/Reminders are off/);
+    await app.passMinutes(1);
+    expect(silenceLine()).toBeNull();
+  });
+
+  test('a tap on the morning summary opens the Dashboard, and its switch ends the summaries', async () => {
+    await app.launch([PITCH], '/settings');
+    await app.setAppState('background');
+    await app.act(() => phone.runUntil(Date.parse(inDays(1))));
+    expect(phone.rungTitles).toEqual(['Pitch', '1 overdue']);
+    await app.tapNotification();
+    expect(app.pathname()).toBe('/');
+    await app.press('Settings');
+    await app.fireEvent(
+      app.screen.getByRole('switch', { name: 'Morning summary' }),
+      'valueChange',
+      false,
+    );
+    await app.settle();
+    expect(phone.summaries).toEqual([]);
+  });
+
+  test('a tap on the morning summary leaves another tab for the Dashboard', async () => {
+    await app.launch([PITCH], '/projects');
+    await app.act(() => phone.runUntil(Date.parse(inDays(1))));
+    await app.tapNotification();
+    expect(app.pathname()).toBe('/');
   });
 
   test('the first screen does not wait for the launch pass', async () => {
@@ -115,7 +178,7 @@ describe('with permission', () => {
   });
 
   test('past the cap, Settings says until when, and the notice opens the Dashboard', async () => {
-    const cap = onAndroid ? 200 : 60;
+    const cap = (onAndroid ? 200 : 60) - 3; // Three mornings have a summary.
     const projects = numbered(cap + 1, (index) => ({
       deadline: inMinutes(index < cap ? 1 : 2),
       reminderOffsetMin: 0,
@@ -147,6 +210,11 @@ describe('with permission', () => {
       await app.quit();
       await app.launch();
       expect(app.pathname()).toBe('/');
+    });
+
+    test('shows the reminder’s time as a fact, with no warning', async () => {
+      await app.tapNotification();
+      expect([app.sees('Reminder time'), app.sees(/passed/)]).toEqual([true, false]);
     });
 
     test('keeps an open draft', async () => {

@@ -21,7 +21,7 @@ function permissions() {
 const nativeCalls = {
   getPermissionsAsync: permissions,
   async requestPermissionsAsync() {
-    if (phone.permission === 'unasked' && (phone.channel || !phone.isAndroid)) {
+    if (phone.permission === 'unasked' && (phone.channels.size > 0 || !phone.isAndroid)) {
       phone.prompts++;
       phone.permission = await phone.promptAnswer;
     }
@@ -33,13 +33,9 @@ const nativeCalls = {
     phone.setExactAlarms(phone.exactAlarmAnswer);
     return { granted: phone.exactAlarms };
   },
-  setNotificationChannelAsync(id, { importance }) {
-    phone.channel ??= { id, importance, isBlocked: false };
-    return {
-      id,
-      importance: phone.channel.isBlocked ? AndroidImportance.NONE : phone.channel.importance,
-    };
-  },
+  getNotificationChannelsAsync: () => [...phone.channels.values()],
+  setNotificationChannelAsync: (id, settings) => phone.createChannel(id, settings),
+  deleteNotificationChannelAsync: (id) => phone.deleteChannel(id),
   scheduleNotificationAsync(request) {
     phone.add(request);
     return request.identifier;

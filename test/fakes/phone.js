@@ -1,7 +1,11 @@
 import { Platform } from 'react-native';
 
+import { AndroidImportance } from '../../node_modules/expo-notifications/build/NotificationChannelManager.types';
+
 const IOS_LIMIT = 64;
 const ANDROID_LIMIT = 500;
+
+const isSummary = ({ request }) => request.identifier.startsWith('summary');
 
 /** A phone's notification system, with the habits that docs/reminders.md lists for each OS. */
 class Phone {
@@ -11,7 +15,7 @@ class Phone {
       permission: 'unasked',
       promptAnswer: 'granted',
       prompts: 0,
-      channel: null,
+      channels: new Map(),
       exactAlarms: true,
       exactAlarmAnswer: true,
       exactAlarmPages: 0,
@@ -32,17 +36,47 @@ class Phone {
     return Platform.OS === 'android';
   }
 
-  get canShow() {
-    return ['granted', 'provisional'].includes(this.permission) && !this.channel?.isBlocked;
+  canShow({ trigger }) {
+    const isBlocked = this.channels.get(trigger?.channelId)?.importance === AndroidImportance.NONE;
+    return ['granted', 'provisional'].includes(this.permission) && !isBlocked;
   }
 
-  /** Titles of what will ring, soonest first. */
+  /** A channel that exists keeps its settings. */
+  createChannel(id, settings) {
+    const defaults = { importance: AndroidImportance.HIGH, sound: 'default', enableVibrate: false };
+    if (!this.channels.has(id)) this.channels.set(id, { id, ...defaults, ...settings });
+    return this.channels.get(id);
+  }
+
+  deleteChannel(id) {
+    this.channels.delete(id);
+    for (const [identifier, { request }] of this.tray) {
+      if (request.trigger?.channelId === id) this.tray.delete(identifier);
+    }
+  }
+
   get armedTitles() {
     return this.armed.map(({ request }) => request.content.title);
   }
 
-  get armed() {
+  /** All that will ring, soonest first. */
+  get alarms() {
     return [...this.pending.values()].filter(({ isArmed }) => isArmed).sort((a, b) => a.at - b.at);
+  }
+
+  /** The alarms that are not morning summaries. */
+  get armed() {
+    return this.alarms.filter((alarm) => !isSummary(alarm));
+  }
+
+  get summaries() {
+    return this.alarms.filter(isSummary);
+  }
+
+  /** The title and time of all that has rung, morning summaries aside. */
+  get reminderRings() {
+    const rings = this.rung.filter((one) => !isSummary(one));
+    return rings.map(({ request, date }) => [request.content.title, date]);
   }
 
   get rungTitles() {
@@ -69,24 +103,33 @@ class Phone {
     const isNew = !this.pending.has(request.identifier);
     if (!this.isAndroid && isNew && this.pending.size >= IOS_LIMIT) {
       // Which one iOS drops is not dependable, so this drops the worst one to lose.
-      this.pending.delete(this.armed[0].request.identifier);
+      this.pending.delete(this.alarms[0].request.identifier);
     }
     this.pending.set(request.identifier, entry);
-    if (this.isAndroid && this.armed.length >= ANDROID_LIMIT) throw new Error('Too many alarms');
+    if (this.isAndroid && this.alarms.length >= ANDROID_LIMIT) throw new Error('Too many alarms');
     entry.isArmed = true;
   }
 
   /** Rings what is due. Until a test calls this, due reminders are simply late. */
   async deliverDue() {
-    for (const { request, at } of this.armed) {
+    for (const { request, at } of this.alarms) {
       if (at > Date.now()) break;
-      this.pending.delete(request.identifier);
-      await this.show(request);
+      if (this.pending.delete(request.identifier)) await this.show(request);
     }
   }
 
+  /** Moves the clock to `time`, ringing each alarm on the way at its own time. */
+  async runUntil(time) {
+    while (this.alarms[0]?.at <= time) {
+      jest.setSystemTime(Math.max(this.alarms[0].at, Date.now()));
+      await this.deliverDue();
+      await jest.advanceTimersByTimeAsync(0);
+    }
+    jest.setSystemTime(time);
+  }
+
   async show(request) {
-    if (!this.canShow) return;
+    if (!this.canShow(request)) return;
     const notification = { request, date: Date.now() };
     if (this.isForeground) {
       const behaviour = await this.handler?.handleNotification(notification);

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, radius, spacing } from '@/constants/theme';
+import { useHasReminderAhead } from '@/hooks/queries/use-has-reminder-ahead';
+import { useServices } from '@/hooks/runtime/services';
+import type { Silence } from '@/libs/reminder-notice';
+
+const LINES: Record<Silence, string> = {
+  off: 'Reminders are off, so none will ring',
+  refused: 'Reminders will not ring: notifications are not allowed',
+  unanswered: 'Reminders will not ring until you allow notifications',
+  unsupported: 'Reminders will not ring: this browser cannot show notifications',
+};
+
+/** Says that a reminder which is still ahead cannot ring, and leads to the cure. */
+export function SilenceLine({ silence }: { silence: Silence }) {
+  const { reminders } = useServices();
+  if (!useHasReminderAhead()) return null;
+  const cure = () =>
+    silence === 'unanswered' ? void reminders.askPermission() : router.navigate('/settings');
+
+  return (
+    <Touchable testID="reminders-silent" style={styles.line} onPress={cure}>
+      <Icon name="bell-off" color="warning" size={18} />
+      <Text variant="caption" color="warning" style={styles.text}>
+        {LINES[silence]}
+      </Text>
+      <Icon name="chevron-right" color="warning" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    backgroundColor: colors.warningSurface,
+    borderRadius: radius.input,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { Platform, Switch, View } from 'react-native';
+
+import { cardStyles } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+
+// The browser's switch is small unless sized, and colours its thumb by a prop of its own.
+const WEB_SWITCH = Platform.select({
+  web: { activeThumbColor: colors.text, style: { width: 52, height: 28 } },
+});
+
+type Props = { label: string; value: boolean; onValueChange: (isOn: boolean) => void };
+
+export function SwitchRow({ label, ...props }: Props) {
+  return (
+    <View style={cardStyles.row}>
+      <Text>{label}</Text>
+      <Switch
+        accessible
+        accessibilityLabel={label}
+        trackColor={{ true: colors.success, false: colors.separator }}
+        thumbColor={colors.text}
+        {...WEB_SWITCH}
+        {...props}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+
+import type { DraftChanges } from '@/libs/draft';
+
+import type { Database, Session } from './connection/database';
+import { untrashed } from './filters';
+import { drafts, projects } from './schema';
+
+/** What one editor has changed. `projectId` is null for a new project. */
+export type KeptDraft = { id: number; projectId: string | null; changes: DraftChanges };
+
+/** The drafts that an editor can open, in the order that their editors stack. */
+export async function readDrafts(database: Database): Promise<KeptDraft[]> {
+  const { id, projectId, changes } = drafts;
+  const rows = await database.read(({ orm }) =>
+    orm
+      .select({ id, projectId, changes })
+      .from(drafts)
+      .leftJoin(projects, eq(projects.id, projectId))
+      .where(or(isNull(projectId), sql`${projects.id} is not null and ${untrashed}`))
+      .orderBy(isNotNull(projectId), id),
+  );
+  return rows as KeptDraft[];
+}
+
+export function keepDraft(database: Database, draft: KeptDraft): Promise<void> {
+  return database.write(async ({ orm }) => {
+    // An editor can outlive its project, whose text must then stay out of the file.
+    if (draft.projectId && !(await orm.$count(projects, eq(projects.id, draft.projectId)))) return;
+    await orm.insert(drafts).values(draft).onConflictDoUpdate({ target: drafts.id, set: draft });
+  });
+}
+
+/**
+ * Deleting one row can leave copies of it in pages that it once moved out of. Emptying the table
+ * zeroes every page, so the other drafts are taken out and put back.
+ */
+export async function removeDraft({ orm }: Session, id: number): Promise<void> {
+  if (!(await orm.$count(drafts, eq(drafts.id, id)))) return;
+  const others = await orm.select().from(drafts).where(ne(drafts.id, id));
+  await orm.delete(drafts);
+  if (others.length > 0) await orm.insert(drafts).values(others);
+}
+
+export function discardDraft(database: Database, id: number): Promise<void> {
+  return database.write((session) => removeDraft(session, id));
+}

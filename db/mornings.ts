@@ -1,0 +1,88 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import type { Project } from '@/libs/project';
+
+import { compiled } from './connection/compiled';
+import type { Database } from './connection/database';
+import { fromJson, jsonFields, jsonObject, toJson, type Json } from './connection/json';
+import { reminded } from './reminders';
+import { projects } from './schema';
+
+/** The deadlines that one morning's summary covers, as ISO instants in rising order. */
+export type Morning = { missedFrom: string; at: string; midnight: string; dueUntil: string };
+
+type Named = Pick<Project, 'name' | 'deadline'>;
+
+export type MorningNews = {
+  /** Which of the mornings asked for this is. */
+  index: number;
+  today: number;
+  afterMidnight: number;
+  overdue: number;
+  firstDue: Named[];
+  lastMissed: Named[];
+};
+
+const firstDeadlineFrom = (from: SQL) => sql`(
+  select min(${projects.deadline}) from ${projects}
+  where ${reminded} and ${projects.deadline} >= ${from})`;
+
+const selectDeadlineDays = compiled<{ from: string; limit: number }, [string]>(
+  (value) => sql`
+    with recursive days (deadline) as (
+      select ${firstDeadlineFrom(sql`${value('from')}`)}
+      union all
+      select ${firstDeadlineFrom(sql`strftime('%Y-%m-%dT%H:%M:%fZ', days.deadline, '+1 day')`)}
+      from days where days.deadline is not null limit ${value('limit')})
+    select deadline from days where deadline is not null`,
+);
+
+/**
+ * Reminded deadlines from `from` on, each the first that is a day or more after the one before.
+ * It costs one step in an index for each, however many projects lie between them.
+ */
+export async function readDeadlineDays(database: Database, from: string, limit: number) {
+  const rows = await database.read(({ run }) => selectDeadlineDays(run, { from, limit }));
+  return rows.map(([deadline]) => Date.parse(deadline));
+}
+
+type NewsValues = { mornings: Json<Morning[]>; mostNames: number; limit: number };
+
+const selectNews = compiled<NewsValues, [Json<MorningNews>]>((value) => {
+  const { deadline, name, seq } = projects;
+  const morning = jsonFields<Morning>('morning');
+  const between = (from: keyof Morning, until: keyof Morning) => sql`
+    from ${projects} where ${reminded} and ${deadline} >= ${morning(from)} and ${deadline} < ${morning(until)}`;
+  const count = (source: SQL) => sql`(select count(*) ${source})`;
+  const named = jsonObject<Named>({ name: sql`name`, deadline: sql`deadline` });
+  const firstOf = (source: SQL, direction: SQL) => sql`json((
+    select json_group_array(${named} order by deadline ${direction}, seq ${direction}) from (
+      select ${name}, ${deadline}, ${seq} ${source}
+      order by ${deadline} ${direction}, ${seq} ${direction} limit ${value('mostNames')})))`;
+
+  const news = jsonObject<MorningNews>({
+    index: sql`morning.key`,
+    today: count(between('at', 'midnight')),
+    afterMidnight: count(between('midnight', 'dueUntil')),
+    overdue: count(between('missedFrom', 'at')),
+    firstDue: firstOf(between('at', 'dueUntil'), sql`asc`),
+    lastMissed: firstOf(between('missedFrom', 'at'), sql`desc`),
+  });
+  return sql`
+    select ${news} from (
+      select key, value from json_each(${value('mornings')}) as morning
+      where exists (select 1 ${between('missedFrom', 'dueUntil')})
+      order by key limit ${value('limit')}) as morning
+    order by morning.key`;
+});
+
+/** The first `limit` of `mornings` that have anything to tell. */
+export async function readMorningNews(
+  database: Database,
+  mornings: Morning[],
+  limits: Omit<NewsValues, 'mornings'>,
+): Promise<MorningNews[]> {
+  const values = { ...limits, mornings: toJson(mornings) };
+  const rows = await database.read(({ run }) => selectNews(run, values));
+  return rows.map(([row]) => fromJson(row));
+}

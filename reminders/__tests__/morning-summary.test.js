@@ -1,0 +1,111 @@
+import { setCompleted } from '@/db/projects';
+import { updateSettings } from '@/db/settings';
+import { fixTheClock, inDays, numbered, openWith } from '@/test/data';
+import { phone } from '@/test/fakes/phone';
+import { travelTo } from '@/test/time-zone';
+
+import { due, launch, march } from './harness';
+
+fixTheClock();
+beforeEach(() => void (phone.permission = 'granted'));
+
+async function launchWith(projects) {
+  const { database, ids } = await openWith(projects);
+  return { database, ids, reminders: await launch(database) };
+}
+
+const summaries = () =>
+  phone.summaries.map(({ at, request: { content } }) => [at, content.title, content.body]);
+const rungSummaries = () => phone.rungTitles.filter((title) => /^\d/.test(title));
+
+test('a deadline is told on its morning and on the three after it, and no other', async () => {
+  await launchWith([due('5 23:59', { name: 'Invoice' })]);
+  expect(summaries()).toEqual([
+    [march('5 08:00'), '1 due today', 'Invoice'],
+    [march('6 08:00'), '1 overdue', 'Invoice (overdue)'],
+    [march('7 08:00'), '1 overdue', 'Invoice (overdue)'],
+    [march('8 08:00'), '1 overdue', 'Invoice (overdue)'],
+  ]);
+});
+
+test('it gives real times, says what is due after midnight, and leaves out quiet projects', async () => {
+  await launchWith([
+    due('4 23:59', { name: 'Invoice' }),
+    due('4 08:00', { name: 'Call' }),
+    due('5 08:00', { name: 'Deploy' }),
+    due('5 08:01', { name: 'Too far' }),
+    due('1 08:00', { name: 'Pitch' }),
+    due('1 07:59', { name: 'Too old' }),
+    due('4 12:00', { name: 'None', reminderOffsetMin: null }),
+    due('4 12:00', { name: 'Done', completed: true }),
+    due('4 12:00', { name: 'Binned', trashed: true }),
+  ]);
+  expect(summaries()[0]).toEqual([
+    march('4 08:00'),
+    '2 due today, 1 due after midnight, 1 overdue',
+    'Call (08:00) · Invoice · Deploy (tomorrow, 08:00) · Pitch (overdue)',
+  ]);
+});
+
+test('a busy day names the first few and the latest miss, and counts the rest', async () => {
+  await launchWith([
+    ...[...'ABCDE'].map((name) => due('4 23:59', { name })),
+    due('2 09:00', { name: 'Older' }),
+    due('3 09:00', { name: 'Newer' }),
+  ]);
+  expect(summaries()[0][2]).toBe('A · B · C · Newer (overdue) · 3 more');
+});
+
+test.each([
+  ['every few hours', (index) => inDays(index / 7 - 5)],
+  ['months apart', (index) => inDays(40 * (index + 1))],
+])('with deadlines %s, the soonest ten are set, all at 08:00', async (_, deadlineOf) => {
+  await launchWith(
+    numbered(150, (index) => ({ deadline: deadlineOf(index), reminderOffsetMin: 0 })),
+  );
+  const times = phone.summaries.map(({ at }) => new Date(at).toTimeString().slice(0, 5));
+  expect(times).toEqual(Array(10).fill('08:00'));
+});
+
+test('its switch takes the summaries away, and leaves the reminders', async () => {
+  const { database, reminders } = await launchWith([due('5 23:59')]);
+  await updateSettings(database, { summaryEnabled: false });
+  await reminders.afterWrite();
+  expect([summaries(), phone.armedTitles]).toEqual([[], ['Logo']]);
+});
+
+test('after a trip west it comes at the new 08:00, but not again on a date that had it', async () => {
+  const { database } = await launchWith([due('4 23:59')]);
+  await phone.runUntil(march('4 08:30'));
+  phone.tray.clear();
+  travelTo('America/Los_Angeles');
+  await launch(database);
+  expect([rungSummaries(), summaries()[0][0]]).toEqual([['1 due today'], march('5 08:00')]);
+});
+
+test('an open app notices a change of zone by itself', async () => {
+  await launchWith([due('5 12:00')]);
+  travelTo('Europe/Berlin');
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(summaries()[0]).toEqual([march('5 08:00'), '1 due today', 'Logo (18:00)']);
+});
+
+test('one that the phone is slow to deliver never names work finished meanwhile', async () => {
+  const { database, ids, reminders } = await launchWith(
+    ['A', 'B'].map((name) => due('4 23:59', { name })),
+  );
+  await phone.runUntil(march('4 07:00'));
+  jest.setSystemTime(march('4 08:20'));
+  await setCompleted(database, ids.A, true);
+  await reminders.afterWrite();
+  await phone.deliverDue();
+  expect(rungSummaries()).toEqual(['1 due today']);
+});
+
+test('after days of being unable to ring, only today’s is made up for', async () => {
+  const { database } = await launchWith([due('4 23:59')]);
+  phone.forceStop();
+  jest.setSystemTime(march('6 12:00'));
+  await launch(database);
+  expect(rungSummaries()).toEqual(['1 overdue']);
+});

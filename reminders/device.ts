@@ -1,0 +1,1 @@
+export { createPhoneDevice as createReminderDevice } from './phone';

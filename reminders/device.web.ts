@@ -1,0 +1,1 @@
+export { createBrowserDevice as createReminderDevice } from './browser';

@@ -1,1 +1,0 @@
-export { createPhoneReminders as createReminderPlatform } from './phone';

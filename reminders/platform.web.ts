@@ -1,1 +1,0 @@
-export { createBrowserReminders as createReminderPlatform } from './browser';

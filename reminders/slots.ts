@@ -1,0 +1,45 @@
+import hash from '@emotion/hash';
+
+/** The subject of the notice that more reminders are waiting than fit. */
+export const OVERFLOW = 'overflow';
+const SUMMARY = 'summary-';
+// iOS counts a wait in whole seconds, so it can ring a moment early.
+const EARLY_MS = 1500;
+
+/** One ring, whatever its wording. Its subject is a project's id, a date's summary or `OVERFLOW`. */
+export type Slot = { subject: string; fireAt: number };
+
+/** Names a slot. */
+export type SlotKey = string & { readonly kind: 'slot' };
+
+/** Names a slot and its text, so comparing ids finds everything that an edit has outdated. */
+export type NotificationId = string & { readonly kind: 'notification' };
+
+export type Notice = Slot & { id: NotificationId; key: SlotKey; title: string; body: string };
+
+export const hasCome = ({ fireAt }: Pick<Slot, 'fireAt'>) => fireAt <= Date.now() + EARLY_MS;
+
+export const summarySubject = (date: string) => SUMMARY + date;
+
+export const summaryDateOf = ({ subject }: Slot) =>
+  subject.startsWith(SUMMARY) ? subject.slice(SUMMARY.length) : null;
+
+export const projectIdOf = (slot: Slot) =>
+  slot.subject === OVERFLOW || summaryDateOf(slot) ? null : slot.subject;
+
+export function slotKey(slot: Slot): SlotKey {
+  // A date has one summary, to whatever time a trip moves it.
+  return (summaryDateOf(slot) ? slot.subject : `${slot.subject}_${slot.fireAt}`) as SlotKey;
+}
+
+export function slotOf(id: NotificationId): Slot {
+  const [subject = '', fireAt] = id.split('_');
+  return { subject, fireAt: Number(fireAt) };
+}
+
+export const keyOf = (id: NotificationId) => slotKey(slotOf(id));
+
+export function createNotice(slot: Slot, title: string, body: string): Notice {
+  const id = `${slot.subject}_${slot.fireAt}_${hash(`${title}\n${body}`)}` as NotificationId;
+  return { ...slot, id, key: slotKey(slot), title, body };
+}
