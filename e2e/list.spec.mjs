@@ -1,14 +1,5 @@
-import { expect, inMinutes, test } from './support/fixtures.mjs';
+import { expect, inMinutes, numbered, test } from './support/fixtures.mjs';
 import { SAMPLE } from './support/sample.mjs';
-
-const numbered = (count) =>
-  Array.from({ length: count }, (_, index) => ({
-    name: `Project ${index}`,
-    deadline: inMinutes(60 + index),
-  }));
-const list = (page) => page.getByTestId('project-list');
-const scrollTop = (page) => list(page).evaluate((element) => element.scrollTop);
-const scrollTo = (page, top) => list(page).evaluate((element, y) => (element.scrollTop = y), top);
 
 test('search waits 200 ms after the last key, then highlights the match', async ({ app, page }) => {
   await app.open('/projects', [{ name: 'Große Straße 5' }, { name: 'Shop' }]);
@@ -70,7 +61,7 @@ test('the list keeps its place through Detail, a write and a tick; new results s
 }) => {
   await app.open('/projects', numbered(200));
   await expect(app.rows.first()).toBeVisible();
-  await scrollTo(page, 3000);
+  await app.scrollTo(3000);
   const row = app.rows.filter({ hasText: /Project 42\D/ });
   await expect(row).toBeInViewport();
   const place = await row.boundingBox();
@@ -87,7 +78,7 @@ test('the list keeps its place through Detail, a write and a tick; new results s
 
   await app.search.fill('project 1');
   await expect(page.getByTestId('filter-all')).toHaveText('All 111');
-  expect(await scrollTop(page)).toBe(0);
+  expect(await app.scrollTop()).toBe(0);
   await expect(app.search).toBeFocused();
 });
 
@@ -97,7 +88,7 @@ test('a tile shows its list from the top, though the list was scrolled', async (
     numbered(200).map((project) => ({ ...project, priority: 'urgent' })),
   );
   await expect(app.rows.first()).toBeVisible();
-  await scrollTo(page, 3000);
+  await app.scrollTo(3000);
   await expect(app.rows.filter({ hasText: /Project 42\D/ })).toBeInViewport();
   await app.tap('tab-dashboard');
   await app.tap('tile-urgent');
@@ -110,7 +101,7 @@ test('all of 5,000 projects can be scrolled to, with fewer than 60 rows mounted'
 }) => {
   await app.open('/projects', numbered(5000));
   await expect(app.rows.first()).toBeVisible();
-  const mostMounted = await list(page).evaluate(async (element) => {
+  const mostMounted = await app.list.evaluate(async (element) => {
     let most = 0;
     while (!element.textContent.includes('Project 4999')) {
       element.scrollTop += 2500;
@@ -131,4 +122,71 @@ test('markup and right-to-left text are shown and found as text', async ({ app, 
   await expect(page.getByTestId('highlight')).toHaveText('<img');
   await app.rows.click();
   await expect(page.getByRole('heading', { name })).toBeVisible();
+});
+
+test.describe('a new project is in view after Save', () => {
+  // Rows of three heights, since the list can only estimate where an undrawn row lies.
+  const many = numbered(5000, (index) => ({
+    name: `Project ${index}${' with a name that runs on'.repeat(index % 3)}`,
+    clientName: index % 7 < 4 ? 'Acme' : null,
+  }));
+
+  async function expectUncovered(app, name) {
+    await expect(app.row(name)).toBeInViewport({ ratio: 1 });
+    const { y: snackbarTop } = await app.snackbar.first().boundingBox();
+    const { y, height } = await app.row(name).boundingBox();
+    expect(y + height).toBeLessThanOrEqual(snackbarTop);
+  }
+
+  test('thousands of rows down, at the very end and back at the top', async ({ app }) => {
+    await app.open('/', many);
+    await app.create({ name: 'Middle', date: '2027-03-05' });
+    await expectUncovered(app, 'Middle');
+    await app.search.fill('project 12');
+    await app.tap('filter-urgent');
+    await app.create({ name: 'Last', date: '2027-09-01' });
+    await expectUncovered(app, 'Last');
+    await app.create({ name: 'First', date: '2027-03-03', time: '10:50' });
+    await expectUncovered(app, 'First');
+  });
+});
+
+test('the chips and the category fit on two lines, with four-digit counts and a long name', async ({
+  app,
+  page,
+}) => {
+  const category = 'Wholesale and warehouse management work';
+  const projects = numbered(4000, (index) => ({
+    category,
+    priority: 'urgent',
+    deadline: inMinutes(-1),
+    completed: index % 2 === 0,
+  }));
+  await app.open('/projects', projects);
+  await app.tap('category-filter');
+  await page.getByRole('radio', { name: category }).click();
+  await expect(page.getByTestId('category-filter')).toContainText(category);
+  await expect(page.getByTestId('filter-overdue')).toHaveText('Overdue 2000');
+
+  const lines = new Set();
+  const controls = await page.getByTestId(/^filter-|^category-filter$/).all();
+  for (const control of controls) {
+    await expect(control).toBeInViewport({ ratio: 1 });
+    lines.add((await control.boundingBox()).y);
+  }
+  expect([controls.length, lines.size]).toEqual([5, 2]);
+});
+
+test('the picker draws few of 2,000 categories, and finds any of them', async ({ app, page }) => {
+  await app.open(
+    '/projects',
+    numbered(2000, (index) => ({ category: `Café ${index}` })),
+  );
+  const options = page.getByTestId('category-option');
+  await app.tap('category-filter');
+  await expect(options.nth(2)).toHaveText('Café 0');
+  expect(await options.count()).toBeLessThan(100);
+  await app.field('Find a category').fill('cafe 1999');
+  await options.click();
+  await app.expectRows(['Project 1999']);
 });

@@ -1,6 +1,6 @@
 import { AddButton } from '@/components/projects/add-button';
-import { FilterChips } from '@/components/search/filter-chips';
 import { ProjectList } from '@/components/projects/project-list';
+import { FilterBar } from '@/components/search/filter-bar';
 import { ResultCount } from '@/components/search/result-count';
 import { SearchField } from '@/components/search/search-field';
 import { SortMenu } from '@/components/search/sort-menu';
@@ -8,13 +8,13 @@ import { TabScreen } from '@/components/ui/screen';
 import { useProjectList } from '@/hooks/queries/use-project-list';
 
 export default function ProjectsScreen() {
-  const { loaded, loadMore } = useProjectList();
+  const { list, revealedId, loadMore } = useProjectList();
   return (
     <TabScreen title="Projects" action={<SortMenu />}>
       <SearchField />
-      <FilterChips counts={loaded?.counts} />
-      <ResultCount list={loaded} />
-      {loaded && <ProjectList list={loaded} loadMore={loadMore} />}
+      <FilterBar counts={list?.counts} />
+      <ResultCount list={list} />
+      {list && <ProjectList list={list} revealedId={revealedId} loadMore={loadMore} />}
       <AddButton />
     </TabScreen>
   );

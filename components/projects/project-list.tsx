@@ -1,61 +1,51 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-
-import { PagedList } from '@/components/ui/paged-list';
-import { Heading } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
-import type { LoadedList } from '@/hooks/queries/use-project-list';
-import type { ListedProject } from '@/libs/listing';
 
 import { NoMatches } from '@/components/search/no-matches';
+import { PagedList } from '@/components/ui/paged-list';
+import type { LoadedList } from '@/hooks/queries/use-project-list';
+import { todayAtom } from '@/hooks/state/now';
+import { withSections, type ListItem } from '@/libs/list-sections';
+
 import { NoProjects } from './no-projects';
 import { ProjectRow } from './project-row';
+import { SectionHeading } from './section-heading';
 import { useProjectActions } from './use-project-actions';
+import { useScrollToProject } from './use-scroll-to-project';
 
-type GroupHeading = { id: string; heading: string };
-type Item = ListedProject | GroupHeading;
+const itemType = (item: ListItem) => ('section' in item ? 'heading' : 'project');
 
-const COMPLETED: GroupHeading = { id: 'completed', heading: 'Completed' };
+type Props = { list: LoadedList; revealedId: string | null; loadMore: () => void };
 
-function toItems({ view, rows }: LoadedList): Item[] {
-  const isGrouped =
-    view.filter === 'all' && (view.order === 'deadline' || view.order === 'priority');
-  const start = isGrouped ? rows.findIndex((row) => row.status === 'completed') : -1;
-  return start < 0 ? rows : [...rows.slice(0, start), COMPLETED, ...rows.slice(start)];
-}
-
-const itemType = (item: Item) => ('heading' in item ? 'heading' : 'project');
-
-export function ProjectList({ list, loadMore }: { list: LoadedList; loadMore: () => void }) {
-  const listRef = useRef<FlashListRef<Item>>(null);
+export function ProjectList({ list, revealedId, loadMore }: Props) {
+  const { key, view, rows, reading, countInAll, total } = list;
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const actions = useProjectActions();
-  const items = useMemo(() => toItems(list), [list]);
-  const { view, countInAll, total } = list;
+  const today = useAtomValue(todayAtom);
+  const items = useMemo(() => withSections(rows, view, today), [rows, view, today]);
 
-  useLayoutEffect(
-    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-    [list.key],
-  );
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [key]);
+  useScrollToTop(listRef);
+  const onLoad = useScrollToProject(listRef, items, revealedId);
 
   const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<Item>) =>
-      'heading' in item ? (
-        <Heading level={2} variant="section" style={styles.heading}>
-          {item.heading}
-        </Heading>
+    ({ item }: ListRenderItemInfo<ListItem>) =>
+      'section' in item ? (
+        <SectionHeading section={item.section} reading={reading} />
       ) : (
         <ProjectRow project={item} actions={actions} />
       ),
-    [actions],
+    [reading, actions],
   );
 
-  const hasNoProjects = countInAll === 0 && view.phrase === '';
-  const emptyState = hasNoProjects ? (
-    <NoProjects title="No projects" />
-  ) : (
-    <NoMatches countInAll={countInAll} />
-  );
+  const emptyState =
+    countInAll === 0 && view.phrase === '' ? (
+      <NoProjects title="No projects" />
+    ) : (
+      <NoMatches countInAll={countInAll} />
+    );
 
   return (
     <PagedList
@@ -64,12 +54,9 @@ export function ProjectList({ list, loadMore }: { list: LoadedList; loadMore: ()
       data={items}
       renderItem={renderItem}
       getItemType={itemType}
+      onLoad={onLoad}
       onEndReached={loadMore}
       ListHeaderComponent={total === 0 ? emptyState : null}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.sm, paddingBottom: spacing.md },
-});

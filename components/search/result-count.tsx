@@ -5,11 +5,14 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { LoadedList } from '@/hooks/queries/use-project-list';
 import { pluralize } from '@/libs/text';
 
+function describe({ view, rows, total, reading }: LoadedList): string {
+  const subject = rows[0]?.group === 'guess' ? reading : view.phrase;
+  return `${pluralize(total, 'result')} for ${subject}`;
+}
+
 /** Tells screen readers what the chips show to the eye. */
 export function ResultCount({ list }: { list: LoadedList | undefined }) {
-  const text = list?.view.phrase
-    ? `${pluralize(list.total, 'result')} for ${list.view.phrase}`
-    : null;
+  const text = list?.view.phrase ? describe(list) : null;
   useAnnouncement(text);
   return (
     <Text

@@ -1,4 +1,4 @@
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { orderAtom, phraseAtom } from '@/hooks/state/list';
+import { useListOrder } from '@/hooks/queries/use-list-order';
+import { phraseAtom, pickedOrderAtom } from '@/hooks/state/list';
 import { SORTS, type Order } from '@/libs/project';
 
 const ORDER_LABELS: Record<Order, string> = {
@@ -18,9 +19,11 @@ const ORDER_LABELS: Record<Order, string> = {
 };
 
 export function SortMenu() {
-  const [order, setOrder] = useAtom(orderAtom);
+  const order = useListOrder();
+  const setOrder = useSetAtom(pickedOrderAtom);
   const orders: readonly Order[] = useAtomValue(phraseAtom) ? ['best', ...SORTS] : SORTS;
   const [isOpen, setOpen] = useState(false);
+  if (!order) return null;
 
   return (
     <>

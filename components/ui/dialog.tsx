@@ -121,6 +121,7 @@ export function ChoiceDialog<Value>(props: ChoiceProps<Value>) {
           <Touchable
             testID={choiceTestID}
             role="radio"
+            aria-label={label}
             aria-checked={value === selected}
             style={[cardStyles.row, styles.inset]}
             onPress={() => {

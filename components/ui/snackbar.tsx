@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { ADD_BUTTON_CLEARANCE, colors, radius, sizes, spacing } from '@/constants/theme';
-import { reportError } from '@/libs/errors';
-import { describeWriteFailure, Refusal } from '@/libs/refusal';
+import { describeWriteFailure } from '@/libs/refusal';
 
 import { TextButton } from './button';
 import {
@@ -27,7 +26,6 @@ export function showSnackbar(message: string, action?: SnackbarAction, key = 'ge
 }
 
 export function showWriteFailure(error: unknown): void {
-  if (!(error instanceof Refusal)) reportError(error);
   showSnackbar(describeWriteFailure(error));
 }
 

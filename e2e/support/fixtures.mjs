@@ -1,12 +1,21 @@
 import { test as base, expect } from '@playwright/test';
 
 import { buildDatabase, installDatabase } from '../../test/browser/database-file.mjs';
+import { Finger } from './phone.mjs';
 
 /** Wednesday 3 March 2027, 10:00 in New York. */
 const NOW = new Date('2027-03-03T15:00:00Z');
 
 export const inMinutes = (minutes) => new Date(NOW.getTime() + minutes * 60_000).toISOString();
 export const inDays = (days) => inMinutes(days * 1440);
+
+/** Projects that are due a minute apart, in the order of their numbers. */
+export const numbered = (count, fields = () => ({})) =>
+  Array.from({ length: count }, (_, index) => ({
+    name: `Project ${index}`,
+    deadline: inMinutes(60 + index),
+    ...fields(index),
+  }));
 
 // The system's notification centre is out of a test's reach: this keeps what the page hands it.
 function recordNotifications() {
@@ -19,10 +28,20 @@ function recordNotifications() {
   };
 }
 
+// The fake clock would stamp each touch as the page reads it, and lose the finger's own timing.
+function saveEventTimes() {
+  window.realTimeStamp = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+}
+
+function restoreEventTimes() {
+  Reflect.defineProperty(Event.prototype, 'timeStamp', window.realTimeStamp);
+}
+
 /** The steps that a person takes in the app. */
 class App {
   constructor(page) {
     this.page = page;
+    this.list = page.getByTestId('project-list');
     this.rows = page.getByTestId('project-row');
     this.search = page.getByLabel('Search projects');
     this.snackbar = page.getByTestId('snackbar');
@@ -32,6 +51,10 @@ class App {
   field = (name) => this.page.getByLabel(name, { exact: true });
   text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
   tap = (testId) => this.page.getByTestId(testId).click();
+  scrollTop = () => this.list.evaluate((element) => element.scrollTop);
+  scrollTo = (top) => this.list.evaluate((element, y) => (element.scrollTop = y), top);
+  tick = (name) => this.page.getByRole('checkbox', { name: `Complete ${name}`, exact: true });
+  row = (name) => this.rows.filter({ has: this.tick(name) });
 
   async open(path = '/', projects = [], sql = undefined) {
     if (projects.length > 0 || sql) {
@@ -83,6 +106,13 @@ class App {
     await this.page.mouse.up();
   }
 
+  /** Lets the page answer the last input, before a test checks that nothing came of it. */
+  nextFrames() {
+    return this.page.evaluate(async () => {
+      for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+    });
+  }
+
   notifications() {
     return this.page.evaluate(() =>
       window.shownNotifications.map(({ title, body }) => ({ title, body })),
@@ -107,11 +137,15 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  app: async ({ page }, use) => {
+  app: async ({ context, page, hasTouch }, use) => {
+    if (hasTouch) await context.addInitScript(saveEventTimes);
     await page.clock.install({ time: NOW });
+    if (hasTouch) await context.addInitScript(restoreEventTimes);
     await page.addInitScript(recordNotifications);
     await use(new App(page));
   },
+
+  finger: async ({ context, page }, use) => use(new Finger(await context.newCDPSession(page))),
 });
 
 export { expect };

@@ -28,7 +28,6 @@ export function findLayoutFaults() {
     }
     return null;
   };
-  const scrollsSideways = (element) => element.closest('[aria-label=Filter]');
   const faults = [];
 
   const texts = [...top.querySelectorAll('div[dir], h1, h2')].filter(
@@ -41,7 +40,7 @@ export function findLayoutFaults() {
       box.left < 0 ||
       box.right > innerWidth + 1 ||
       (!isCut && text.scrollWidth > text.clientWidth + 1);
-    if (overflows && !scrollsSideways(text)) faults.push(`Overflows: ${text.textContent}`);
+    if (overflows) faults.push(`Overflows: ${text.textContent}`);
     for (const other of texts.slice(index + 1)) {
       if (scrollerOf(text) !== scrollerOf(other)) continue;
       const { left, right, top: upper, bottom } = other.getBoundingClientRect();
@@ -61,7 +60,27 @@ export function findLayoutFaults() {
     if (width < 43.5 || height < 43.5) faults.push(`Too small: ${name}`);
     const isOutside =
       left < 0 || right > innerWidth + 1 || (bottom > innerHeight + 1 && !scrollerOf(control));
-    if (isOutside && !scrollsSideways(control)) faults.push(`Out of reach: ${name}`);
+    if (isOutside) faults.push(`Out of reach: ${name}`);
   }
   return faults;
+}
+
+/** Text and controls beneath the notch or the home bar, leaving out what a scroller clips. */
+export function findUnsafeContent(insets) {
+  const top = document.querySelector('[role=dialog]') ?? document.querySelector('[role=main]');
+
+  function isUnsafe(element) {
+    let { top: upper, bottom } = element.getBoundingClientRect();
+    for (let node = element.parentElement; node !== top; node = node.parentElement) {
+      if (getComputedStyle(node).overflowY === 'visible') continue;
+      const clip = node.getBoundingClientRect();
+      [upper, bottom] = [Math.max(upper, clip.top), Math.min(bottom, clip.bottom)];
+    }
+    return upper < bottom && (upper < insets.top || bottom > innerHeight - insets.bottom);
+  }
+
+  return [...top.querySelectorAll('div[dir], h1, h2, button, input, textarea, [role=tab]')]
+    .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+    .filter((element) => element.dataset.testid !== 'result-count' && isUnsafe(element))
+    .map((element) => element.ariaLabel ?? element.textContent);
 }

@@ -14,10 +14,13 @@ export async function tour(app, visit) {
   await app.tap('sort-menu');
   await stop('sort-menu', app.text('Sort by'));
   await app.button('Cancel').click();
+  await app.tap('category-filter');
+  await stop('category-menu', app.text('No category'));
+  await app.button('Cancel').click();
   await app.search.fill('acme');
   await stop('search', page.getByTestId('highlight').first());
   await app.search.fill('nortwind');
-  await stop('did-you-mean', app.button('Did you mean “northwind”?'));
+  await stop('guess', app.text('Showing results for “northwind”'));
   await app.search.fill('acme logo');
   await stop('close-matches', app.text('Close matches'));
 

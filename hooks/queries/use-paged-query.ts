@@ -1,21 +1,28 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { keepPreviousData, skipToken, useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useMemo, useRef } from 'react';
 
 import { FIRST_PAGE, PAGE_SIZE, type Page } from '@/db/summaries';
 
 import { PAGED, queryClient } from './query-client';
 
-/** A list read a page at a time. When `key` changes, the old rows stay until the new arrive. */
+/**
+ * A list read a page at a time, once there is a `read`. When `key` changes, the old rows stay until
+ * the new arrive.
+ */
 export function usePagedQuery<Result extends { rows: unknown[]; total: number }>(
   key: string,
-  read: (page: Page) => Promise<Result>,
+  read: ((page: Page) => Promise<Result>) | undefined,
 ) {
+  const wantedPosition = useRef(0);
   const { data, refetch, fetchNextPage, hasNextPage, isPlaceholderData } = useInfiniteQuery({
     queryKey: [...PAGED, key],
-    queryFn: ({ pageParam }) => read(pageParam),
+    queryFn: read ? ({ pageParam }) => read(pageParam) : skipToken,
     initialPageParam: FIRST_PAGE,
-    getNextPageParam: (last, _, { offset, limit }) =>
-      offset + limit < last.total ? { offset: offset + limit, limit: PAGE_SIZE } : undefined,
+    getNextPageParam: (last: Result, _, page) => {
+      const offset = page.offset + page.limit;
+      const limit = Math.max(0, wantedPosition.current - offset) + PAGE_SIZE;
+      return offset < last.total ? { offset, limit } : undefined;
+    },
     placeholderData: keepPreviousData,
     // Comparing thousands of loaded rows costs more than redrawing the dozen on screen.
     structuralSharing: false,
@@ -29,10 +36,17 @@ export function usePagedQuery<Result extends { rows: unknown[]; total: number }>
     await fetchNextPage({ cancelRefetch: false });
   }, [key, hasNextPage, isPlaceholderData, refetch, fetchNextPage]);
 
+  /** Loads every row down to `position`, and a page beyond, in one read. */
+  async function loadThrough(position: number) {
+    wantedPosition.current = position;
+    await loadMore();
+    wantedPosition.current = 0;
+  }
+
   const loaded = useMemo(() => {
     const first = data?.pages[0];
     return first && ({ ...first, rows: data.pages.flatMap((page) => page.rows) } as Result);
   }, [data]);
 
-  return { loaded, loadMore };
+  return { loaded, isCurrent: loaded !== undefined && !isPlaceholderData, loadMore, loadThrough };
 }

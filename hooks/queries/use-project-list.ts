@@ -1,26 +1,73 @@
-import { useAtomValue } from 'jotai';
+import { useAtom, useAtomValue } from 'jotai';
+import { useEffect, useEffectEvent } from 'react';
 
+import { reportError } from '@/libs/errors';
 import type { ListPage, ListView } from '@/libs/listing';
 
 import { useServices } from '../runtime/services';
-import { categoryAtom, filterAtom, orderAtom, phraseAtom } from '../state/list';
+import { awaitedProjectAtom, categoryAtom, filterAtom, phraseAtom } from '../state/list';
+import { useListOrder, useSortSaving } from './use-list-order';
 import { usePagedQuery } from './use-paged-query';
+
+// Lets the first rows be drawn before the word list is read.
+const PREPARE_AFTER_MS = 100;
 
 /** The rows read so far. They carry the view they are for, since they may trail the controls. */
 export type LoadedList = ListPage & { key: string; view: ListView; total: number };
 
+function useListView(): ListView | undefined {
+  const phrase = useAtomValue(phraseAtom);
+  const filter = useAtomValue(filterAtom);
+  const category = useAtomValue(categoryAtom);
+  const order = useListOrder();
+  return order && { phrase, filter, category, order };
+}
+
+/** Loads rows down to the project that is to be revealed, and returns its id once it is there. */
+function useAwaitedProject(
+  list: LoadedList | undefined,
+  loadThrough: (position: number) => Promise<void>,
+): string | null {
+  const { search } = useServices();
+  const [id, setId] = useAtom(awaitedProjectAtom);
+  const isLoaded = id !== null && list?.rows.some((row) => row.id === id);
+  const missingId = list && !isLoaded ? id : null;
+
+  const load = useEffectEvent(async (projectId: string) => {
+    const order = list?.view.order ?? 'best';
+    const position = order === 'best' ? null : await search.positionOf(projectId, order);
+    if (position === null) setId(null);
+    else await loadThrough(position);
+  });
+
+  useEffect(() => {
+    if (missingId !== null) load(missingId).catch(reportError);
+  }, [missingId]);
+
+  return isLoaded ? id : null;
+}
+
 export function useProjectList() {
   const { search } = useServices();
-  const view: ListView = {
-    phrase: useAtomValue(phraseAtom),
-    filter: useAtomValue(filterAtom),
-    category: useAtomValue(categoryAtom),
-    order: useAtomValue(orderAtom),
-  };
+  const view = useListView();
   const key = `projects ${JSON.stringify(view)}`;
+  const { loaded, isCurrent, loadMore, loadThrough } = usePagedQuery<LoadedList>(
+    key,
+    view &&
+      (async (page) => {
+        const listed = await search.read(view, page);
+        return { ...listed, key, view, total: listed.counts[view.filter] };
+      }),
+  );
+  const revealedId = useAwaitedProject(isCurrent ? loaded : undefined, loadThrough);
+  useSortSaving(isCurrent);
 
-  return usePagedQuery<LoadedList>(key, async (page) => {
-    const listed = await search.read(view, page);
-    return { ...listed, key, view, total: listed.counts[view.filter] };
-  });
+  const hasOpened = loaded !== undefined;
+  useEffect(() => {
+    if (!hasOpened) return;
+    const timer = setTimeout(() => void search.prepare(), PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [hasOpened, search]);
+
+  return { list: loaded, revealedId, loadMore };
 }

@@ -12,10 +12,12 @@ export const categoryAtom = atom<CategoryChoice>('all');
 /** The id of a project that the list has yet to bring into view. */
 export const awaitedProjectAtom = atom<string | null>(null);
 
+/** A sort that was picked and is not in the database yet. */
+export const unsavedSortAtom = atom<Sort | null>(null);
+
 const typedTextAtom = atom('');
 const appliedPhraseAtom = atom('');
 const debounceTimerAtom = atom<ReturnType<typeof setTimeout> | undefined>(undefined);
-const listSortAtom = atom<Sort>('deadline');
 const searchOrderAtom = atom<Order>('best');
 
 /** The folded phrase being searched for, which trails the field by the debounce. */
@@ -45,11 +47,11 @@ export const searchTextAtom = atom(
 );
 
 /** A sort picked during a search lasts for that search; the list keeps its own. */
-export const orderAtom = atom(
-  (get): Order => get(get(phraseAtom) ? searchOrderAtom : listSortAtom),
+export const pickedOrderAtom = atom(
+  (get) => (get(phraseAtom) ? get(searchOrderAtom) : get(unsavedSortAtom)),
   (get, set, order: Order) => {
     if (get(phraseAtom)) set(searchOrderAtom, order);
-    else if (order !== 'best') set(listSortAtom, order);
+    else if (order !== 'best') set(unsavedSortAtom, order);
   },
 );
 

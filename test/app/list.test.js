@@ -1,35 +1,137 @@
-import { inDays, MIXED, numbered, watchSql } from '../data';
+import { Keyboard } from 'react-native';
+
+import { cancelQuestions } from '@/components/ui/confirm';
+import { colors } from '@/constants/theme';
+
+import { failSql, inDays, inMinutes, MIXED, numbered, stored } from '../data';
+import { reports } from '../reports';
 import * as app from './driver';
+import { lines, sortBy, watchSearch } from './list-driver';
 
-describe('list', () => {
-  const sortBy = async (name) => {
-    await app.tap('sort-menu');
-    await app.tap(app.screen.getByRole('radio', { name }));
-  };
-  const completedHeading = () => app.screen.queryByRole('heading', { name: 'Completed' });
+const MINUTES_TO_MIDNIGHT = 14 * 60;
+const afterMidnight = (days, minutes) => inMinutes(MINUTES_TO_MIDNIGHT + days * 1440 + minutes);
 
-  test('is sorted three ways, two of them with a Completed group below', async () => {
-    await app.launch(MIXED, '/projects');
-    expect(app.topOf(completedHeading())).toBe(3);
+describe('headings', () => {
+  beforeEach(() =>
+    app.launch(
+      [
+        { name: 'This morning', deadline: inMinutes(-1) },
+        { name: 'Tonight', deadline: afterMidnight(0, -1), priority: 'urgent' },
+        { name: 'Midnight', deadline: afterMidnight(0, 0) },
+        { name: 'Day seven', deadline: afterMidnight(7, -1) },
+        { name: 'Day eight', deadline: afterMidnight(7, 0) },
+        { name: 'Done', deadline: inDays(-3), priority: 'urgent', completed: true },
+      ],
+      '/projects',
+    ),
+  );
+
+  test('divide All by calendar day, and follow the clock', async () => {
+    expect(lines().join(' ')).toBe(
+      '# Overdue This morning # Today Tonight # Next 7 days Midnight Day seven ' +
+        '# Later Day eight # Completed Done',
+    );
+    jest.setSystemTime(Date.parse(afterMidnight(0, 5)));
+    await app.setAppState('active');
+    expect(lines().join(' ')).toBe(
+      '# Overdue This morning Tonight Midnight # Next 7 days Day seven Day eight # Completed Done',
+    );
+  });
+
+  test('are left out under another chip and in a search', async () => {
+    await app.tap('filter-overdue');
+    expect(lines()).toEqual(['This morning']);
+    await app.tap('filter-all');
+    await app.search('on');
+    await sortBy('Deadline');
+    expect(lines()).toEqual(['Tonight', 'Done']);
+  });
+
+  test('sit above rows that leave out 23:59, and dim a completed priority', () => {
+    const textIn = (name, text) => app.within(app.row(name)).getByText(text);
+    expect(textIn('Tonight', 'Today')).toBeOnTheScreen();
+    expect(textIn('This morning', /Today, 0?9:59/)).toBeOnTheScreen();
+    expect(textIn('Tonight', 'Urgent')).toHaveStyle({ color: colors.warning });
+    expect(textIn('Done', 'Urgent')).toHaveStyle({ color: colors.placeholder });
+  });
+});
+
+describe('sort', () => {
+  const BY_PRIORITY = ['Rush', 'Late', 'Soon', '# Completed', 'Done early'];
+  beforeEach(() => app.launch(MIXED, '/projects'));
+
+  test('by priority keeps Completed below, and by last update has no groups', async () => {
     await sortBy('Priority');
-    expect(app.rowNames()).toEqual(['Rush', 'Late', 'Soon', 'Done early']);
-    expect(app.topOf(completedHeading())).toBe(3);
+    expect(lines()).toEqual(BY_PRIORITY);
     await app.tick('Late');
     await sortBy('Recently updated');
-    expect([app.rowNames()[0], completedHeading()]).toEqual(['Late', null]);
-    expect(app.screen.getByTestId('sort-menu')).toHaveTextContent(/Recently updated/);
+    expect(lines()).toEqual(['Late', 'Soon', 'Rush', 'Done early']);
   });
 
-  test('tells having no projects from having no matches', async () => {
+  test('survives a restart, unless it was picked for a search', async () => {
+    await sortBy('Priority');
+    await app.search('o');
+    await sortBy('Recently updated');
+    await app.quit();
     await app.launch([], '/projects');
-    await app.tap('filter-urgent');
-    expect(app.sees('No projects')).toBe(true);
-    await app.create({ name: 'Logo', date: inDays(1) });
-    await app.tap('filter-urgent');
-    expect(app.sees('No matches')).toBe(true);
+    expect(app.screen.getByTestId('sort-menu')).toHaveTextContent(/Priority/);
+    expect(lines()).toEqual(BY_PRIORITY);
   });
 
-  test('a new project is not left hidden by the filter or the search', async () => {
+  test('still applies when it cannot be stored', async () => {
+    failSql(/^update "settings"/);
+    await sortBy('Priority');
+    expect([lines(), stored('settings')[0].sort]).toEqual([BY_PRIORITY, 'deadline']);
+    expect(reports).toHaveLength(1);
+  });
+});
+
+describe('a menu', () => {
+  const touch = async (target, timestamp, pageX) => {
+    await app.fireEvent.press(target, { nativeEvent: { timestamp, pageX, pageY: 80 } });
+    await app.settle();
+  };
+  const backdrop = () => app.screen.getByTestId('dialog-backdrop', { includeHiddenElements: true });
+  beforeEach(() => app.launch(MIXED, '/projects'));
+
+  test('ignores a second tap where it was opened, but not one elsewhere', async () => {
+    await touch(app.screen.getByTestId('sort-menu'), 1000, 330);
+    await touch(backdrop(), 1150, 332);
+    await touch(app.screen.getByRole('radio', { name: 'Priority' }), 1500, 328);
+    expect(app.sees('Sort by')).toBe(true);
+    await touch(backdrop(), 1550, 200);
+    expect(app.sees('Sort by')).toBe(false);
+  });
+
+  test('loses no tap to the keyboard', async () => {
+    jest.spyOn(Keyboard, 'dismiss');
+    await app.tap('sort-menu');
+    const [choices] = app.screen.container.queryAll(
+      ({ props }) => props.role === 'radiogroup' && props['aria-label'] === 'Sort by',
+    );
+    expect(choices).toHaveProp('keyboardShouldPersistTaps', 'handled');
+    expect(Keyboard.dismiss).toHaveBeenCalled();
+  });
+
+  test.each(['sort-menu', 'category-filter'])('from %s closes with the questions', async (menu) => {
+    await app.tap(menu);
+    expect(app.sees('Cancel')).toBe(true);
+    await app.act(cancelQuestions);
+    expect(app.sees('Cancel')).toBe(false);
+  });
+});
+
+test('having no projects is told from having no matches', async () => {
+  await app.launch([], '/projects');
+  await app.tap('filter-urgent');
+  expect(app.sees('No projects')).toBe(true);
+  await app.create({ name: 'Logo', date: inDays(1) });
+  await app.tap('filter-urgent');
+  expect(app.sees('No matches')).toBe(true);
+});
+
+describe('a new project', () => {
+  test('is not left hidden by the filter or the search', async () => {
     await app.launch(MIXED.slice(0, 1), '/projects');
     await app.tap('filter-completed');
     await app.search('early');
@@ -37,22 +139,34 @@ describe('list', () => {
     expect(app.rowNames()).toEqual(['Fresh', 'Done early']);
   });
 
-  test('loads a page at a time, and after a write reloads what is loaded in one read', async () => {
-    await app.launch(numbered(160), '/projects');
-    const scrollTo = async (y) => {
-      const nativeEvent = {
-        contentOffset: { x: 0, y },
-        contentSize: { width: 400, height: y + 900 },
-        layoutMeasurement: { width: 400, height: 900 },
-      };
-      await app.fireEvent.scroll(app.screen.getByTestId('project-list'), { nativeEvent });
-      await app.settle();
-    };
-    const reads = watchSql(/offset \?/);
-    for (const y of [4000, 9000, 11_000]) await scrollTo(y);
-    expect(reads.splice(0)).toHaveLength(2);
-    await app.tick('Project 112');
-    expect(reads).toHaveLength(1);
-    expect(app.rowNames().join()).toContain('Project 111,Project 113');
+  test('is brought into view from many pages down, in one more read', async () => {
+    await app.launch(numbered(400, (index) => ({ deadline: inDays(index < 300 ? 1 : 20) })));
+    const read = watchSearch('read');
+    await app.create({ name: 'Fresh', date: inDays(10) });
+    await app.settle();
+    expect(app.rowNames().join()).toContain('Project 299,Fresh,Project 300');
+    expect(read.mock.calls.filter(([, page]) => page.offset > 0)).toHaveLength(1);
   });
+});
+
+test('rows load a page at a time, and after a write come back in one read', async () => {
+  await app.launch(numbered(160), '/projects');
+  const scrollTo = async (y) => {
+    const nativeEvent = {
+      contentOffset: { x: 0, y },
+      contentSize: { width: 400, height: y + 900 },
+      layoutMeasurement: { width: 400, height: 900 },
+    };
+    await app.fireEvent.scroll(app.screen.getByTestId('project-list'), { nativeEvent });
+    await app.settle();
+  };
+  const read = watchSearch('read');
+  for (const y of [4000, 9000, 11_000]) await scrollTo(y);
+  await app.tick('Project 112');
+  expect(read.mock.calls.map(([, page]) => page)).toEqual([
+    { offset: 50, limit: 50 },
+    { offset: 100, limit: 50 },
+    { offset: 0, limit: 150 },
+  ]);
+  expect(app.rowNames().join()).toContain('Project 111,Project 113');
 });

@@ -2,9 +2,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import * as rowText from '@/components/projects/priority-label';
 
-import { inDays, inMinutes, watchSql } from '../data';
+import { inDays, inMinutes } from '../data';
 import { sqliteHost } from '../node/sqlite';
 import * as app from './driver';
+import { chips, lines, sortBy, watchSearch } from './list-driver';
 
 const PROJECTS = [
   { name: 'Logo redesign', clientName: 'Acme Studio', category: 'Design', deadline: inDays(1) },
@@ -17,18 +18,17 @@ const PROJECTS = [
   },
   { name: 'Shop', clientName: 'Northwind', deadline: inDays(4) },
 ];
-const SCANS = /group_concat\("projects"."seq"/;
 
-const chips = () =>
-  ['all', 'completed', 'urgent', 'overdue'].map(
-    (filter) =>
-      app.within(app.screen.getByTestId(`filter-${filter}`)).getByText(/\d/).props.children,
-  );
 const highlights = (name) =>
   app
     .within(app.row(name))
     .getAllByTestId('highlight')
     .map((text) => text.props.children);
+
+function watchPhrases() {
+  const read = watchSearch('read');
+  return () => read.mock.calls.map(([view]) => view.phrase).filter(Boolean);
+}
 
 let ids;
 beforeEach(async () => {
@@ -52,7 +52,7 @@ test('results are ranked, counted on every chip, highlighted and announced', asy
 
 describe('debounce', () => {
   test('a burst of typing makes one search, 200 ms after its last key, and re-renders no rows', async () => {
-    const scans = watchSql(SCANS);
+    const searches = watchPhrases();
     const rowRenders = jest.spyOn(rowText, 'PriorityLabel');
     await app.tap('filter-urgent');
     await app.tap('filter-all');
@@ -63,14 +63,14 @@ describe('debounce', () => {
       await app.wait(199);
       expect(app.field('Search projects')).toHaveDisplayValue(text);
     }
-    expect([scans, rowRenders.mock.calls]).toEqual([[], []]);
+    expect([searches(), rowRenders.mock.calls]).toEqual([[], []]);
     await app.wait(1);
     await app.settle();
-    expect([scans.length, app.rowNames()]).toEqual([1, ['Shop', 'Portfolio']]);
+    expect([searches(), app.rowNames()]).toEqual([['sho'], ['Shop', 'Portfolio']]);
   });
 
   test('the Search key and emptying the field act at once, and cancel what is pending', async () => {
-    const scans = watchSql(SCANS);
+    const searches = watchPhrases();
     await app.type('Search projects', 'shop');
     await app.fireEvent(app.field('Search projects'), 'submitEditing');
     await app.settle();
@@ -80,13 +80,12 @@ describe('debounce', () => {
     await app.settle();
     expect(app.rowNames()).toHaveLength(5);
     await app.wait(500);
-    expect([scans.length, app.rowNames().length]).toEqual([1, 5]);
+    expect([searches(), app.rowNames().length]).toEqual([['shop'], 5]);
   });
 
   test('old rows stay while an answer is slow, and it never replaces a later one', async () => {
     const slow = Promise.withResolvers();
-    sqliteHost.around = (source, execute) =>
-      SCANS.test(source) ? slow.promise.then(execute) : execute();
+    sqliteHost.around = (_, execute) => slow.promise.then(execute);
     await app.search('nothing');
     await app.search('shop');
     expect([app.rowNames().length, app.sees('No matches')]).toEqual([5, false]);
@@ -100,8 +99,7 @@ test('a sort picked during a search lasts for that search only', async () => {
   const sortMenu = () => app.screen.getByTestId('sort-menu');
   await app.search('acme');
   expect(sortMenu()).toHaveTextContent(/Best match/);
-  await app.tap('sort-menu');
-  await app.tap(app.screen.getByRole('radio', { name: 'Priority' }));
+  await sortBy('Priority');
   await app.search('acm');
   expect(app.rowNames()).toEqual(['Acme newsletter', 'Portfolio', 'Logo redesign', 'Cards']);
   await app.search('');
@@ -113,7 +111,7 @@ test('a sort picked during a search lasts for that search only', async () => {
 test('when the chip hides every match, one tap shows them, and Clear resets both', async () => {
   await app.tap('filter-urgent');
   await app.search('north');
-  expect([app.sees('No matches'), app.sees(/Did you mean/)]).toEqual([true, false]);
+  expect([app.sees('No matches'), app.sees(/Showing results/)]).toEqual([true, false]);
   await app.press('Show 1 in All');
   expect(app.rowNames()).toEqual(['Shop']);
   await app.tap('filter-urgent');
@@ -121,39 +119,51 @@ test('when the chip hides every match, one tap shows them, and Clear resets both
   expect([app.rowNames().length, app.field('Search projects').props.value]).toEqual([5, '']);
 });
 
-test('close matches sit beneath "No matches", outside the counts', async () => {
+test('close matches are counted, highlighted and listed beneath any matches', async () => {
   await app.search('acme logo');
-  expect([app.sees('No matches'), app.sees('Close matches'), chips()[0]]).toEqual([
-    true,
-    true,
-    'All 0',
-  ]);
+  expect([lines(), chips()[0]]).toEqual([['# Close matches', 'Logo redesign'], 'All 1']);
+  expect([app.sees('No matches'), app.sees('Clear')]).toEqual([false, false]);
   expect(highlights('Logo redesign')).toEqual(['Logo', 'Acme']);
-  await app.tap('filter-completed');
-  expect([app.rowNames(), app.sees(/Did you mean/)]).toEqual([[], false]);
-  await app.press('Show 1 close match in All');
-  expect(app.rowNames()).toEqual(['Logo redesign']);
+
+  await app.create({ name: 'Invoice', notes: 'For the Acme logo', date: inDays(9) });
+  await app.search('acme logo');
+  expect([lines(), chips()[0]]).toEqual([['Invoice', '# Close matches', 'Logo redesign'], 'All 2']);
 });
 
-test('a suggestion leads to its project, even from a chip that hides it', async () => {
-  await app.tap('filter-completed');
-  await app.search('nortwind');
-  await app.press('Did you mean “northwind”?');
-  expect([app.rowNames(), app.field('Search projects').props.value]).toEqual([
-    ['Shop'],
-    'northwind',
-  ]);
-});
+describe('a guess', () => {
+  const GUESSED = ['# Showing results for “northwind”', 'Shop'];
 
-test('the word list is built on first need, and follows trashing and restoring', async () => {
-  const slices = watchSql(/bytes_before/);
-  await app.search('shop');
-  expect(slices).toEqual([]);
-  await app.swipe(ids.Shop, -150);
-  await app.search('nortwind');
-  expect(app.sees(/Did you mean/)).toBe(false);
-  await app.press('Undo');
-  expect(app.sees('Did you mean “northwind”?')).toBe(true);
+  test('is listed at once under its reading, and the field keeps what was typed', async () => {
+    await app.search('nortwind');
+    expect([lines(), chips()[0], highlights('Shop')]).toEqual([GUESSED, 'All 1', ['Northwind']]);
+    expect(app.field('Search projects')).toHaveDisplayValue('nortwind');
+    expect(app.screen.getByTestId('result-count')).toHaveTextContent('1 result for northwind');
+  });
+
+  test('is one tap away when the chip hides it', async () => {
+    await app.tap('filter-completed');
+    await app.search('nortwind');
+    expect(lines()).toEqual(['# No matches']);
+    await app.press('Show 1 in All');
+    expect(lines()).toEqual(GUESSED);
+  });
+
+  test('follows trashing and restoring', async () => {
+    await app.swipe(ids.Shop, -150);
+    await app.search('nortwind');
+    expect([lines(), app.sees(/in All/)]).toEqual([['# No matches'], false]);
+    await app.press('Undo');
+    expect(lines()).toEqual(GUESSED);
+  });
+
+  test('is prepared for once, after the first rows are shown', async () => {
+    const prepare = watchSearch('prepare');
+    expect(app.rowNames()).toHaveLength(5);
+    await app.wait(150);
+    await app.tick('Shop');
+    await app.wait(150);
+    expect(prepare).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('results and counts follow completions, the clock, edits and category renames', async () => {
@@ -178,17 +188,4 @@ test('results and counts follow completions, the clock, edits and category renam
   await app.press('Back');
   await app.tap('tab-projects');
   expect(app.rowNames()).toEqual(['Logo redesign']);
-});
-
-test('a save does not wait for the word list', async () => {
-  await app.search('nortwind');
-  let wordListReads = 0;
-  sqliteHost.around = (source, execute) => {
-    if (!/bytes_before/.test(source)) return execute();
-    wordListReads++;
-    return new Promise((resolve) => setTimeout(resolve, 2)).then(() => [[1, '', '', '']]); // Never ends.
-  };
-  await app.create({ name: 'Fresh', date: inDays(1) });
-  await app.wait(100);
-  expect([wordListReads > 0, app.pathname()]).toEqual([true, '/projects']);
 });

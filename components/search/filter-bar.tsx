@@ -1,22 +1,24 @@
 import { useAtom } from 'jotai';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { Chip, chipStyles } from '@/components/ui/chip';
 import { spacing } from '@/constants/theme';
 import { filterAtom } from '@/hooks/state/list';
 import { FILTER_LABELS, FILTERS, type Counts } from '@/libs/project';
 
-export function FilterChips({ counts }: { counts: Counts | undefined }) {
+import { CategoryFilter } from './category-filter';
+
+export function FilterBar({ counts }: { counts: Counts | undefined }) {
   const [selected, select] = useAtom(filterAtom);
   return (
     <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
+      alwaysBounceVertical={false}
+      scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
+      style={styles.bar}
+      contentContainerStyle={[chipStyles.row, styles.chips]}
     >
-      <ChipGroup label="Filter">
+      <View role="radiogroup" aria-label="Filter" style={styles.group}>
         {FILTERS.map((filter) => (
           <Chip
             key={filter}
@@ -26,12 +28,16 @@ export function FilterChips({ counts }: { counts: Counts | undefined }) {
             onPress={() => select(filter)}
           />
         ))}
-      </ChipGroup>
+      </View>
+      <CategoryFilter />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  // It scrolls only under very large text, which would otherwise leave the list no room.
+  bar: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
   chips: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  // The category shares a line with the last chip.
+  group: { display: 'contents' },
 });

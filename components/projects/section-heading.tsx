@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import { Heading, Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import type { Section } from '@/libs/list-sections';
+
+const TITLES: Record<Exclude<Section, 'guess'>, string> = {
+  overdue: 'Overdue',
+  today: 'Today',
+  week: 'Next 7 days',
+  later: 'Later',
+  completed: 'Completed',
+  close: 'Close matches',
+};
+
+export function SectionHeading({ section, reading }: { section: Section; reading: string | null }) {
+  if (section === 'guess') {
+    return (
+      <Heading level={2} color="secondary" style={styles.heading}>
+        Showing results for <Text variant="title">“{reading}”</Text>
+      </Heading>
+    );
+  }
+  return (
+    <Heading level={2} variant="section" style={styles.heading}>
+      {TITLES[section]}
+    </Heading>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+});
