@@ -19,7 +19,7 @@ export type Database = {
 };
 
 export async function openDatabase(name = 'deadlines.db'): Promise<Database> {
-  await claimStorage();
+  await claimStorage(name);
   let connection: Connection | null = await connect(name);
 
   // Transactions on one connection collide, and a stray read would see uncommitted rows.

@@ -1,4 +1,4 @@
 /** A phone gives the app its documents to itself, and never evicts them. */
-export async function claimStorage(): Promise<void> {}
+export async function claimStorage(_databaseName: string): Promise<void> {}
 
 export const FAILED_WRITE_BREAKS_CONNECTION: boolean = false;
