@@ -15,9 +15,27 @@ const DEVICE = {
   message: 'libs/ holds pure rules.',
 };
 
+/** What TypeScript, Jest and browsers accept, and a phone's JavaScript engine lacks. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((api) => ({ ...api, message: 'Hermes lacks it.' }));
+
+const UNTYPED_SQL = [
+  {
+    selector: 'CallExpression[callee.object.name="sql"][callee.property.name="placeholder"]',
+    message: 'Use the typed placeholders of `compiled`.',
+  },
+  { selector: 'TemplateElement[value.raw=/json_object\\(\\s*\\S/]', message: 'Use `jsonObject`.' },
+];
+
 const layering = LAYERS.map((layer, index) => ({
   files: [`${layer}/**/*.{ts,tsx}`],
   rules: {
+    'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+    'no-restricted-syntax': ['error', ...UNTYPED_SQL],
     'no-restricted-imports': [
       'error',
       {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import { phone } from './fakes/phone';
 import { closeConnections, sqliteHost } from './node/sqlite';
-import { listenToConsole, reports } from './reports';
+import { listenToConsole, noise, reports } from './reports';
 import { travelTo } from './time-zone';
 
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./node/sqlite'));
@@ -33,7 +33,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-// expo-router's test library forces this mock, and toasts crash on it.
+// expo-router's test library forces this mock, which lacks much of the real module.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 require('@shopify/flash-list/jestSetup');
 
@@ -51,4 +51,5 @@ afterEach(() => {
   travelTo(process.env.TZ);
   closeConnections();
   rmSync(sqliteHost.directory, { recursive: true });
+  expect(noise.splice(0)).toEqual([]);
 });
