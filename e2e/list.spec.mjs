@@ -1,4 +1,4 @@
-import { expect, inMinutes, numbered, test } from './support/fixtures.mjs';
+import { bottomOf, expect, inMinutes, numbered, test } from './support/fixtures.mjs';
 import { SAMPLE } from './support/sample.mjs';
 
 test('search waits 200 ms after the last key, then highlights the match', async ({ app, page }) => {
@@ -47,9 +47,7 @@ test('the snackbar covers neither the tabs nor "+", and its Undo works', async (
   await app.drag(app.rows.filter({ hasText: 'Pitch deck' }), -150);
   await expect(app.snackbar).toContainText('Moved “Pitch deck” to Trash');
   const plus = await app.button('New project').boundingBox();
-  await expect
-    .poll(() => app.snackbar.boundingBox().then(({ y, height }) => y + height))
-    .toBeLessThanOrEqual(plus.y);
+  await expect.poll(() => bottomOf(app.snackbar)).toBeLessThanOrEqual(plus.y);
   await app.button('New project').click({ trial: true });
   await app.button('Undo').click();
   await app.expectRows(['Pitch deck', 'Checkout bug fixes']);
@@ -59,7 +57,7 @@ test('the list keeps its place through Detail, a write and a tick; new results s
   app,
   page,
 }) => {
-  await app.open('/projects', numbered(200));
+  await app.open('/projects', [{ name: 'Late', deadline: inMinutes(-1) }, ...numbered(200)]);
   await expect(app.rows.first()).toBeVisible();
   await app.scrollTo(3000);
   const row = app.rows.filter({ hasText: /Project 42\D/ });
@@ -134,8 +132,7 @@ test.describe('a new project is in view after Save', () => {
   async function expectUncovered(app, name) {
     await expect(app.row(name)).toBeInViewport({ ratio: 1 });
     const { y: snackbarTop } = await app.snackbar.first().boundingBox();
-    const { y, height } = await app.row(name).boundingBox();
-    expect(y + height).toBeLessThanOrEqual(snackbarTop);
+    await expect.poll(() => bottomOf(app.row(name))).toBeLessThanOrEqual(snackbarTop);
   }
 
   test('thousands of rows down, at the very end and back at the top', async ({ app }) => {

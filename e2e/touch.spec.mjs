@@ -1,4 +1,4 @@
-import { expect, numbered, test } from './support/fixtures.mjs';
+import { bottomOf, expect, numbered, test } from './support/fixtures.mjs';
 import { findUnsafeContent } from './support/layout.mjs';
 import { centreOf, NOTCH_AND_HOME_BAR, setSafeArea, TOUCH_SCREEN } from './support/phone.mjs';
 import { SAMPLE } from './support/sample.mjs';
@@ -145,9 +145,7 @@ test.describe('Undo', () => {
       Object.defineProperty(visualViewport, 'height', { value: 500 });
       visualViewport.dispatchEvent(new Event('resize'));
     });
-    await expect
-      .poll(() => app.snackbar.boundingBox().then(({ y, height }) => y + height))
-      .toBeLessThanOrEqual(500);
+    await expect.poll(() => bottomOf(app.snackbar)).toBeLessThanOrEqual(500);
   });
 });
 

@@ -17,6 +17,8 @@ export const numbered = (count, fields = () => ({})) =>
     ...fields(index),
   }));
 
+export const bottomOf = (locator) => locator.boundingBox().then(({ y, height }) => y + height);
+
 // The system's notification centre is out of a test's reach: this keeps what the page hands it.
 function recordNotifications() {
   window.shownNotifications = [];
