@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { ListedProject, ListPage, ListView } from '@/libs/listing';
 import type { Counts, Filter, ProjectSummary, Sort } from '@/libs/project';
 
-import { compiled } from './connection/compiled';
+import { compiled, placeholders } from './connection/compiled';
 import type { Session } from './connection/database';
 import { fromJson, jsonObject, type Json } from './connection/json';
 import {
@@ -32,15 +32,19 @@ export function listValues({ category }: ListView, page: Page): ListValues {
   return { ...currentTime(), ...chosenCategory(category), ...page };
 }
 
+const paging = placeholders<Page>();
+
+/** Without the cast, SQLite would plan the statement again each time that it is given a limit. */
+export const onPage = sql`limit cast(${paging('limit')} as integer) offset ${paging('offset')}`;
+
 // The inner query sorts keys alone, so only the rows of the page are ever built.
 const selectPage = compiled<ListValues, [Json<ProjectSummary>], [Filter, Sort, boolean]>(
-  (value, filter, sort, hasCategory) => sql`
+  (_, filter, sort, hasCategory) => sql`
     select ${jsonObject<ProjectSummary>(summaryFields)} from ${projects}
     where ${projects.seq} in (
       select ${projects.seq} from ${projects}
       where ${untrashed} and ${FILTER_CONDITIONS[filter]} and ${inCategory(hasCategory)}
-      order by ${SORT_COLUMNS[sort]}
-      limit ${value('limit')} offset ${value('offset')})
+      order by ${SORT_COLUMNS[sort]} ${onPage})
     order by ${SORT_COLUMNS[sort]}`,
 );
 

@@ -127,7 +127,7 @@ describe('matches', () => {
   ])('the page and counts for "%s" pass over the text %i times', async (query, passes) => {
     const search = await searcher(numbered(120, () => ({ name: 'Projects' })));
     await search.engine.prepare();
-    const statements = watchSql(/instr\("projects"\."search_text"/);
+    const statements = watchSql(/ glob /);
     expect(await search(query)).toMatchObject({ counts: { all: 120 }, rows: { length: 50 } });
     expect(statements).toHaveLength(passes);
   });

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { ListedProject, ListPage, ListView } from '@/libs/listing';
 import { SEARCHED_FIELDS } from '@/libs/search/fields';
 import { spellAsIn } from '@/libs/search/highlight';
-import type { Hunch, Meaning } from '@/libs/search/meanings';
+import { DOUBT, type Hunch, type Meaning } from '@/libs/search/meanings';
 import { guessReadings, type Reading } from '@/libs/search/readings';
 import { completeAsIn } from '@/libs/search/spacing';
 import type { Holders, WordList } from '@/libs/search/word-list';
@@ -18,25 +18,32 @@ import { summaryFields, type Page } from '../summaries';
 import { matchedNotes, NO_HITS, shapeOf, viewOfHits, type Totals, type ViewShape } from './hits';
 import { BEST_MATCH, isOnlyInNotes, literal, score, scoreOf, WEIGHT } from './ranks';
 import { projectsAt } from './source';
-import { anywhere, termColumns, type Term } from './terms';
+import { anywhere, holds, startsWord, termColumns, type Term } from './terms';
 
 // So many words leave few rows to tell apart, and each one more lengthens the statement.
 const MOST_RANKED_TERMS = 4;
 
 const selectSpelled = compiled<
-  { wordStarts: Json<string[]>; holders: Json<Holders> },
+  { spellings: Json<Term[][]>; holders: Json<Holders> },
   [spelling: number, holders: Json<Holders>]
->(
-  (value) => sql`
-    with spellings as materialized (select key as place, value as start from json_each(${value('wordStarts')}))
-    select place, json_group_array(${projects.revision})
-    from ${projectsAt(value('holders'))} cross join spellings
-    where instr(${projects.searchText}, start) group by place`,
-);
+>((value) => {
+  const { columns, terms } = termColumns(sql`value`, 1);
+  const spelling = terms[0]!;
+  return sql`
+    with spellings as materialized (
+      select key as place, ${columns} from json_each(${value('spellings')})),
+    spelled as materialized (
+      select ${projects.revision},
+        (select place from spellings where ${holds(spelling)} and ${startsWord(spelling)}) as place
+      from ${projectsAt(value('holders'))})
+    select place, json_group_array(revision) from spelled where place is not null group by place`;
+});
 
 async function confirm({ run }: Session, { spellings, doubt, holders }: Hunch): Promise<Meaning[]> {
-  const wordStarts = toJson(spellings.map((spelling) => anywhere(spelling).wordStart));
-  const rows = await selectSpelled(run, { wordStarts, holders: toJson(holders) });
+  const rows = await selectSpelled(run, {
+    spellings: toJson(spellings.map((spelling) => [anywhere(spelling)])),
+    holders: toJson(holders),
+  });
   return rows.map(([place, held]) => ({ term: spellings[place]!, doubt, holders: fromJson(held) }));
 }
 
@@ -53,8 +60,9 @@ const selectGuesses = compiled<
   const sent = jsonFields<SentReading>('sent');
   const { columns, terms } = termColumns(sql`terms`, termCount);
   const view = viewOfHits(filter, order, hasCategory);
-  // Of two readings with the same doubt, the likelier is the one that a row shows.
-  const likeliestFirst = sql`doubt, ${score} / ${literal(WEIGHT.weakHit)}, reading, ${BEST_MATCH}`;
+  const weakHits = sql`${score} / ${literal(WEIGHT.weakHit)}`;
+  const likeliestFirst = sql`
+    doubt + ${weakHits} * ${literal(DOUBT.weakHit)}, ${weakHits}, reading, ${BEST_MATCH}`;
   const sortKeys = order === 'best' ? likeliestFirst : SORT_COLUMNS[order];
   const notesCases = terms.map(
     (term) => sql`when ${isOnlyInNotes(scoreOf(term))} then ${matchedNotes(term('text'))}`,
@@ -85,7 +93,7 @@ const selectGuesses = compiled<
       rows: sql`json((
         select ${jsonArray(row, sortKeys)}
         from ${view.stretch(sortKeys)} cross join readings on place = reading))`,
-      first: sql`json((select ${firstRow} from ${view.stretch(sortKeys, literal(1), literal(0))}))`,
+      first: sql`json((select ${firstRow} from ${view.stretch(sortKeys, sql`limit 1`)}))`,
     })}`;
 });
 

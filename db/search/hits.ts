@@ -3,10 +3,9 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { ListedProject, ListView } from '@/libs/listing';
 import { byFilter, type Counts, type Filter, type Order } from '@/libs/project';
 
-import { placeholders } from '../connection/compiled';
 import { jsonObject } from '../connection/json';
 import { countsColumn, FILTER_CONDITIONS, inCategory } from '../filters';
-import type { ListValues } from '../lists';
+import { onPage } from '../lists';
 import { projects } from '../schema';
 import { literal, score, WEIGHT } from './ranks';
 
@@ -22,8 +21,6 @@ export const shapeOf = (view: ListView): ViewShape => [
 
 export type Totals = { counts: Counts; countInAll: number };
 export const NO_HITS: Totals = { counts: byFilter(() => 0), countInAll: 0 };
-
-const value = placeholders<ListValues>();
 
 // Under this name, the filters and sorts of the plain list apply to hits as they are.
 const hits = sql`hits as ${projects}`;
@@ -48,12 +45,8 @@ export function viewOfHits(...[filter, order, hasCategory]: ViewShape) {
       countInAll: sql`(select count(*) from hits)`,
     } satisfies Record<keyof Totals, SQL>,
     /** A stretch of the listed hits, each joined to its project. */
-    stretch: (
-      sortKeys: SQL,
-      limit: SQLWrapper = value('limit'),
-      offset: SQLWrapper = value('offset'),
-    ) => sql`
-      (select * from ${listed} order by ${sortKeys} limit ${limit} offset ${offset}) as hit
+    stretch: (sortKeys: SQL, limit = onPage) => sql`
+      (select * from ${listed} order by ${sortKeys} ${limit}) as hit
       cross join ${projects} on ${projects.seq} = hit.seq`,
   };
 }

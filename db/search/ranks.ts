@@ -1,6 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { PROMINENT_FIELDS, searchColumn, type SearchedField } from '@/libs/search/fields';
+import { PROMINENT_FIELDS, searchColumn } from '@/libs/search/fields';
 
 import { unfinished } from '../filters';
 import { projects } from '../schema';
@@ -14,36 +14,49 @@ export const WEIGHT = { closeMatch: 2 ** 24, weakHit: 2 ** 14, completed: 2 ** 1
 
 export const literal = (number: number) => sql.raw(String(number));
 
-const column = (field: SearchedField) => projects[searchColumn(field)];
+type ProminentField = (typeof PROMINENT_FIELDS)[number];
 
-type Test = (term: TermSql) => SQL;
+/** Where a term can be, best first. */
+const STRONG_RANKS = [
+  'whole name',
+  'start of name',
+  ...PROMINENT_FIELDS.map((field) => `word in ${field}` as const),
+] as const;
+const RANKS = [
+  ...STRONG_RANKS,
+  ...PROMINENT_FIELDS.map((field) => `inside ${field}` as const),
+  'only in notes',
+] as const;
 
-const isWholeName: Test = (term) => sql`${column('name')} = ${term('wholeField')}`;
-const startsName: Test = (term) => sql`instr(${column('name')}, ${term('wordStart')}) = 1`;
-const startsWordIn =
-  (field: SearchedField): Test =>
-  (term) =>
-    sql`instr(${column(field)}, ${term('wordStart')})`;
-const isInside =
-  (field: SearchedField): Test =>
-  (term) =>
-    sql`instr(${column(field)}, ${term('piece')})`;
+function scoreAt(rank: (typeof RANKS)[number]): SQL {
+  const place = RANKS.indexOf(rank);
+  return literal(place < STRONG_RANKS.length ? place : place + WEIGHT.weakHit);
+}
 
-/** Where a term can be, best first. After these comes "only in the notes". */
-const STRONG_HITS = [isWholeName, startsName, ...PROMINENT_FIELDS.map(startsWordIn)];
-const HITS = [...STRONG_HITS, ...PROMINENT_FIELDS.map(isInside)];
-
-const scoreAt = (rank: number) => literal(rank < STRONG_HITS.length ? rank : rank + WEIGHT.weakHit);
-
-const ONLY_IN_NOTES = scoreAt(HITS.length);
+const column = (field: ProminentField) => projects[searchColumn(field)];
 
 /** Meaningful only for a project that holds the term. */
 export function scoreOf(term: TermSql): SQL {
-  const cases = HITS.map((test, rank) => sql`when ${test(term)} then ${scoreAt(rank)}`);
-  return sql`case ${sql.join(cases, sql` `)} else ${ONLY_IN_NOTES} end`;
+  const wordStartIn = (field: ProminentField) => sql`instr(${column(field)}, ${term('wordStart')})`;
+  const scoreOfWord = (field: ProminentField) =>
+    field !== 'name'
+      ? scoreAt(`word in ${field}`)
+      : sql`case when ${wordStartIn(field)} > 1 then ${scoreAt('word in name')}
+          when ${column(field)} = ${term('wholeField')} then ${scoreAt('whole name')}
+          else ${scoreAt('start of name')} end`;
+  const strongCases = PROMINENT_FIELDS.map(
+    (field) => sql`when ${wordStartIn(field)} then ${scoreOfWord(field)}`,
+  );
+  // Word starts cost more to look for, so the fields before the first hit are spared.
+  const cases = PROMINENT_FIELDS.map(
+    (field, index) => sql`when instr(${column(field)}, ${term('piece')}) then
+      case ${sql.join(strongCases.slice(index), sql` `)} else ${scoreAt(`inside ${field}`)} end`,
+  );
+  return sql`case ${sql.join(cases, sql` `)} else ${scoreAt('only in notes')} end`;
 }
 
-export const isOnlyInNotes = (termScore: SQLWrapper) => sql`${termScore} = ${ONLY_IN_NOTES}`;
+export const isOnlyInNotes = (termScore: SQLWrapper) =>
+  sql`${termScore} = ${scoreAt('only in notes')}`;
 
 export const score = sql`score`;
 

@@ -4,24 +4,37 @@ import { spaceOut } from '@/libs/search/spacing';
 
 import { projects } from '../schema';
 
-const TERM_PARTS = ['text', 'piece', 'wordStart', 'wholeField'] as const;
+const TERM_PARTS = ['text', 'piece', 'pattern', 'wordStart', 'wholeField'] as const;
 type TermPart = (typeof TERM_PARTS)[number];
 
 /** Folded `text` to look for, with what a searched column holds when it has it in each way. */
 export type Term = Record<TermPart, string>;
 export type TermSql = (part: TermPart) => SQLWrapper;
 
+const toPattern = (piece: string) => `*${piece.replace(/[*?[]/g, '[$&]')}*`;
+
 export function anywhere(text: string): Term {
   const piece = spaceOut(text);
-  return { text, piece, wordStart: ` ${piece}`, wholeField: ` ${piece} ` };
+  return {
+    text,
+    piece,
+    pattern: toPattern(piece),
+    wordStart: ` ${piece}`,
+    wholeField: ` ${piece} `,
+  };
 }
 
 export function asWholeWord(text: string): Term {
   const word = ` ${spaceOut(text)} `;
-  return { text, piece: word, wordStart: word, wholeField: word };
+  return { text, piece: word, pattern: toPattern(word), wordStart: word, wholeField: word };
 }
 
-export const holds = (term: TermSql) => sql`instr(${projects.searchText}, ${term('piece')})`;
+/**
+ * GLOB skips ahead to each possible first letter, which beats `instr` on long text. Without the
+ * cast, SQLite would plan the statement again for each new pattern.
+ */
+export const holds = (term: TermSql) =>
+  sql`${projects.searchText} glob cast(${term('pattern')} as text)`;
 
 export const startsWord = (term: TermSql) =>
   sql`instr(${projects.searchText}, ${term('wordStart')})`;

@@ -3,7 +3,7 @@ import { wordsOf } from './spacing';
 import { inAny, inEvery, type Holders, type WordList } from './word-list';
 
 // Past either limit, gathering a piece's holders costs more than the reading that it saves.
-const MOST_WORDS = 200;
+const MOST_WORDS = 500;
 const LARGEST_SHARE = 0.4;
 const ALWAYS_FEW = 50;
 
@@ -11,8 +11,9 @@ const ALWAYS_FEW = 50;
 type Candidates = Holders | null;
 
 function holdersOfPiece(list: WordList, piece: string): Candidates {
-  const words = list.wordsWith(piece, MOST_WORDS);
-  if (words.length === MOST_WORDS) return null;
+  if (piece.length === 1) return null;
+  const words = list.wordsWith(piece);
+  if (words.length > MOST_WORDS) return null;
   const lists = words.map((word) => list.holdersOf(word));
   const total = lists.reduce((sum, { length }) => sum + length, 0);
   return total > Math.max(ALWAYS_FEW, list.size * LARGEST_SHARE) ? null : inAny(lists);

@@ -1,5 +1,11 @@
 import { singularsOf } from './singular';
-import { beginningsOneSlipAway, wordsOneSlipAway, wordsTwoSlipsAway } from './slips';
+import {
+  beginningsOneSlipAway,
+  hasStrayLetter,
+  SHORTEST_BEGINNING,
+  wordsOneSlipAway,
+  wordsTwoSlipsAway,
+} from './slips';
 import { wordsOf } from './spacing';
 import { inAny, inEvery, LONGEST_WORD, type Holders, type WordList } from './word-list';
 
@@ -7,12 +13,14 @@ import { inAny, inEvery, LONGEST_WORD, type Holders, type WordList } from './wor
 export const DOUBT = {
   asTyped: 0,
   singular: 1,
+  halfTyped: 1,
+  strayLetter: 1,
+  /** For each word that the row holds only in its notes, or inside another word. */
+  weakHit: 2,
   spacing: 2,
-  slip: 4,
-  halfTypedSlip: 5,
+  insideWord: 4,
+  slip: 5,
   wordsApart: 5,
-  insideWord: 6,
-  twoSlips: 8,
 } as const;
 
 /** One thing that a typed word may stand for. */
@@ -74,7 +82,7 @@ const asWord = (list: WordList, word: string, doubt: number) =>
   asPieceOf(list, [word], word, doubt);
 
 const asBeginning = (list: WordList, piece: string, doubt: number) =>
-  asPieceOf(list, list.wordsWith(` ${piece}`), piece, doubt);
+  asPieceOf(list, list.wordsStarting(piece), piece, doubt);
 
 function withoutSlips(list: WordList, letters: string, doubt: number): Meaning[] {
   if (letters.length < FEWEST_LETTERS) {
@@ -91,24 +99,27 @@ function withoutSlips(list: WordList, letters: string, doubt: number): Meaning[]
 }
 
 function withSlips(list: WordList, letters: string, doubt: number, word: TypedWord): Meaning[] {
+  const { slip, singular, halfTyped, strayLetter } = DOUBT;
   const asWords = (words: string[], more: number) =>
     words.flatMap((one) => asWord(list, one, doubt + more));
   const near = (word.isLast ? beginningsOneSlipAway : wordsOneSlipAway)(list, letters);
-  const meanings = [
-    ...asWords(near, DOUBT.slip),
-    ...asWords(near.flatMap(singularsOf), DOUBT.slip + DOUBT.singular),
+  const meanings = near.flatMap((mended) => {
+    const mistake = slip + (hasStrayLetter(letters, mended) ? strayLetter : 0);
+    return [
+      ...asWord(list, mended, doubt + mistake),
+      ...asWords(singularsOf(mended), mistake + singular),
+      ...(word.isLast && mended.length >= SHORTEST_BEGINNING
+        ? asBeginning(list, mended, doubt + mistake + halfTyped)
+        : []),
+    ];
+  });
+  if (!word.isFarFetched) return meanings;
+  const nearSingular = singularsOf(letters).flatMap((one) => wordsOneSlipAway(list, one));
+  return [
+    ...meanings,
+    ...asWords(nearSingular, slip + singular),
+    ...asWords(wordsTwoSlipsAway(list, letters), slip + slip),
   ];
-  if (word.isLast) {
-    meanings.push(...near.flatMap((one) => asBeginning(list, one, doubt + DOUBT.halfTypedSlip)));
-  }
-  if (word.isFarFetched) {
-    const singulars = singularsOf(letters).flatMap((one) => wordsOneSlipAway(list, one));
-    meanings.push(
-      ...asWords(singulars, DOUBT.slip + DOUBT.singular),
-      ...asWords(wordsTwoSlipsAway(list, letters), DOUBT.twoSlips),
-    );
-  }
-  return meanings;
 }
 
 type Split = { parts: string[]; doubt: number; holders: Holders };
@@ -167,7 +178,7 @@ function isHeld({ holders }: { holders: Holders }): boolean {
 function withSigns(list: WordList, text: string): Hunch {
   const holders = wordsOf(text).map((piece, index, { length }) => {
     const isOpenEnded = index === length - 1 && text.endsWith(piece);
-    const words = isOpenEnded ? list.wordsWith(` ${piece}`) : [piece];
+    const words = isOpenEnded ? list.wordsStarting(piece) : [piece];
     return inAny(words.map((word) => list.holdersOf(word)));
   });
   return { spellings: [text], doubt: DOUBT.asTyped, holders: inEvery(holders) };

@@ -1,12 +1,14 @@
 import Fuse from 'fuse.js';
 
-import { LONGEST_WORD, type WordList } from './word-list';
+import type { WordList } from './word-list';
 
 // A slip is a letter dropped, added, changed or swapped with the next.
 
-const SHORTEST_BEGINNING = 4;
+export const SHORTEST_BEGINNING = 4;
 const SHORTEST_WORD = 3;
 const SHORTEST_WITH_TWO_SLIPS = 8;
+// With a space at each end, this is the longest pattern that Fuse matches in one piece.
+const LONGEST_TYPED = 30;
 
 /** One bit per letter of the word; letters 32 code units apart share a bit. */
 function letterBits(word: string): number {
@@ -21,6 +23,7 @@ function hasAtMostBits(bits: number, most: number): boolean {
 }
 
 const digitsOf = (word: string) => word.replace(/\D/g, '');
+const isNumber = (word: string) => digitsOf(word) === word;
 
 function adjacentSwaps(word: string): string[] {
   const swaps: string[] = [];
@@ -34,30 +37,30 @@ function adjacentSwaps(word: string): string[] {
  * The words that share a piece with `typed`. It is cut into one piece more than it may have slips,
  * with a letter left out between them, so that one piece is sure to be untouched.
  */
-function wordsSharingPiece(list: WordList, typed: string, slips: number): string[] {
-  if (typed.length < 2 || typed.length > LONGEST_WORD || digitsOf(typed) === typed) return [];
-  const stride = (typed.length + 1) / (slips + 1);
-  const pieces = Array.from({ length: slips + 1 }, (_, index) =>
-    typed.slice(Math.floor(index * stride), Math.floor((index + 1) * stride) - 1),
-  );
-  return pieces.flatMap((piece, index) =>
-    piece ? list.wordsWith(index === 0 ? ` ${piece}` : piece) : [],
-  );
+function wordsSharingPiece(list: WordList, typed: string, slips: number, isWhole: boolean) {
+  if (typed.length > LONGEST_TYPED || isNumber(typed)) return [];
+  const cut = (index: number) => Math.floor((index * (typed.length + 1)) / (slips + 1));
+  let words = list.wordsStarting(typed.slice(0, cut(1) - 1));
+  for (let index = 1; index <= slips; index++) {
+    const piece = typed.slice(cut(index), cut(index + 1) - 1);
+    words = words.concat(
+      isWhole && index === slips ? list.wordsEnding(piece) : list.wordsWith(piece),
+    );
+  }
+  return words;
 }
 
 /** Fuse is slow per word, so it sees only those whose length and letters could be in reach. */
 function mayBeInReach(candidates: string[], typed: string, slips: number): string[] {
   const letters = letterBits(typed);
-  // Any two letters are one change away from some word, so they may only be swapped.
-  const most = typed.length < SHORTEST_WORD ? 0 : slips;
-  const shortest = typed.length > SHORTEST_WORD ? typed.length - most : typed.length;
-  const longest = typed.length + most;
+  const shortest = Math.max(typed.length - slips, SHORTEST_WORD);
+  const longest = typed.length + slips;
   const sized = candidates.filter(({ length }) => length >= shortest && length <= longest);
   return [...new Set(sized)].filter((word) => {
     const bits = letterBits(word);
     return (
-      hasAtMostBits(letters & ~bits, most) &&
-      hasAtMostBits(bits & ~letters, most) &&
+      hasAtMostBits(letters & ~bits, slips) &&
+      hasAtMostBits(bits & ~letters, slips) &&
       word !== typed &&
       // One digit off is another number, not a misspelling.
       ['', digitsOf(typed)].includes(digitsOf(word))
@@ -86,13 +89,20 @@ function inReach(candidates: string[], typed: string, slips: number): string[] {
   return nearby.filter((word, index) => matched.has(index) || swaps.includes(word));
 }
 
+/** Whether `typed` has a letter that `word` lacks, which is rarer than one dropped or swapped. */
+export function hasStrayLetter(typed: string, word: string): boolean {
+  return (letterBits(typed) & ~letterBits(word)) !== 0;
+}
+
 export function wordsOneSlipAway(list: WordList, typed: string): string[] {
-  return inReach(wordsSharingPiece(list, typed, 1), typed, 1);
+  // Any two letters are one change away from some word, so they may only be swapped.
+  if (typed.length < SHORTEST_WORD) return isNumber(typed) ? [] : adjacentSwaps(typed);
+  return inReach(wordsSharingPiece(list, typed, 1, true), typed, 1);
 }
 
 export function wordsTwoSlipsAway(list: WordList, typed: string): string[] {
   if (typed.length < SHORTEST_WITH_TWO_SLIPS) return [];
-  return inReach(wordsSharingPiece(list, typed, 2), typed, 2);
+  return inReach(wordsSharingPiece(list, typed, 2, true), typed, 2);
 }
 
 /** As `wordsOneSlipAway`, and also the beginnings of words: "northw" for "norhtw". */
@@ -100,7 +110,9 @@ export function beginningsOneSlipAway(list: WordList, typed: string): string[] {
   if (typed.length < SHORTEST_BEGINNING) return wordsOneSlipAway(list, typed);
   const letters = letterBits(typed);
   const shortest = Math.max(typed.length - 1, SHORTEST_BEGINNING);
-  const longest = wordsSharingPiece(list, typed, 1).map((word) => word.slice(0, typed.length + 1));
+  const longest = wordsSharingPiece(list, typed, 1, false).map((word) =>
+    word.slice(0, typed.length + 1),
+  );
   const beginnings = [...new Set(longest)]
     .filter((one) => hasAtMostBits(letters & ~letterBits(one), 1))
     .flatMap((one) => [one.slice(0, typed.length), one, one.slice(0, shortest)]);

@@ -3,15 +3,13 @@ import { wordsOf } from './spacing';
 /** Revisions of projects. One that has since been edited or deleted leads to no row. */
 export type Holders = readonly number[];
 
-// With a space at each end, this is the longest pattern that Fuse matches in one piece.
-export const LONGEST_WORD = 30;
+/** Anything longer is a code, or a sentence in a script without spaces. */
+export const LONGEST_WORD = 40;
 
 const CAPACITY = { words: 200_000, holders: 4_000_000 };
 
 /** Words tied by single signs, as spaced out: "o ' brien", "5 , 000", "e - mail". */
 const COMPOUNDS = / [^ ]+(?: [-'.,/_&:@] [^ ]+)+/g;
-// Besides the line break between two fields, only a sign has no word in it.
-const lettersOf = (spelling: string) => wordsOf(spelling).join('');
 
 /** The distinct words of all projects, each with the revisions that hold it. */
 export class WordList {
@@ -24,8 +22,8 @@ export class WordList {
   private holderCount = 0;
   /** "email" and "e-mail", under the word "email". */
   private readonly spellings = new Map<string, string[]>();
-  /** Every word between spaces. Without a JIT, `indexOf` here is far quicker than any loop. */
-  private words = ' ';
+  /** "tax" under " t", "ta", "ax" and "x ". */
+  private readonly wordsByPair = new Map<string, string[]>();
 
   constructor(private readonly capacity = CAPACITY) {}
 
@@ -54,26 +52,47 @@ export class WordList {
 
   private addFirstHolder(revision: number, spelling: string): void {
     this.holders.set(spelling, [revision]);
-    const word = lettersOf(spelling);
+    const word = wordsOf(spelling).join('');
     const others = this.spellings.get(word);
     if (others) others.push(spelling);
     else if (word) {
       this.spellings.set(word, [spelling]);
-      this.words += `${word} `;
+      this.addPairs(word);
     }
   }
 
-  /** The words that contain `piece`, in which a space stands for a word's edge. */
-  wordsWith(piece: string, most = Infinity): string[] {
-    const { words } = this;
-    const found: string[] = [];
-    const skipped = piece.startsWith(' ') ? 1 : 0;
-    for (let at = words.indexOf(piece); at >= 0 && found.length < most;) {
-      const end = words.indexOf(' ', at + skipped);
-      found.push(words.slice(words.lastIndexOf(' ', at) + 1, end));
-      at = words.indexOf(piece, end);
+  private addPairs(word: string): void {
+    const edged = ` ${word} `;
+    for (let at = 0; at <= word.length; at++) {
+      const pair = edged.slice(at, at + 2);
+      const words = this.wordsByPair.get(pair);
+      if (!words) this.wordsByPair.set(pair, [word]);
+      else if (words[words.length - 1] !== word) words.push(word);
     }
-    return found;
+  }
+
+  /** The words that have the rarest pair of `edged`, in which a space stands for a word's edge. */
+  private withRarestPair(edged: string): string[] {
+    let fewest: string[] | undefined;
+    for (let at = 0; at < edged.length - 1; at++) {
+      const words = this.wordsByPair.get(edged.slice(at, at + 2));
+      if (!words) return [];
+      if (!fewest || words.length < fewest.length) fewest = words;
+    }
+    return fewest ?? [];
+  }
+
+  /** `piece` must have two letters or more. */
+  wordsWith(piece: string): string[] {
+    return this.withRarestPair(piece).filter((word) => word.includes(piece));
+  }
+
+  wordsStarting(piece: string): string[] {
+    return this.withRarestPair(` ${piece}`).filter((word) => word.startsWith(piece));
+  }
+
+  wordsEnding(piece: string): string[] {
+    return this.withRarestPair(`${piece} `).filter((word) => word.endsWith(piece));
   }
 
   /** The ways in which `word` is written, with and without signs inside it. */
