@@ -16,12 +16,14 @@ import { listValues, SORT_COLUMNS, type ListValues } from '../lists';
 import { projects } from '../schema';
 import { summaryFields, type Page } from '../summaries';
 import { matchedNotes, NO_HITS, shapeOf, viewOfHits, type Totals, type ViewShape } from './hits';
-import { BEST_MATCH, isOnlyInNotes, literal, score, scoreOf, WEIGHT } from './ranks';
+import { BEST_MATCH, isOnlyInNotes, literal, scoreOf, weakHits } from './ranks';
 import { projectsAt } from './source';
 import { anywhere, holds, startsWord, termColumns, type Term } from './terms';
 
 // So many words leave few rows to tell apart, and each one more lengthens the statement.
 const MOST_RANKED_TERMS = 4;
+
+const MOST_BUSY_MS = 4;
 
 const selectSpelled = compiled<
   { spellings: Json<Term[][]>; holders: Json<Holders> },
@@ -47,22 +49,31 @@ async function confirm({ run }: Session, { spellings, doubt, holders }: Hunch): 
   return rows.map(([place, held]) => ({ term: spellings[place]!, doubt, holders: fromJson(held) }));
 }
 
+/** Any statement frees the JS thread, and comes back sooner than a timer would. */
+function pauseWhenBusy({ run }: Session) {
+  let busySince = performance.now();
+  return async () => {
+    if (performance.now() - busySince < MOST_BUSY_MS) return;
+    await run('select 1', []);
+    busySince = performance.now();
+  };
+}
+
 type SentReading = Omit<Reading, 'terms'> & { terms: Term[] };
 type Row = Omit<ListedProject, 'group' | 'terms'> & { reading: number };
 type FirstRow = { reading: number; text: string; searchText: string };
-type Found = Totals & { rows: Row[]; first: FirstRow | null };
+type Found = Totals & { first: FirstRow | null };
 
 const selectGuesses = compiled<
   ListValues & { readings: Json<SentReading[]> },
-  [Json<Found>],
+  [Json<Found>, Json<Row[]>],
   [termCount: number, ...ViewShape]
 >((value, termCount, filter, order, hasCategory) => {
   const sent = jsonFields<SentReading>('sent');
-  const { columns, terms } = termColumns(sql`terms`, termCount);
+  const { columns, terms } = termColumns(sent('terms'), termCount);
   const view = viewOfHits(filter, order, hasCategory);
-  const weakHits = sql`${score} / ${literal(WEIGHT.weakHit)}`;
   const likeliestFirst = sql`
-    doubt + ${weakHits} * ${literal(DOUBT.weakHit)}, ${weakHits}, reading, ${BEST_MATCH}`;
+    reading_doubt + ${weakHits} * ${literal(DOUBT.weakHit)}, ${weakHits}, reading, ${BEST_MATCH}`;
   const sortKeys = order === 'best' ? likeliestFirst : SORT_COLUMNS[order];
   const notesCases = terms.map(
     (term) => sql`when ${isOnlyInNotes(scoreOf(term))} then ${matchedNotes(term('text'))}`,
@@ -70,7 +81,7 @@ const selectGuesses = compiled<
   const row = jsonObject<Row>({
     ...summaryFields,
     reading: sql`reading`,
-    matchedNotes: sql`case ${sql.join(notesCases, sql` `)} end`,
+    matchedNotes: sql`case when not ${weakHits} then null ${sql.join(notesCases, sql` `)} end`,
   });
   const originals = SEARCHED_FIELDS.map(
     (field) => ({ ...summaryFields, notes: projects.notes })[field],
@@ -80,21 +91,21 @@ const selectGuesses = compiled<
     searchText: projects.searchText,
     text: sql`concat_ws(' ', ${sql.join(originals, sql`, `)})`,
   });
+  const found = jsonObject<Found>({
+    ...view.totals,
+    first: sql`json((select ${firstRow} from ${view.stretch(sortKeys, sql`limit 1`)}))`,
+  });
+  const termScores = sql.join(terms.map(scoreOf), sql` + `);
   return sql`
-    with received as materialized (
-      select key as place, ${sent('doubt')} as doubt, ${sent('terms')} as terms, ${sent('holders')} as holders
+    with readings as materialized (
+      select key as place, ${sent('doubt')} as doubt, ${sent('holders')} as holders, ${columns}
       from json_each(${value('readings')}) as sent),
-    readings as materialized (select place, doubt as its_doubt, holders, ${columns} from received),
     hits as materialized (
-      select ${view.columns(sql.join(terms.map(scoreOf), sql` + `))}, place as reading, its_doubt as doubt
+      select ${view.columns(termScores)}, place as reading, doubt as reading_doubt
       from readings cross join ${projectsAt(sql`holders`)} where ${untrashed})
-    select ${jsonObject<Found>({
-      ...view.totals,
-      rows: sql`json((
-        select ${jsonArray(row, sortKeys)}
-        from ${view.stretch(sortKeys)} cross join readings on place = reading))`,
-      first: sql`json((select ${firstRow} from ${view.stretch(sortKeys, sql`limit 1`)}))`,
-    })}`;
+    select ${found} as found, (
+      select ${jsonArray(row, sortKeys)}
+      from ${view.stretch(sortKeys)} cross join readings on place = reading) as page`;
 });
 
 /** A reading as a row spells it. A last word that was mended is also typed to its end. */
@@ -120,11 +131,11 @@ async function readHolders(
   const termCount = Math.max(...sent.map(({ terms }) => terms.length));
   const values = { ...listValues(view, page), readings: toJson(sent) };
   const [result] = await selectGuesses(run, values, termCount, ...shapeOf(view));
-  const { rows, first, ...totals } = fromJson(result![0]);
+  const { first, ...totals } = fromJson(result![0]);
   const termsOf = (reading: number) => readings[reading]!.terms;
   return {
     ...totals,
-    rows: rows.map((row) =>
+    rows: fromJson(result![1]).map((row) =>
       Object.assign(row, { group: 'guess' as const, terms: termsOf(row.reading) }),
     ),
     reading: first && spellReading(termsOf(first.reading), first, view.phrase),
@@ -139,9 +150,13 @@ export async function readGuesses(
   page: Page,
   listed: Holders,
 ): Promise<ListPage> {
+  const guesser = {
+    list,
+    confirm: (hunch: Hunch) => confirm(session, hunch),
+    pause: pauseWhenBusy(session),
+  };
   for (const isFarFetched of [false, true]) {
-    const guesser = { list, isFarFetched, confirm: (hunch: Hunch) => confirm(session, hunch) };
-    const readings = await guessReadings(guesser, view.phrase, listed);
+    const readings = await guessReadings({ ...guesser, isFarFetched }, view.phrase, listed);
     if (readings.length === 0) continue;
     const guesses = await readHolders(session, readings, view, page);
     if (guesses.countInAll > 0) return guesses;

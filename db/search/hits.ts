@@ -7,7 +7,7 @@ import { jsonObject } from '../connection/json';
 import { countsColumn, FILTER_CONDITIONS, inCategory } from '../filters';
 import { onPage } from '../lists';
 import { projects } from '../schema';
-import { literal, score, WEIGHT } from './ranks';
+import { completedWeight, score } from './ranks';
 
 // A search tests text once, into a table named `hits`. Its page and its counts all come from there.
 
@@ -39,7 +39,7 @@ export function viewOfHits(...[filter, order, hasCategory]: ViewShape) {
   return {
     /** What `hits` must hold, given the score of a row's terms. */
     columns: (termScore: SQL) => sql`${sql.join(columns, sql`, `)},
-      ${termScore} + ${projects.done} * ${literal(WEIGHT.completed)} as ${score}`,
+      ${termScore} + ${completedWeight} as ${score}`,
     totals: {
       counts: sql`json((select ${countsColumn} from ${hits} where ${inCategory(hasCategory)}))`,
       countInAll: sql`(select count(*) from hits)`,

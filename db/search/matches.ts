@@ -14,7 +14,17 @@ import { listValues, SORT_COLUMNS, type ListValues } from '../lists';
 import { projects } from '../schema';
 import { summaryFields, type Page } from '../summaries';
 import { matchedNotes, NO_HITS, shapeOf, viewOfHits, type Totals, type ViewShape } from './hits';
-import { BEST_MATCH, isOnlyInNotes, literal, score, scoreOf, WEIGHT } from './ranks';
+import {
+  BEST_MATCH,
+  completedWeight,
+  isClose,
+  isOnlyInNotes,
+  literal,
+  score,
+  scoreOf,
+  weakHits,
+  WEIGHT,
+} from './ranks';
 import { everyProject, projectsAt } from './source';
 import {
   anywhere,
@@ -35,16 +45,15 @@ type Values = ListValues &
 
 type Row = Omit<ListedProject, 'terms'>;
 
-type Found<Listed> = Totals & {
-  rows: Listed[];
+type Found = Totals & {
   /** If every hit has some word only inside another, their revisions. Otherwise null. */
   doubtful: Holders | null;
 };
 
 const value = placeholders<Values>();
 const phrase: TermSql = value;
-const isClose = sql`${score} >= ${literal(WEIGHT.closeMatch)}`;
-const notesOfPhrase = sql`case when ${isOnlyInNotes(scoreOf(phrase))} then ${matchedNotes(phrase('text'))} end`;
+const notesOfPhrase = sql`case when ${isOnlyInNotes(sql`${score} - ${completedWeight}`)}
+  then ${matchedNotes(phrase('text'))} end`;
 
 /** A lone word with no singular can have no close matches. */
 const PHRASE_ALONE = {
@@ -60,17 +69,16 @@ function phraseOrWords(formsPerWord: number): typeof PHRASE_ALONE {
   const everyWord = (test: (form: TermSql) => SQL) =>
     sql`not exists (select 1 from words where not (${sql.join(forms.map(test), sql` or `)}))`;
   const wordScore = forms.map(scoreOf).reduce((best, next) => sql`min(${best}, ${next})`);
-  const heldForm = sql`case ${sql.join(
-    forms.map((form) => sql`when ${holds(form)} then ${form('text')}`),
-    sql` `,
-  )} end`;
+  const formCases = forms.map((form) => sql`when ${holds(form)} then ${form('text')}`);
+  const heldForm = sql`case ${sql.join(formCases, sql` `)} end`;
   return {
-    tables: sql`words as materialized (select key as place, ${columns} from json_each(${value('words')})),`,
+    tables: sql`words as materialized (
+      select key as place, ${columns} from json_each(${value('words')})),`,
     isHit: everyWord(holds),
     score: sql`case when ${holds(phrase)} then ${scoreOf(phrase)}
       else ${literal(WEIGHT.closeMatch)} + (select sum(${wordScore}) from words) end`,
     isSure: sql`not ${isClose} or ${everyWord(startsWord)}`,
-    matchedNotes: sql`case when not ${isClose} then ${notesOfPhrase} else json((
+    matchedNotes: sql`case when not ${isClose} then ${notesOfPhrase} when ${weakHits} then json((
       select ${matchedNotes(heldForm)} from words where ${isOnlyInNotes(wordScore)}
       order by place limit 1)) end`,
   };
@@ -78,7 +86,7 @@ function phraseOrWords(formsPerWord: number): typeof PHRASE_ALONE {
 
 type Shape = [formsPerWord: number, isNarrowed: boolean, ...ViewShape];
 
-const selectMatches = compiled<Values, [Json<Found<Row>>], Shape>(
+const selectMatches = compiled<Values, [Json<Found>, Json<Row[]>], Shape>(
   (_, formsPerWord, isNarrowed, filter, order, hasCategory) => {
     const rule = formsPerWord === 0 ? PHRASE_ALONE : phraseOrWords(formsPerWord);
     const view = viewOfHits(filter, order, hasCategory);
@@ -89,17 +97,18 @@ const selectMatches = compiled<Values, [Json<Found<Row>>], Shape>(
       matchedNotes: rule.matchedNotes,
     });
     const hitProjects = sql`hits cross join ${projects} on ${projects.seq} = hits.seq`;
+    const found = jsonObject<Found>({
+      ...view.totals,
+      doubtful: sql`case when not exists (select 1 from ${hitProjects} where ${rule.isSure})
+        then json((select json_group_array(${projects.revision}) from ${hitProjects})) end`,
+    });
     return sql`
       with ${rule.tables} hits as materialized (
         select ${view.columns(rule.score)}
         from ${isNarrowed ? projectsAt(value('candidates')) : everyProject}
         where ${untrashed} and ${rule.isHit})
-      select ${jsonObject<Found<Row>>({
-        ...view.totals,
-        rows: sql`json((select ${jsonArray(row, sortKeys)} from ${view.stretch(sortKeys)}))`,
-        doubtful: sql`case when not exists (select 1 from ${hitProjects} where ${rule.isSure})
-          then json((select json_group_array(${projects.revision}) from ${hitProjects})) end`,
-      })}`;
+      select ${found} as found,
+        (select ${jsonArray(row, sortKeys)} from ${view.stretch(sortKeys)}) as page`;
   },
 );
 
@@ -109,7 +118,7 @@ export async function readMatches(
   list: WordList | null,
   view: ListView,
   page: Page,
-): Promise<Found<ListedProject>> {
+): Promise<Found & { rows: ListedProject[] }> {
   const typedWords = splitPhrase(view.phrase);
   const candidates = list && findCandidates(list, typedWords);
   if (candidates?.length === 0) return { ...NO_HITS, rows: [], doubtful: [] };
@@ -126,7 +135,7 @@ export async function readMatches(
   };
   const [result] = await selectMatches(run, values, formsPerWord, !!candidates, ...shapeOf(view));
   const found = fromJson(result![0]);
-  const rows = found.rows.map((row) =>
+  const rows = fromJson(result![1]).map((row) =>
     Object.assign(row, { terms: row.group === 'close' ? terms.close : terms.match }),
   );
   return { ...found, rows };

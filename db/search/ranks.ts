@@ -58,7 +58,11 @@ export function scoreOf(term: TermSql): SQL {
 export const isOnlyInNotes = (termScore: SQLWrapper) =>
   sql`${termScore} = ${scoreAt('only in notes')}`;
 
+/** The column of a hit that holds its score. */
 export const score = sql`score`;
+export const completedWeight = sql`${projects.done} * ${literal(WEIGHT.completed)}`;
+export const isClose = sql`${score} >= ${literal(WEIGHT.closeMatch)}`;
+export const weakHits = sql`(${score} % ${literal(WEIGHT.closeMatch)} / ${literal(WEIGHT.weakHit)})`;
 
 export const BEST_MATCH = sql`${score},
   case when ${unfinished} then ${projects.deadline} end, ${projects.deadline} desc, ${projects.seq}`;

@@ -9,8 +9,8 @@ import { projects } from '../schema';
 import { everyProject } from './source';
 
 // A slice is split into words in one go, so its size bounds how long the JS thread is held.
-const SLICE_BYTES = 32_000;
-const SLICE_ROWS = 150;
+const SLICE_BYTES = 20_000;
+const SLICE_ROWS = 100;
 /** Revisions that lead nowhere are kept until they outnumber the projects by this many. */
 const STALE_ALLOWANCE = 1000;
 

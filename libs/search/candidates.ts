@@ -4,11 +4,14 @@ import { inAny, inEvery, type Holders, type WordList } from './word-list';
 
 // Past either limit, gathering a piece's holders costs more than the reading that it saves.
 const MOST_WORDS = 500;
-const LARGEST_SHARE = 0.4;
+const LARGEST_SHARE = 0.25;
 const ALWAYS_FEW = 50;
 
 /** Null stands for any project. */
 type Candidates = Holders | null;
+
+const isTooMany = (list: WordList, holders: number) =>
+  holders > Math.max(ALWAYS_FEW, list.size * LARGEST_SHARE);
 
 function holdersOfPiece(list: WordList, piece: string): Candidates {
   if (piece.length === 1) return null;
@@ -16,7 +19,7 @@ function holdersOfPiece(list: WordList, piece: string): Candidates {
   if (words.length > MOST_WORDS) return null;
   const lists = words.map((word) => list.holdersOf(word));
   const total = lists.reduce((sum, { length }) => sum + length, 0);
-  return total > Math.max(ALWAYS_FEW, list.size * LARGEST_SHARE) ? null : inAny(lists);
+  return isTooMany(list, total) ? null : inAny(lists);
 }
 
 function meetingAll(conditions: Candidates[]): Candidates {
@@ -37,8 +40,6 @@ function holdersOfWord(list: WordList, word: string): Candidates {
  */
 export function findCandidates(list: WordList, words: string[]): Candidates {
   const listed = meetingAll(words.map((word) => holdersOfWord(list, word)));
-  if (!listed || list.partlyListed.length === 0) return listed;
-  return list.partlyListed.length > list.size * LARGEST_SHARE
-    ? null
-    : [...new Set(inAny([listed, list.partlyListed]))];
+  if (!listed || isTooMany(list, list.partlyListed.length)) return null;
+  return inAny([listed, list.partlyListed]);
 }

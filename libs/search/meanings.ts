@@ -84,9 +84,15 @@ const asWord = (list: WordList, word: string, doubt: number) =>
 const asBeginning = (list: WordList, piece: string, doubt: number) =>
   asPieceOf(list, list.wordsStarting(piece), piece, doubt);
 
-function withoutSlips(list: WordList, letters: string, doubt: number): Meaning[] {
+function withoutSlips(
+  list: WordList,
+  letters: string,
+  doubt: number,
+  { isLast }: TypedWord,
+): Meaning[] {
   if (letters.length < FEWEST_LETTERS) {
-    return (doubt === DOUBT.asTyped ? asBeginning : asWord)(list, letters, doubt);
+    const mayBeBegun = doubt === DOUBT.asTyped && (isLast || letters.length > 1);
+    return (mayBeBegun ? asBeginning : asWord)(list, letters, doubt);
   }
   const words = list.wordsWith(letters);
   const begun = words.filter((word) => word.startsWith(letters));
@@ -176,9 +182,8 @@ function isHeld({ holders }: { holders: Holders }): boolean {
 
 /** A word typed with signs, just as it was typed. */
 function withSigns(list: WordList, text: string): Hunch {
-  const holders = wordsOf(text).map((piece, index, { length }) => {
-    const isOpenEnded = index === length - 1 && text.endsWith(piece);
-    const words = isOpenEnded ? list.wordsStarting(piece) : [piece];
+  const holders = [...new Set(wordsOf(text))].map((piece) => {
+    const words = piece.length > 1 && text.endsWith(piece) ? list.wordsStarting(piece) : [piece];
     return inAny(words.map((word) => list.holdersOf(word)));
   });
   return { spellings: [text], doubt: DOUBT.asTyped, holders: inEvery(holders) };
@@ -198,7 +203,10 @@ export function interpret(list: WordList, word: TypedWord) {
   }));
   if (letters !== word.text) hunches.push(withSigns(list, word.text));
   return {
-    meanings: [...withoutSlips(list, letters, doubt), ...withSlips(list, letters, doubt, word)],
+    meanings: [
+      ...withoutSlips(list, letters, doubt, word),
+      ...withSlips(list, letters, doubt, word),
+    ],
     hunches: hunches.filter(isHeld),
   };
 }

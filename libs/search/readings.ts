@@ -19,6 +19,8 @@ export type Guesser = {
   list: WordList;
   /** Looks for a hunch in its holders' text, and returns what is there. */
   confirm: (hunch: Hunch) => Promise<Meaning[]>;
+  /** Called between words, so that a long phrase need not hold the JS thread. */
+  pause: () => Promise<void>;
   isFarFetched: boolean;
 };
 
@@ -41,11 +43,14 @@ function extend(readingOf: (revision: number) => Reading | undefined, meanings: 
   return extended;
 }
 
-async function readWords({ list, confirm, isFarFetched }: Guesser, words: string[], doubt: number) {
+async function readWords(guesser: Guesser, words: string[], doubt: number) {
+  const { list, confirm, pause, isFarFetched } = guesser;
+  // A long word has few holders, which leaves the others less to do.
+  const longestFirst = [...new Set(words)].sort((a, b) => b.length - a.length);
   const start: Reading = { terms: [], doubt, holders: [] };
   let readings: Readings = new Map();
-  for (const [index, text] of words.entries()) {
-    const isLast = index === words.length - 1;
+  for (const [index, text] of longestFirst.entries()) {
+    const isLast = text === words[words.length - 1];
     const { meanings, hunches } = interpret(list, { text, isLast, isFarFetched });
     const before = readings;
     const readingOf = index === 0 ? () => start : (revision: number) => before.get(revision);
@@ -55,6 +60,11 @@ async function readWords({ list, confirm, isFarFetched }: Guesser, words: string
     }
     readings = extend(readingOf, meanings);
     if (readings.size === 0) break;
+    await pause();
+  }
+  const places = words.map((word) => longestFirst.indexOf(word));
+  for (const reading of new Set(readings.values())) {
+    reading.terms = places.map((place) => reading.terms[place]!);
   }
   return readings;
 }

@@ -1,6 +1,6 @@
 import { wordsOf } from './spacing';
 
-/** Revisions of projects. One that has since been edited or deleted leads to no row. */
+/** Distinct revisions of projects. One that has since been edited or deleted leads to no row. */
 export type Holders = readonly number[];
 
 /** Anything longer is a code, or a sentence in a script without spaces. */
@@ -40,13 +40,15 @@ export class WordList {
   /** Returns whether every spelling was short enough to be listed. */
   private addSpellings(revision: number, spellings: string[]): boolean {
     let isWhole = true;
-    new Set(spellings).forEach((spelling) => {
+    for (const spelling of spellings) {
       const holders = this.holders.get(spelling);
-      if (holders) holders.push(revision);
-      else if (spelling.length > LONGEST_WORD) isWhole = false;
+      if (holders) {
+        if (holders[holders.length - 1] === revision) continue;
+        holders.push(revision);
+      } else if (spelling.length > LONGEST_WORD) isWhole = false;
       else this.addFirstHolder(revision, spelling);
       this.holderCount++;
-    });
+    }
     return isWhole;
   }
 
@@ -105,15 +107,15 @@ export class WordList {
   }
 }
 
-/** May name a revision more than once. */
-export const inAny = (lists: Holders[]): Holders => ([] as number[]).concat(...lists);
+export function inAny(lists: Holders[]): Holders {
+  const filled = lists.filter(({ length }) => length > 0);
+  return filled.length > 1 ? [...new Set(filled.flat())] : (filled[0] ?? []);
+}
 
-/** Names each revision once. */
 export function inEvery(lists: Holders[]): Holders {
-  const [shortest, ...others] = [...lists].sort((a, b) => a.length - b.length);
-  let common = new Set(shortest);
-  for (const list of others) {
-    if (common.size > 0) common = new Set(list.filter(Set.prototype.has, common));
-  }
-  return [...common];
+  const [shortest = [], ...others] = [...lists].sort((a, b) => a.length - b.length);
+  return others.reduce((common, list) => {
+    const isCommon = new Set(common);
+    return common.length > 0 ? list.filter((revision) => isCommon.has(revision)) : common;
+  }, shortest);
 }
