@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { Heading, Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { Heading } from '@/components/ui/text';
+import { colors, fonts, spacing } from '@/constants/theme';
 import type { Section } from '@/libs/list-sections';
 
 const TITLES: Record<Exclude<Section, 'guess'>, string> = {
@@ -17,7 +17,7 @@ export function SectionHeading({ section, reading }: { section: Section; reading
   if (section === 'guess') {
     return (
       <Heading level={2} color="secondary" style={styles.heading}>
-        Showing results for <Text variant="title">“{reading}”</Text>
+        Showing results for <Text style={styles.reading}>“{reading}”</Text>
       </Heading>
     );
   }
@@ -30,4 +30,5 @@ export function SectionHeading({ section, reading }: { section: Section; reading
 
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  reading: { color: colors.text, fontFamily: fonts.semibold },
 });

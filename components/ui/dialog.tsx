@@ -112,6 +112,7 @@ export function ChoiceDialog<Value>(props: ChoiceProps<Value>) {
       <FlatList
         role="radiogroup"
         aria-label={title}
+        style={finder ? styles.ruled : undefined}
         data={choices}
         initialNumToRender={16}
         windowSize={5}
@@ -161,6 +162,11 @@ const styles = StyleSheet.create({
   tall: { flexGrow: 1 },
   inset: { paddingHorizontal: spacing.xl },
   message: { paddingBottom: spacing.md },
+  ruled: {
+    borderColor: colors.separator,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   choice: { flex: 1 },
   actions: {
     flexDirection: 'row',

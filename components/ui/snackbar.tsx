@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -86,8 +86,11 @@ export function SnackbarHost() {
   );
   const stack = (
     <View testID="snackbars" style={[styles.stack, { bottom, left, right }]}>
-      {snackbars.map((snackbar) => (
-        <Snackbar key={snackbar.id} snackbar={snackbar} />
+      {snackbars.map((snackbar, index) => (
+        <Fragment key={snackbar.id}>
+          {index > 0 && <View style={styles.rule} />}
+          <Snackbar snackbar={snackbar} />
+        </Fragment>
       ))}
     </View>
   );
@@ -103,19 +106,18 @@ export function SnackbarHost() {
 const styles = StyleSheet.create({
   stack: {
     position: 'absolute',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    pointerEvents: 'box-none',
+    marginHorizontal: spacing.lg,
+    backgroundColor: colors.raised,
+    borderRadius: radius.input,
+    boxShadow: `0 2px 12px ${colors.scrim}`,
   },
   bar: {
     minHeight: sizes.snackbar,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    backgroundColor: colors.raised,
-    borderRadius: radius.input,
-    boxShadow: `0 2px 12px ${colors.scrim}`,
     paddingHorizontal: spacing.lg,
   },
+  rule: { height: 1, backgroundColor: colors.card },
   message: { flex: 1, marginVertical: spacing.sm },
 });

@@ -139,7 +139,8 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  app: async ({ context, page, hasTouch }, use) => {
+  app: async ({ context, page, hasTouch, timezoneId }, use) => {
+    process.env.TZ = timezoneId; // Seeding decides reminder times, here and not in the page.
     if (hasTouch) await context.addInitScript(saveEventTimes);
     await page.clock.install({ time: NOW });
     if (hasTouch) await context.addInitScript(restoreEventTimes);

@@ -18,13 +18,15 @@ export function useListOrder(): Order | undefined {
 /** Stores a picked sort after its rows are shown, so that they never wait for the write. */
 export function useSortSaving(areRowsShown: boolean): void {
   const [sort, setUnsavedSort] = useAtom(unsavedSortAtom);
+  const storedSort = useSettings()?.sort;
   const saveSettings = useWrite(updateSettings);
 
   useEffect(() => {
-    if (sort === null || !areRowsShown) return;
-    saveSettings({ sort }).then(
-      () => setUnsavedSort((latest) => (latest === sort ? null : latest)),
-      reportError, // The sort still holds until the app is closed.
-    );
-  }, [sort, areRowsShown, saveSettings, setUnsavedSort]);
+    // If this fails, the sort still holds until the app is closed.
+    if (areRowsShown && sort && sort !== storedSort) saveSettings({ sort }).catch(reportError);
+  }, [sort, storedSort, areRowsShown, saveSettings]);
+
+  useEffect(() => {
+    setUnsavedSort((unsaved) => (unsaved === storedSort ? null : unsaved));
+  }, [storedSort, setUnsavedSort]);
 }

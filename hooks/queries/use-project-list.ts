@@ -31,18 +31,19 @@ function useAwaitedProject(
   const { search } = useServices();
   const [id, setId] = useAtom(awaitedProjectAtom);
   const isLoaded = id !== null && list?.rows.some((row) => row.id === id);
-  const missingId = list && !isLoaded ? id : null;
 
-  const load = useEffectEvent(async (projectId: string) => {
-    const order = list?.view.order ?? 'best';
-    const position = order === 'best' ? null : await search.positionOf(projectId, order);
+  const load = useEffectEvent(async (projectId: string, { view, rows }: LoadedList) => {
+    const { phrase, filter, category, order } = view;
+    const isWholeList = phrase === '' && filter === 'all' && category === 'all' && order !== 'best';
+    const position = isWholeList ? await search.positionOf(projectId, order) : null;
     if (position === null) setId(null);
-    else await loadThrough(position);
+    else if (position >= rows.length) await loadThrough(position);
   });
 
+  // Tried again with each new `list`, since a refresh cancels a page that is being read.
   useEffect(() => {
-    if (missingId !== null) load(missingId).catch(reportError);
-  }, [missingId]);
+    if (id !== null && list && !isLoaded) load(id, list).catch(reportError);
+  }, [id, list, isLoaded]);
 
   return isLoaded ? id : null;
 }

@@ -2,8 +2,10 @@ import { Keyboard } from 'react-native';
 
 import { cancelQuestions } from '@/components/ui/confirm';
 import { colors } from '@/constants/theme';
+import { refreshStored } from '@/hooks/queries/query-client';
 
 import { failSql, inDays, inMinutes, MIXED, numbered, stored } from '../data';
+import { sqliteHost } from '../node/sqlite';
 import { reports } from '../reports';
 import * as app from './driver';
 import { lines, sortBy, watchSearch } from './list-driver';
@@ -146,6 +148,22 @@ describe('a new project', () => {
     await app.settle();
     expect(app.rowNames().join()).toContain('Project 299,Fresh,Project 300');
     expect(read.mock.calls.filter(([, page]) => page.offset > 0)).toHaveLength(1);
+  });
+
+  test('is brought into view though a refresh interrupts the reading', async () => {
+    await app.launch(numbered(120));
+    const read = watchSearch('read');
+    const { around } = sqliteHost;
+    sqliteHost.around = (source, execute) => {
+      if (read.mock.lastCall?.[1].offset > 0) {
+        sqliteHost.around = around;
+        void refreshStored();
+      }
+      return around(source, execute);
+    };
+    await app.create({ name: 'Fresh', date: inDays(10) });
+    await app.settle();
+    expect(app.rowNames()).toContain('Fresh');
   });
 });
 
