@@ -1,19 +1,21 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getTableConfig } from 'drizzle-orm/sqlite-core';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { openWith, stored } from '@/test/data';
+import { openWith, projectInput, stored } from '@/test/data';
 import expected from '@/test/fixtures/format-1.json';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 import { readFirstPage } from '@/test/sample/first-page';
 
-import { readCategories } from '../categories';
+import { findOrCreateCategory, readCategories } from '../categories';
 import { openDatabase } from '../connection/database';
 import { migrate, NewerDatabaseError } from '../connection/migrate';
 import { MIGRATIONS } from '../connection/migrations';
 import { createSqlRunner } from '../connection/statements';
-import { readProject } from '../projects';
+import { createProject, readProject } from '../projects';
+import * as schema from '../schema';
 import { createSearch } from '../search';
 import { readSettings } from '../settings';
 
@@ -51,6 +53,57 @@ test('a database of format 1 opens whole, and its text is still found', async ()
   expect(await readSettings(database)).toMatchObject(expected.settings);
 });
 
+describe('the upgrade from format 1', () => {
+  // The first two now fold alike, and the last two have the same key.
+  const NAMES = ['Учёба', 'Учеба', 'ᾳ', 'αι'];
+  const PROJECTS = 250;
+
+  async function upgrade() {
+    const connection = await openDatabaseAsync('deadlines.db');
+    const run = createSqlRunner(connection);
+    await migrate(connection, run, MIGRATIONS.slice(0, 1));
+    for (const name of NAMES) await run(`insert into categories values (?1, ?1, ?1, '')`, [name]);
+    for (let seq = 1; seq <= PROJECTS; seq++) {
+      await run(
+        `insert into projects values (?1, ?1, 'Ёлка', 'でざいん', ?2, 'normal', ?3, null, null, null,
+           null, ?3, ?3, 0, 0, 0, 0, 0, 0, 0, 0, 'ёлка', 'でざいん', ?2, '٢٠٢٧', '٢٠٢٧')`,
+        [seq, NAMES[seq % 2], '2027-03-06T15:00:00.000Z'],
+      );
+    }
+    closeConnections();
+    return openDatabase();
+  }
+
+  test('refolds every field of every project', async () => {
+    const database = await upgrade();
+    const search = createSearch(database);
+    for (const typed of ['елка', 'デザイン', 'учеба', '2027', 'учбеа']) {
+      expect((await readFirstPage(search, typed)).counts.all).toBe(PROJECTS);
+    }
+    await createProject(database, projectInput({ name: 'Balloon' }));
+    expect((await readFirstPage(search, 'baloon')).rows).toMatchObject([{ name: 'Balloon' }]);
+  });
+
+  test('keeps every category, and each is still the one that its name finds', async () => {
+    const database = await upgrade();
+    const find = (name) => database.write((session) => findOrCreateCategory(session, name));
+    for (const name of NAMES) expect(await find(name)).toMatchObject({ id: name, name });
+    expect((await find('УЧЁБА')).id).toBe('Учёба');
+    expect(stored('categories')).toHaveLength(NAMES.length);
+  });
+
+  test('ends with the columns and indexes that the schema declares', async () => {
+    await upgrade();
+    const names = (list) => list.map(({ name }) => name);
+    for (const { name, columns, indexes } of Object.values(schema).map(getTableConfig)) {
+      expect(names(stored(`pragma_table_xinfo('${name}')`))).toEqual(names(columns));
+      for (const { config } of indexes) {
+        expect(names(stored(`pragma_index_info('${config.name}')`))).toEqual(names(config.columns));
+      }
+    }
+  });
+});
+
 test('a failed migration keeps the last version, and the next launch goes on from there', async () => {
   await openWith([{ name: 'Logo' }]);
   const connection = await openDatabaseAsync('deadlines.db');
@@ -64,9 +117,11 @@ test('a failed migration keeps the last version, and the next launch goes on fro
   expect([stored('third'), stored().length]).toEqual([[], 1]);
 });
 
-test('a database from a newer version is refused and left as it is', async () => {
+test('a database from the next version is refused and left as it is', async () => {
   const { database } = await openWith([{ name: 'Logo' }]);
-  await database.write(({ run }) => run('update settings set schema_version = 99', []));
+  await database.write(({ run }) =>
+    run('update settings set schema_version = schema_version + 1', []),
+  );
   closeConnections();
   const before = readFileSync(path());
   await expect(openDatabase()).rejects.toThrow(NewerDatabaseError);

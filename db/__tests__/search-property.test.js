@@ -213,7 +213,7 @@ async function readAllPages(search, view) {
 }
 
 /** Pieces of one project's text, so that long queries, close matches and guesses all occur. */
-function piecesOf(model, { target, pieces, gap }) {
+function piecesOf(model, { target, pieces, gap, cat }) {
   const project = model[target % model.length];
   const plain = pieces
     .map(({ field, from, length }) => project[field].parts.slice(from, from + length))
@@ -221,7 +221,7 @@ function piecesOf(model, { target, pieces, gap }) {
       parts
         .map((part) => part.plain)
         .join('')
-        .replace(/cat$/, 'cats'),
+        .replace(/cats?$/, cat),
     )
     .join(gap);
   return { typed: plain.toUpperCase(), plain: plain.replace(/ +/g, ' ').trim() };
@@ -229,6 +229,7 @@ function piecesOf(model, { target, pieces, gap }) {
 
 const pieces = fc.record({
   target: fc.nat(),
+  cat: fc.constantFrom('cats', 'cats', 'ctas', "cat's"),
   gap: fc.constantFrom(' ', ' ', ', '),
   pieces: fc.array(
     fc.record({
@@ -239,6 +240,8 @@ const pieces = fc.record({
     { minLength: 1, maxLength: 3 },
   ),
 });
+
+const MISTAKES = ['cta', 'at cats', 'o, cat'].map((plain) => ({ plain, typed: plain }));
 
 const controls = fc.record({
   filter: fc.constantFrom(...FILTERS),
@@ -297,7 +300,11 @@ test('groups, order, pages and counts equal a plain reference under any chip, ca
           await apply(database, model, one);
         }
         jest.setSystemTime(NOW);
-        for (const query of [...texts, ...excerpts.map((one) => piecesOf(model, one))]) {
+        for (const query of [
+          ...texts,
+          ...MISTAKES,
+          ...excerpts.map((one) => piecesOf(model, one)),
+        ]) {
           await check(preparedBeforeEdits, model, query, choices);
           await check(createSearch(database), model, query, []);
         }

@@ -19,7 +19,8 @@ import { deleteForever, emptyTrash, moveToTrash, restoreProject } from '../trash
 
 fixTheClock();
 
-const everything = () => ['projects', 'categories', 'settings'].map((table) => stored(table));
+const everything = () =>
+  ['projects', 'categories', 'settings', 'revisions'].map((table) => stored(table));
 const categoryId = (name) => stored('categories').find((category) => category.name === name).id;
 
 describe('a failure at any statement leaves all of the write or none of it', () => {
@@ -130,6 +131,17 @@ test('undo takes back its own change and no later one', async () => {
     updatedAt,
     completedAt,
   });
+});
+
+test('undo leaves alone a completion that was made after its own', async () => {
+  const { database, ids } = await openWith([{ name: 'Logo' }]);
+  const first = await setCompleted(database, ids.Logo, true);
+  await setCompleted(database, ids.Logo, false);
+  jest.advanceTimersByTime(1000);
+  await setCompleted(database, ids.Logo, true);
+  const before = everything();
+  await undoCompletion(database, first);
+  expect(everything()).toEqual(before);
 });
 
 test('text deleted forever is gone from every file, even after pages have been reshuffled', async () => {
