@@ -1,4 +1,5 @@
 import { fold } from '@/libs/search/fold';
+import { WordList } from '@/libs/search/word-list';
 import {
   failSql,
   fixTheClock,
@@ -14,7 +15,7 @@ import { sampleProjects, sampleTypos } from '@/test/sample/projects';
 import { readCategories, renameCategory } from '../categories';
 import { createProject, updateProject } from '../projects';
 import { createSearch } from '../search';
-import { deleteForever, moveToTrash, restoreProject } from '../trash';
+import { deleteForever, emptyTrash, moveToTrash, restoreProject } from '../trash';
 
 fixTheClock();
 
@@ -183,7 +184,7 @@ describe('guesses', () => {
       'Pitch deck',
     ),
     ...named('Landing page', 'Tax return', 'Vitamin C label', 'Contact form', 'Letter from Bob'),
-    ...named('Statement of work', 'F# course', 'Order 12000 flyers'),
+    ...named('Statement of work', 'F# course', 'R&D tour', 'TV ad', 'Print 12000 flyers'),
   ];
 
   test.each([
@@ -204,6 +205,9 @@ describe('guesses', () => {
     ['pitchdek', 'pitch deck', 'Pitch deck'],
     ['statementofwork', 'statement of work', 'Statement of work'],
     ['statement fo work', 'statement of work', 'Statement of work'],
+    ['acmelogo', 'acme logo', 'Logo redesign'],
+    ['north wnd', 'northwind', 'Shop redesign'],
+    ['rd', 'r&d', 'R&D tour'],
     ['drsmith', 'dr. smith', 'Check-up'],
     ['studio, acme', 'studio acme', 'Logo redesign'],
     ['acme - logo', 'acme logo', 'Logo redesign'],
@@ -216,7 +220,7 @@ describe('guesses', () => {
     ["o'brian", 'o’brien', 'Node.js e-mail'],
     ['nodejs email', 'node.js e-mail', 'Node.js e-mail'],
     ['5000', '5,000', 'Leaflet'],
-    ['12,000', '12000', 'Order 12000 flyers'],
+    ['12,000', '12000', 'Print 12000 flyers'],
     ['f# cuorse', 'f# course', 'F# course'],
     ['tex return', 'tax return', 'Tax return'],
     ['contact from', 'contact form', 'Contact form'],
@@ -227,12 +231,21 @@ describe('guesses', () => {
     expect([page.reading, page.rows[0]?.name]).toEqual([reading, name]);
   });
 
-  test.each(['acem nortwind', 'zepelin', '2028', 'cs151', 'qwxzvk', 'xyz', 'c++', "c's", 'fo!'])(
-    '"%s" finds nothing',
-    async (query) => {
-      expect(await (await searcher(PROJECTS))(query)).toMatchObject({ rows: [], reading: null });
-    },
-  );
+  test.each([
+    'acem nortwind',
+    'zepelin',
+    '2028',
+    'cs151',
+    'qwxzvk',
+    'xyz',
+    'c++',
+    "c's",
+    'fo!',
+    'ads!',
+    'c++ label',
+  ])('"%s" finds nothing', async (query) => {
+    expect(await (await searcher(PROJECTS))(query)).toMatchObject({ rows: [], reading: null });
+  });
 
   test('there are none beside a match or a close match, even one that the controls hide', async () => {
     const search = await searcher([
@@ -336,6 +349,17 @@ describe('the word list', () => {
     await search.engine.prepare();
     await renameCategory(search.database, (await readCategories(search.database))[0].id, 'Fresh');
     expect((await search('fresh')).matches).toHaveLength(40);
+  });
+
+  test('starts afresh once most of what it has read is gone', async () => {
+    const search = await searcher([...numbered(150, () => ({ trashed: true })), { name: 'Kite' }]);
+    await search.engine.prepare();
+    await emptyTrash(search.database);
+    await createProject(search.database, projectInput({ name: 'Balloon' }));
+    const add = jest.spyOn(WordList.prototype, 'add');
+    expect((await search('ktie')).guesses).toEqual(['Kite']);
+    expect(add.mock.contexts[0].size).toBe(2);
+    add.mockRestore();
   });
 
   test('goes on after a failed read', async () => {

@@ -46,7 +46,11 @@ async function confirm({ run }: Session, { spellings, doubt, holders }: Hunch): 
     spellings: toJson(spellings.map((spelling) => [anywhere(spelling)])),
     holders: toJson(holders),
   });
-  return rows.map(([place, held]) => ({ term: spellings[place]!, doubt, holders: fromJson(held) }));
+  return rows.map(([place, held]) => ({
+    terms: [spellings[place]!],
+    doubt,
+    holders: fromJson(held),
+  }));
 }
 
 /** Any statement frees the JS thread, and comes back sooner than a timer would. */

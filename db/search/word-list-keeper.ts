@@ -11,8 +11,8 @@ import { everyProject } from './source';
 // A slice is split into words in one go, so its size bounds how long the JS thread is held.
 const SLICE_BYTES = 20_000;
 const SLICE_ROWS = 100;
-/** Revisions that lead nowhere are kept until they outnumber the projects by this many. */
-const STALE_ALLOWANCE = 1000;
+/** Revisions that lead nowhere are kept until they outnumber the rest by this many. */
+const STALE_ALLOWANCE = 100;
 
 type Revised = { revision: number; text: string };
 
@@ -20,8 +20,9 @@ const selectLastRevision = compiled<Record<never, never>, [number]>(
   () => sql`select coalesce(max(${projects.revision}), 0) from ${everyProject}`,
 );
 
-const selectProjectCount = compiled<Record<never, never>, [number]>(
-  () => sql`select count(*) from ${projects}`,
+const selectCountUpTo = compiled<{ revision: number }, [number]>(
+  (value) => sql`
+    select count(*) from ${everyProject} where ${projects.revision} <= ${value('revision')}`,
 );
 
 // Trash is included, since a restored project keeps its revision.
@@ -48,8 +49,8 @@ export function keepWordList(database: Database) {
     const [latest] = (await selectLastRevision(run, {}))[0]!;
     if (lastRead >= latest) return (isBuilt = true);
     if (isBuilt) {
-      const [count] = (await selectProjectCount(run, {}))[0]!;
-      if (list.size - count > count + STALE_ALLOWANCE) [list, lastRead] = [new WordList(), 0];
+      const [current] = (await selectCountUpTo(run, { revision: lastRead }))[0]!;
+      if (list.size - current > current + STALE_ALLOWANCE) [list, lastRead] = [new WordList(), 0];
     }
     const [slice] = (await selectSlice(run, { after: lastRead }))[0]!;
     for (const { revision, text } of fromJson(slice)) {

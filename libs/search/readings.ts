@@ -1,21 +1,20 @@
-import {
-  DOUBT,
-  FEWEST_LETTERS,
-  interpret,
-  withoutPossessives,
-  type Hunch,
-  type Meaning,
-} from './meanings';
+import { interpret, withoutPossessives } from './interpret';
+import { DOUBT, FEWEST_LETTERS, type Hunch, type Meaning } from './meanings';
 import { wordsOf } from './spacing';
 import type { Holders, WordList } from './word-list';
 
-/** One way to read a whole phrase: a term for each of its words. */
-export type Reading = { terms: string[]; doubt: number; holders: number[] };
+/** One way to read a whole phrase. */
+export type Reading = Meaning;
 
-/** The likeliest reading under which each revision holds the phrase. */
-type Readings = Map<number, Reading>;
+/** A reading of the words so far. */
+type Draft = { meanings: Meaning[]; doubt: number };
 
-export type Guesser = {
+/** One way to part a phrase into words. */
+type Wording = { words: string[]; doubt: number };
+
+const MOST_REJOINED = 4;
+
+type Guesser = {
   list: WordList;
   /** Looks for a hunch in its holders' text, and returns what is there. */
   confirm: (hunch: Hunch) => Promise<Meaning[]>;
@@ -24,76 +23,97 @@ export type Guesser = {
   isFarFetched: boolean;
 };
 
-/** Adds a word to each reading, and drops the revisions that hold none of its meanings. */
-function extend(readingOf: (revision: number) => Reading | undefined, meanings: Meaning[]) {
-  const extended: Readings = new Map();
-  for (const { term, doubt, holders } of meanings.sort((a, b) => a.doubt - b.doubt)) {
-    const successors = new Map<Reading, Reading>();
-    holders.forEach((revision) => {
-      const before = readingOf(revision);
-      if (!before || extended.has(revision)) return;
+/** Adds a word to each draft, and drops the revisions that hold none of its meanings. */
+function extend(draftOf: (revision: number) => Draft | undefined, meanings: Meaning[]) {
+  const extended = new Map<number, Draft>();
+  for (const meaning of meanings.sort((a, b) => a.doubt - b.doubt)) {
+    const successors = new Map<Draft, Draft>();
+    for (const revision of meaning.holders) {
+      const before = draftOf(revision);
+      if (!before || extended.has(revision)) continue;
       let after = successors.get(before);
       if (!after) {
-        after = { terms: [...before.terms, term], doubt: before.doubt + doubt, holders: [] };
+        after = { meanings: [...before.meanings, meaning], doubt: before.doubt + meaning.doubt };
         successors.set(before, after);
       }
       extended.set(revision, after);
-    });
+    }
   }
   return extended;
 }
 
-async function readWords(guesser: Guesser, words: string[], doubt: number) {
+async function readWords(guesser: Guesser, { words, doubt }: Wording): Promise<Reading[]> {
   const { list, confirm, pause, isFarFetched } = guesser;
   // A long word has few holders, which leaves the others less to do.
   const longestFirst = [...new Set(words)].sort((a, b) => b.length - a.length);
-  const start: Reading = { terms: [], doubt, holders: [] };
-  let readings: Readings = new Map();
+  const start: Draft = { meanings: [], doubt };
+  let drafts = new Map<number, Draft>();
   for (const [index, text] of longestFirst.entries()) {
     const isLast = text === words[words.length - 1];
     const { meanings, hunches } = interpret(list, { text, isLast, isFarFetched });
-    const before = readings;
-    const readingOf = index === 0 ? () => start : (revision: number) => before.get(revision);
+    const before = drafts;
+    const draftOf = index === 0 ? () => start : (revision: number) => before.get(revision);
     for (const hunch of hunches) {
-      const holders = hunch.holders.filter(readingOf);
+      const holders = hunch.holders.filter(draftOf);
       if (holders.length > 0) meanings.push(...(await confirm({ ...hunch, holders })));
     }
-    readings = extend(readingOf, meanings);
-    if (readings.size === 0) break;
+    drafts = extend(draftOf, meanings);
     await pause();
+    if (drafts.size === 0) break;
   }
+
+  const holdersOf = new Map<Draft, number[]>();
+  drafts.forEach((draft, revision) => {
+    const holders = holdersOf.get(draft);
+    if (holders) holders.push(revision);
+    else holdersOf.set(draft, [revision]);
+  });
   const places = words.map((word) => longestFirst.indexOf(word));
-  for (const reading of new Set(readings.values())) {
-    reading.terms = places.map((place) => reading.terms[place]!);
-  }
-  return readings;
+  return Array.from(holdersOf, ([draft, holders]) => ({
+    terms: places.flatMap((place) => draft.meanings[place]!.terms),
+    doubt: draft.doubt,
+    holders,
+  }));
 }
 
-async function readPhrase(guesser: Guesser, phrase: string): Promise<Readings> {
-  const pieces = wordsOf(withoutPossessives(phrase));
-  if (pieces.join('').length < FEWEST_LETTERS) return new Map();
-  const words = phrase.split(' ').filter((word) => wordsOf(withoutPossessives(word)).length > 0);
-  const readings = await readWords(guesser, words, DOUBT.asTyped);
-  if (pieces.length === words.length) return readings;
-
-  // A sign inside a word may also part two words that lie far apart: "acme/logo".
-  const apart = await readWords(guesser, pieces, DOUBT.wordsApart);
-  apart.forEach((reading, revision) => {
-    if (reading.doubt < (readings.get(revision)?.doubt ?? Infinity))
-      readings.set(revision, reading);
-  });
-  return readings;
+function wordingsOf(phrase: string, isFarFetched: boolean): Wording[] {
+  const piecesOf = (text: string) => wordsOf(withoutPossessives(text));
+  const words = phrase.split(' ').filter((word) => piecesOf(word).length > 0);
+  const wordings: Wording[] = [{ words, doubt: DOUBT.asTyped }];
+  // A sign inside a word may part two words that lie far apart: "acme/logo".
+  const pieces = piecesOf(phrase);
+  if (pieces.length > words.length) wordings.push({ words: pieces, doubt: DOUBT.wordsApart });
+  if (!isFarFetched || pieces.join(' ') !== phrase) return wordings;
+  // A space added to a word still leaves a close match, unless there is a slip as well.
+  for (let at = 1; at < Math.min(words.length, MOST_REJOINED); at++) {
+    const joined = words.slice(at - 1, at + 1).join('');
+    wordings.push({
+      words: [...words.slice(0, at - 1), joined, ...words.slice(at + 1)],
+      doubt: DOUBT.spacing,
+    });
+  }
+  return wordings;
 }
 
 /**
  * What `phrase` may have been meant as, with the least doubt first and then the most holders.
  * Each revision is under its likeliest reading alone, and those `leftOut` are under none.
  */
-export async function guessReadings(guesser: Guesser, phrase: string, leftOut: Holders) {
-  const readings = await readPhrase(guesser, phrase);
-  leftOut.forEach((revision) => readings.delete(revision));
-  readings.forEach(({ holders }, revision) => holders.push(revision));
-  return [...new Set(readings.values())].sort(
-    (a, b) => a.doubt - b.doubt || b.holders.length - a.holders.length,
-  );
+export async function guessReadings(
+  guesser: Guesser,
+  phrase: string,
+  leftOut: Holders,
+): Promise<Reading[]> {
+  const readings: Reading[] = [];
+  for (const wording of wordingsOf(phrase, guesser.isFarFetched)) {
+    readings.push(...(await readWords(guesser, wording)));
+  }
+  const fewestLetters = Math.min(phrase.length, FEWEST_LETTERS);
+  const taken = new Set(leftOut);
+  const take = (revision: number) => !taken.has(revision) && taken.add(revision);
+  return readings
+    .filter(({ terms }) => wordsOf(terms.join('')).join('').length >= fewestLetters)
+    .sort((a, b) => a.doubt - b.doubt || b.holders.length - a.holders.length)
+    .map((reading) => ({ ...reading, holders: reading.holders.filter(take) }))
+    .filter(({ holders }) => holders.length > 0);
 }

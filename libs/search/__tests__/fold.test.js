@@ -51,8 +51,8 @@ test.each([
   expect(fold(text)).not.toContain(fold(query));
 });
 
-test('folded text holds no control character, and ignores composition', () => {
-  fc.assert(
+test('folded text holds no control character, and ignores composition', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (text) => {
       expect(fold(text)).not.toMatch(/\p{Cc}|^ | $| {2}/u);
       expect(fold(text.normalize('NFD'))).toBe(fold(text.normalize('NFC')));

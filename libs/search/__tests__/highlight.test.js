@@ -27,7 +27,7 @@ test('an excerpt is one line that opens just before the match', () => {
   expect(excerpt('Call Acme', 'acme')).toBe('Call Acme');
 });
 
-test('whatever matches is highlighted, in the text and in its excerpt', () => {
+test('whatever matches is highlighted, in the text and in its excerpt', async () => {
   const unit = fc.constantFrom(
     ...'aB ßﬃİΣςй京😀\n’…¨',
     'e\u0301',
@@ -36,7 +36,7 @@ test('whatever matches is highlighted, in the text and in its excerpt', () => {
     '\u1112\u1161',
     '  ',
   );
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.string({ unit, minLength: 1, maxLength: 600, size: 'max' }),
       fc.nat(),

@@ -44,12 +44,12 @@ function slipsOf(word) {
   return new Set(slips.filter((slip) => slip !== word));
 }
 
-test('the words and beginnings one slip away are exactly those that a slip can make', () => {
+test('the words and beginnings one slip away are exactly those that a slip can make', async () => {
   const word = (minLength, maxLength) =>
     fc.string({ unit: fc.constantFrom(...LETTERS), minLength, maxLength });
-  const words = [...fc.sample(word(3, 7), { seed: 4, numRuns: 1500 })];
+  const words = await fc.sample(word(3, 7), { seed: 4, numRuns: 1500 });
   const list = listOf(words);
-  fc.assert(
+  await fc.assert(
     fc.property(word(3, 6), (typed) => {
       const slips = [...slipsOf(typed)].sort();
       expect(wordsOneSlipAway(list, typed).sort()).toEqual(

@@ -1,0 +1,118 @@
+import {
+  asBeginning,
+  asPieceOf,
+  asWord,
+  DOUBT,
+  FEWEST_LETTERS,
+  type Hunch,
+  type Meaning,
+} from './meanings';
+import { singularsOf } from './singular';
+import {
+  beginningsOneSlipAway,
+  hasStrayLetter,
+  SHORTEST_BEGINNING,
+  wordsOneSlipAway,
+  wordsTwoSlipsAway,
+} from './slips';
+import { wordsOf } from './spacing';
+import { splits, splitsWithSlip } from './splits';
+import { inAny, inEvery, type WordList } from './word-list';
+
+type TypedWord = {
+  text: string;
+  /** The last word may be only half typed. */
+  isLast: boolean;
+  /** Whether to try what takes two mistakes in this one word. */
+  isFarFetched: boolean;
+};
+
+const POSSESSIVE = /'s(?![\p{L}\p{N}])/gu;
+/** What may stand between words that were typed as one. The word list knows "a-b" and "a.b". */
+const GAPS = [' ', '. ', ', ', ': ', ' - ', ' & '];
+/** Signs that make a name of a letter or two: "c++", "f#". */
+const NAMING_SIGNS = /[+#]$/;
+
+export const withoutPossessives = (text: string) => text.replace(POSSESSIVE, '');
+
+function withoutSlips(
+  list: WordList,
+  letters: string,
+  doubt: number,
+  { isLast }: TypedWord,
+): Meaning[] {
+  if (letters.length < FEWEST_LETTERS) {
+    const mayBeBegun = doubt === DOUBT.asTyped && (isLast || letters.length > 1);
+    return (mayBeBegun ? asBeginning : asWord)(list, letters, doubt);
+  }
+  const words = list.wordsWith(letters);
+  const begun = words.filter((word) => word.startsWith(letters));
+  const others = words.filter((word) => !word.startsWith(letters));
+  return [
+    ...asPieceOf(list, begun, letters, doubt),
+    ...singularsOf(letters).flatMap((word) => asWord(list, word, doubt + DOUBT.singular)),
+    ...asPieceOf(list, others, letters, doubt + DOUBT.insideWord),
+  ];
+}
+
+function withSlips(list: WordList, letters: string, doubt: number, word: TypedWord): Meaning[] {
+  const { slip, singular, halfTyped, strayLetter } = DOUBT;
+  const asWords = (words: string[], more: number) =>
+    words.flatMap((one) => asWord(list, one, doubt + more));
+  const near = (word.isLast ? beginningsOneSlipAway : wordsOneSlipAway)(list, letters);
+  const meanings = near.flatMap((mended) => {
+    const mistake = slip + (hasStrayLetter(letters, mended) ? strayLetter : 0);
+    return [
+      ...asWord(list, mended, doubt + mistake),
+      ...asWords(singularsOf(mended), mistake + singular),
+      ...(word.isLast && mended.length >= SHORTEST_BEGINNING
+        ? asBeginning(list, mended, doubt + mistake + halfTyped)
+        : []),
+    ];
+  });
+  if (!word.isFarFetched) return meanings;
+  const nearSingular = singularsOf(letters).flatMap((one) => wordsOneSlipAway(list, one));
+  return [
+    ...meanings,
+    ...asWords(nearSingular, slip + singular),
+    ...asWords(wordsTwoSlipsAway(list, letters), slip + slip),
+  ];
+}
+
+/** A word typed with signs, just as it was typed. */
+function withSigns(list: WordList, text: string): Hunch {
+  const holders = [...new Set(wordsOf(text))].map((piece) => {
+    const words = piece.length > 1 && text.endsWith(piece) ? list.wordsStarting(piece) : [piece];
+    return inAny(words.map((word) => list.holdersOf(word)));
+  });
+  return { spellings: [text], doubt: DOUBT.asTyped, holders: inEvery(holders) };
+}
+
+/** All that one typed word may stand for. */
+export function interpret(
+  list: WordList,
+  word: TypedWord,
+): { meanings: Meaning[]; hunches: Hunch[] } {
+  const letters = wordsOf(withoutPossessives(word.text)).join('');
+  const hasSigns = letters !== word.text;
+  const hunches = hasSigns ? [withSigns(list, word.text)] : [];
+  if (letters.length < FEWEST_LETTERS && NAMING_SIGNS.test(word.text))
+    return { meanings: [], hunches };
+
+  const doubt = hasSigns ? DOUBT.spacing : DOUBT.asTyped;
+  const meanings = [
+    ...withoutSlips(list, letters, doubt, word),
+    ...withSlips(list, letters, doubt, word),
+  ];
+  for (const split of [
+    ...splits(list, letters),
+    ...(word.isFarFetched ? splitsWithSlip(list, letters) : []),
+  ]) {
+    const { terms, ...held } = split;
+    hunches.push({ ...held, spellings: GAPS.map((gap) => terms.join(gap)) });
+    if (terms.every(({ length }) => length >= FEWEST_LETTERS)) {
+      meanings.push({ ...split, doubt: split.doubt + DOUBT.wordsApart });
+    }
+  }
+  return { meanings, hunches };
+}

@@ -1,0 +1,51 @@
+import { asBeginning, asWord, DOUBT, FEWEST_LETTERS, type Meaning } from './meanings';
+import { singularsOf } from './singular';
+import { wordsOneSlipAway } from './slips';
+import { inEvery, LONGEST_WORD, type WordList } from './word-list';
+
+const MOST_PARTS = 4;
+const MOST_SPLITS = 6;
+
+/** Each head with each tail that shares a project with it. */
+function pairUp(heads: Meaning[], tails: Meaning[]): Meaning[] {
+  const pairs = heads.flatMap((head) =>
+    tails.map((tail) => ({
+      terms: [...head.terms, ...tail.terms],
+      doubt: head.doubt + DOUBT.spacing + tail.doubt,
+      holders: inEvery([head.holders, tail.holders]),
+    })),
+  );
+  return pairs.filter(({ holders }) => holders.length > 0);
+}
+
+/** The ways to cut `letters` into words that one project has. The last may be only begun. */
+export function splits(list: WordList, letters: string, mostParts = MOST_PARTS): Meaning[] {
+  const found: Meaning[] = [];
+  const lastCut = Math.min(letters.length - 1, LONGEST_WORD);
+  for (let cut = lastCut; cut > 0 && found.length < MOST_SPLITS; cut--) {
+    const [first, rest] = [letters.slice(0, cut), letters.slice(cut)];
+    if (list.spellingsOf(first).length === 0) continue;
+    const tails = [
+      ...(rest.length > 1 ? asBeginning : asWord)(list, rest, DOUBT.asTyped),
+      ...singularsOf(rest).flatMap((word) => asWord(list, word, DOUBT.singular)),
+      ...(mostParts > 2 ? splits(list, rest, mostParts - 1) : []),
+    ];
+    found.push(...pairUp(asWord(list, first, DOUBT.asTyped), tails));
+  }
+  return found.slice(0, MOST_SPLITS);
+}
+
+/** The ways to cut `letters` into two words, one of which has a slip. */
+export function splitsWithSlip(list: WordList, letters: string): Meaning[] {
+  if (letters.length > LONGEST_WORD) return [];
+  const found: Meaning[] = [];
+  const mended = (part: string) =>
+    wordsOneSlipAway(list, part).flatMap((word) => asWord(list, word, DOUBT.slip));
+  for (let cut = FEWEST_LETTERS; cut <= letters.length - FEWEST_LETTERS; cut++) {
+    const [first, rest] = [letters.slice(0, cut), letters.slice(cut)];
+    const [heads, tails] = [asWord(list, first, DOUBT.asTyped), asWord(list, rest, DOUBT.asTyped)];
+    if (heads.length > 0) found.push(...pairUp(heads, mended(rest)));
+    if (tails.length > 0) found.push(...pairUp(mended(first), tails));
+  }
+  return found.slice(0, MOST_SPLITS);
+}
