@@ -3,23 +3,23 @@ import * as z from 'zod/mini';
 import { PRIORITIES } from './project';
 import { Refusal } from './refusal';
 import { REMINDER_CHOICES } from './reminder-offset';
-import { fold } from './search/fold';
-import { cleanLine, cleanParagraphs, countCharacters } from './text';
+import { cleanLine, cleanParagraphs, countCharacters, isFarLongerThan, isVisible } from './text';
 
 export const DEADLINE_YEARS = { first: 1970, last: 2999 };
+export const DEADLINE_OUT_OF_RANGE = `Deadline must be a date from ${DEADLINE_YEARS.first} to ${DEADLINE_YEARS.last}`;
 
 function limitedText(label: string, limit: number, clean: (text: string) => string) {
-  return z.string().check(
+  return z.string(`${label} must be text`).check(
     z.overwrite(clean),
-    z.refine((text) => countCharacters(text) <= limit, {
-      error: ({ input }) =>
-        `${label} can be at most ${limit} characters; this is ${countCharacters(String(input))}`,
+    z.superRefine((text, context) => {
+      const length = isFarLongerThan(text, limit) ? null : countCharacters(text);
+      if (length !== null && length <= limit) return;
+      context.addIssue(
+        `${label} can be at most ${limit} characters; this is ${length ?? 'far more'}`,
+      );
     }),
   );
 }
-
-// Text that folds to nothing is invisible, however many characters it has.
-const isVisible = (text: string) => fold(text) !== '';
 
 function required(label: string, text: z.ZodMiniString<string>) {
   return text.check(z.refine(isVisible, `${label} is required`));
@@ -45,14 +45,14 @@ export const projectRules = z.object({
     z.refine((deadline) => {
       const year = new Date(deadline).getFullYear();
       return year >= DEADLINE_YEARS.first && year <= DEADLINE_YEARS.last;
-    }, `Deadline must be a date from ${DEADLINE_YEARS.first} to ${DEADLINE_YEARS.last}`),
+    }, DEADLINE_OUT_OF_RANGE),
     // One spelling for every instant, since SQL compares deadlines as text.
     z.overwrite((deadline) => new Date(deadline).toJSON() ?? deadline),
   ),
   notes: limitedText('Notes', 5000, cleanParagraphs),
   reminderOffsetMin: z.literal(
     REMINDER_CHOICES.map(({ value }) => value),
-    'Choose one of the reminder times',
+    'Reminder must be one of the times that the app offers',
   ),
 });
 
