@@ -1,10 +1,9 @@
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-
+import { BackupSettings } from '@/components/backup/backup-settings';
+import { ProgressOverlay } from '@/components/backup/progress-overlay';
 import { About } from '@/components/settings/about';
 import { CategorySettings } from '@/components/settings/category-settings';
 import { ReminderSettings } from '@/components/settings/reminder-settings';
-import { screenStyles, StackScreen } from '@/components/ui/screen';
-import { sizes } from '@/constants/theme';
+import { StackScreen } from '@/components/ui/screen';
 import { useCategories } from '@/hooks/queries/use-categories';
 import { useSettings } from '@/hooks/queries/use-settings';
 
@@ -14,18 +13,22 @@ export default function SettingsScreen() {
   const settings = useSettings();
   const categories = useCategories();
   return (
-    <StackScreen title="Settings">
-      {settings && categories && (
-        <KeyboardAwareScrollView
-          bottomOffset={sizes.touch * 2.5} // Room for a rename's error line and its buttons.
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={screenStyles.content}
-        >
-          <ReminderSettings settings={settings} />
-          <CategorySettings categories={categories} />
-          <About />
-        </KeyboardAwareScrollView>
-      )}
-    </StackScreen>
+    <>
+      <StackScreen title="Settings">
+        {settings && categories && (
+          <CategorySettings
+            categories={categories}
+            above={
+              <>
+                <ReminderSettings settings={settings} />
+                <BackupSettings />
+              </>
+            }
+            below={<About />}
+          />
+        )}
+      </StackScreen>
+      <ProgressOverlay />
+    </>
   );
 }

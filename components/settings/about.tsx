@@ -17,6 +17,10 @@ export function About() {
         <Text color="secondary" style={cardStyles.paragraph}>
           {`Your data stays on this device. No account, no analytics, no network. ${WHERE_DATA_LIVES}`}
         </Text>
+        <Text color="secondary" style={cardStyles.paragraph}>
+          To move to a new phone, back up to a file here, send the file to that phone, and restore
+          it there.
+        </Text>
         <View accessible style={cardStyles.row}>
           <Text>Version</Text>
           <Text color="secondary">{Constants.expoConfig?.version}</Text>

@@ -10,14 +10,23 @@ import type { Category } from '@/db/categories';
 import { useWrites } from '@/hooks/queries/use-writes';
 import { describeWriteFailure } from '@/libs/refusal';
 
-export function CategoryRow({ category: { id, name } }: { category: Category }) {
+type Props = {
+  category: Category;
+  /** What has been typed, while the category is being renamed. */
+  newName: string | null;
+  onNewName: (text: string | null) => void;
+};
+
+export function CategoryRow({ category: { id, name }, newName, onNewName }: Props) {
   const { renameCategory, deleteCategory } = useWrites();
-  const [newName, setNewName] = useState<string | null>(null);
+  // A row that scrolls back into view half renamed must not take the focus.
+  const [takesFocus, setTakesFocus] = useState(false);
   const [error, setError] = useState<string | null>(null);
 
   const fail = (cause: unknown) => setError(describeWriteFailure(cause));
   function edit(text: string | null) {
-    setNewName(text);
+    onNewName(text);
+    setTakesFocus(true);
     setError(null);
   }
   const save = () => void renameCategory(id, newName ?? name).then(() => edit(null), fail);
@@ -39,7 +48,7 @@ export function CategoryRow({ category: { id, name } }: { category: Category }) 
       ) : (
         <Input
           label="Category name"
-          autoFocus
+          autoFocus={takesFocus}
           returnKeyType="done"
           isInvalid={error !== null}
           value={newName}

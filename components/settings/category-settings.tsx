@@ -1,22 +1,78 @@
-import { Card, cardStyles, Section } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { Card, cardStyles } from '@/components/ui/card';
+import { PagedList } from '@/components/ui/paged-list';
+import { Heading, Text } from '@/components/ui/text';
+import { colors, radius, sizes, spacing } from '@/constants/theme';
 import type { Category } from '@/db/categories';
 
 import { CategoryRow } from './category-row';
 
-export function CategorySettings({ categories }: { categories: Category[] }) {
+/** Room for a rename's error line and its buttons. */
+const KEYBOARD_CLEARANCE = sizes.touch * 2.5;
+
+const Scroller = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />
+);
+
+type Props = { categories: Category[]; above: ReactNode; below: ReactNode };
+
+/** The other sections scroll inside this list, so that it can draw only the rows in view. */
+export function CategorySettings({ categories, above, below }: Props) {
+  // Kept here, since a row that scrolls away is gone.
+  const [newNames, setNewNames] = useState<ReadonlyMap<string, string | null>>(new Map());
+
   return (
-    <Section title="Categories">
-      <Card>
-        {categories.map((category) => (
-          <CategoryRow key={category.id} category={category} />
-        ))}
-        {categories.length === 0 && (
+    <PagedList
+      data={categories}
+      renderScrollComponent={Scroller}
+      keyboardDismissMode="none"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.above}>
+          {above}
+          <Heading level={2} variant="label" color="secondary">
+            Categories
+          </Heading>
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.cell,
+            index === 0 && styles.first,
+            index === categories.length - 1 && styles.last,
+          ]}
+        >
+          {index > 0 && <View style={styles.rule} />}
+          <CategoryRow
+            key={item.id}
+            category={item}
+            newName={newNames.get(item.id) ?? null}
+            onNewName={(name) => setNewNames((names) => new Map(names).set(item.id, name))}
+          />
+        </View>
+      )}
+      ListEmptyComponent={
+        <Card>
           <Text color="secondary" style={cardStyles.paragraph}>
             No categories yet. Type one when you add or edit a project.
           </Text>
-        )}
-      </Card>
-    </Section>
+        </Card>
+      }
+      ListFooterComponent={<View style={styles.below}>{below}</View>}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  above: { gap: spacing.lg, paddingVertical: spacing.sm },
+  below: { paddingVertical: spacing.lg },
+  cell: { backgroundColor: colors.card, paddingHorizontal: spacing.lg },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  rule: { height: StyleSheet.hairlineWidth, backgroundColor: colors.separator },
+});

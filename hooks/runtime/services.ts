@@ -7,6 +7,7 @@ import { wipeIfPending } from '@/db/wipe';
 import { createReminderService, type ReminderService } from '@/reminders';
 
 import { readDateStyle } from '../state/date-style';
+import { removeSharedCopies } from './files';
 
 export type Services = {
   database: Database;
@@ -17,6 +18,7 @@ export type Services = {
 async function openServices(): Promise<Services> {
   const database = await openDatabase();
   void wipeIfPending(database);
+  removeSharedCopies();
   return {
     database,
     search: createSearch(database),

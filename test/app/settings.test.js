@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { failSql, stored } from '../data';
+import { failSql, numbered, stored } from '../data';
 import * as app from './driver';
 
 const categoryNames = () => stored('categories').map(({ name }) => name);
@@ -52,13 +52,26 @@ test('a category can be deleted only once nothing uses it', async () => {
 test('failed writes say so, and the switch stays as stored', async () => {
   failSql(/^update/);
   await rename('Design', 'Art');
-  await app.fireEvent(app.screen.getByRole('switch'), 'valueChange', false);
+  await app.fireEvent(app.screen.getByRole('switch', { name: 'Reminders' }), 'valueChange', false);
   await app.settle();
   expect(app.screen.getAllByText('Could not save; try again')).toHaveLength(2);
   expect(app.isSwitchOn()).toBe(true);
 });
 
-test('About mentions the backup on iOS only', () => {
+test('2,000 categories draw no more rows than 20', async () => {
+  const drawn = [];
+  for (const count of [20, 2000]) {
+    await app.quit();
+    await app.launch(
+      numbered(count, (index) => ({ category: `Category ${index}` })),
+      '/settings',
+    );
+    drawn.push(app.screen.getAllByLabelText(/^Rename /).length);
+  }
+  expect(drawn[1]).toBe(drawn[0]);
+});
+
+test('About mentions the phone’s own backup on iOS only', () => {
   expect(app.sees(/stays on this device.*Removing the app removes your projects/)).toBe(true);
   expect(app.sees(/own backup includes it/)).toBe(Platform.OS === 'ios');
 });

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, cardStyles, Section } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Message } from '@/components/ui/message';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+
+import { useBackup } from './use-backup';
+
+function Row({ label, icon, onPress }: { label: string; icon: IconName; onPress: () => void }) {
+  return (
+    <Touchable style={cardStyles.row} onPress={onPress}>
+      <Text style={styles.label}>{label}</Text>
+      <Icon name={icon} color="accent" />
+    </Touchable>
+  );
+}
+
+export function BackupSettings() {
+  const { backUp, restore, failure } = useBackup();
+  return (
+    <Section title="Backup">
+      <Card>
+        <Row label="Back up to a file" icon="upload" onPress={backUp} />
+        <Row label="Restore from a file" icon="download" onPress={restore} />
+      </Card>
+      {failure && <Message tone="error">{failure}</Message>}
+      <Message tone="note">
+        The file holds every project, Trash included. It is not encrypted, so keep it somewhere
+        private.
+      </Message>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});

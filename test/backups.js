@@ -1,0 +1,27 @@
+import { createBackup } from '@/db/backup/create';
+import { restoreBackup } from '@/db/backup/restore';
+import { decodeBackup } from '@/libs/backup/decode';
+
+// Never regenerate the fixture: it stands for the files that people have kept.
+import FIXTURE from './fixtures/backup-1.json';
+
+export { FIXTURE };
+export const [LOGO, MENU, BROCHURE] = FIXTURE.projects;
+
+export const toBytes = (content) =>
+  new TextEncoder().encode(typeof content === 'string' ? content : JSON.stringify(content));
+export const fromBytes = (bytes) => JSON.parse(new TextDecoder().decode(bytes));
+
+/** The fixture with only these projects. */
+export const fileOf = (...projects) => ({ ...FIXTURE, projects });
+
+/** `count` copies of one project, each with an id of its own. */
+export const copies = (count, project = LOGO) =>
+  Array.from({ length: count }, (_, index) => ({
+    ...project,
+    id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
+  }));
+
+export const backUp = async (database) => fromBytes(await createBackup(database));
+export const restore = async (database, content) =>
+  restoreBackup(database, await decodeBackup(toBytes(content)));
