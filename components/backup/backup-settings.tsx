@@ -10,7 +10,7 @@ import { useBackup } from './use-backup';
 
 function Row({ label, icon, onPress }: { label: string; icon: IconName; onPress: () => void }) {
   return (
-    <Touchable style={cardStyles.row} onPress={onPress}>
+    <Touchable aria-label={label} style={cardStyles.row} onPress={onPress}>
       <Text style={styles.label}>{label}</Text>
       <Icon name={icon} color="accent" />
     </Touchable>

@@ -5,9 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { fileOf, FIXTURE, fromBytes, LOGO, MENU, toBytes } from '../backups';
-import { failSql, inMinutes, stored } from '../data';
+import { failSql, holdSql, inMinutes, stored } from '../data';
 import { phone } from '../fakes/phone';
-import { sqliteHost } from '../node/sqlite';
 import { reports } from '../reports';
 import * as app from './driver';
 
@@ -46,17 +45,6 @@ async function choose(content, size = 1000) {
     return { canceled: false, assets: [{ uri: file.uri, size }] };
   });
   await app.press('Restore from a file');
-}
-
-/** Holds the first statement that matches `pattern` until the returned function is called. */
-function holdSql(pattern) {
-  const { promise, resolve } = Promise.withResolvers();
-  sqliteHost.around = (source, execute) =>
-    pattern.test(source) ? promise.then(execute) : execute();
-  return async () => {
-    await app.act(() => resolve());
-    await app.settle();
-  };
 }
 
 test('a backup is one dated file where the person chose, and no copy stays', async () => {
@@ -168,7 +156,8 @@ test('both show their progress, and keep the screen awake meanwhile', async () =
     const release = holdSql(statement);
     await start();
     expect([progressLabel(), isAwake()]).toEqual([label, true]);
-    await release();
+    await app.act(release);
+    await app.settle();
     expect([progressLabel(), isAwake()]).toEqual([undefined, false]);
   }
 });
