@@ -16,9 +16,8 @@ const STALE_ALLOWANCE = 100;
 
 type Revised = { revision: number; text: string };
 
-const selectLastRevision = compiled<Record<never, never>, [number]>(
-  () => sql`select coalesce(max(${projects.revision}), 0) from ${everyProject}`,
-);
+const latestRevision = sql`select coalesce(max(${projects.revision}), 0) as latest from ${everyProject}`;
+const selectLatest = compiled<Record<never, never>, [number]>(() => latestRevision);
 
 const selectCountUpTo = compiled<{ revision: number }, [number]>(
   (value) => sql`
@@ -26,14 +25,15 @@ const selectCountUpTo = compiled<{ revision: number }, [number]>(
 );
 
 // Trash is included, since a restored project keeps its revision.
-const selectSlice = compiled<{ after: number }, [Json<Revised[]>]>((value) => {
+const selectSlice = compiled<{ after: number }, [Json<Revised[]>, latest: number]>((value) => {
   const revised = jsonObject<Revised>({ revision: projects.revision, text: projects.searchText });
   return sql`
     with sizes as (
       select ${projects.revision}, octet_length(${projects.searchText}) as bytes from ${everyProject}
       where ${projects.revision} > ${value('after')} order by ${projects.revision} limit ${SLICE_ROWS}),
     offsets as (select revision, sum(bytes) over (order by revision) - bytes as bytes_before from sizes)
-    select ${jsonArray(revised, sql`${projects.revision}`)} from ${everyProject}
+    select ${jsonArray(revised, sql`${projects.revision}`)} as slice, (${latestRevision})
+    from ${everyProject}
     where ${projects.revision} > ${value('after')}
       and ${projects.revision} <= (select max(revision) from offsets where bytes_before < ${SLICE_BYTES})`;
 });
@@ -46,13 +46,16 @@ export function keepWordList(database: Database) {
 
   /** Reads one slice at most, and returns whether the list is then up to date. */
   async function advance({ run }: Session): Promise<boolean> {
-    const [latest] = (await selectLastRevision(run, {}))[0]!;
-    if (lastRead >= latest) return (isBuilt = true);
     if (isBuilt) {
+      const [latest] = (await selectLatest(run, {}))[0]!;
+      if (lastRead >= latest) return true;
       const [current] = (await selectCountUpTo(run, { revision: lastRead }))[0]!;
-      if (list.size - current > current + STALE_ALLOWANCE) [list, lastRead] = [new WordList(), 0];
+      if (list.size - current > current + STALE_ALLOWANCE) {
+        list = new WordList();
+        lastRead = 0;
+      }
     }
-    const [slice] = (await selectSlice(run, { after: lastRead }))[0]!;
+    const [slice, latest] = (await selectSlice(run, { after: lastRead }))[0]!;
     for (const { revision, text } of fromJson(slice)) {
       list.add(revision, text);
       lastRead = revision;
