@@ -9,9 +9,6 @@ import { awaitedProjectAtom, categoryAtom, filterAtom, phraseAtom } from '../sta
 import { useListOrder, useSortSaving } from './use-list-order';
 import { usePagedQuery } from './use-paged-query';
 
-// Lets the first rows be drawn before the word list is read.
-const PREPARE_AFTER_MS = 100;
-
 /** The rows read so far. They carry the view they are for, since they may trail the controls. */
 export type LoadedList = ListPage & { key: string; view: ListView; total: number };
 
@@ -63,11 +60,10 @@ export function useProjectList() {
   const revealedId = useAwaitedProject(isCurrent ? loaded : undefined, loadThrough);
   useSortSaving(isCurrent);
 
+  // Only now, so that the first rows do not queue behind the word list.
   const hasOpened = loaded !== undefined;
   useEffect(() => {
-    if (!hasOpened) return;
-    const timer = setTimeout(() => void search.prepare(), PREPARE_AFTER_MS);
-    return () => clearTimeout(timer);
+    if (hasOpened) void search.prepare();
   }, [hasOpened, search]);
 
   return { list: loaded, revealedId, loadMore };

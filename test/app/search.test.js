@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import * as rowText from '@/components/projects/priority-label';
 
-import { inDays, inMinutes } from '../data';
+import { inDays, inMinutes, watchSql } from '../data';
 import { sqliteHost } from '../node/sqlite';
 import * as app from './driver';
 import { chips, lines, sortBy, watchSearch } from './list-driver';
@@ -156,13 +156,13 @@ describe('a guess', () => {
     expect(lines()).toEqual(GUESSED);
   });
 
-  test('is prepared for once, after the first rows are shown', async () => {
-    const prepare = watchSearch('prepare');
-    expect(app.rowNames()).toHaveLength(5);
-    await app.wait(150);
-    await app.tick('Shop');
-    await app.wait(150);
-    expect(prepare).toHaveBeenCalledTimes(1);
+  test('finds the word list ready, since opening the list read it', async () => {
+    await app.wait(100);
+    const statements = watchSql(/./);
+    await app.search('nortwind');
+    const firstGuess = statements.splice(0).length;
+    await app.search('northwnd');
+    expect([lines(), statements.length]).toEqual([GUESSED, firstGuess]);
   });
 });
 
