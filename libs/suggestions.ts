@@ -1,10 +1,14 @@
 import { categoryKey } from './category';
 import { fold } from './search/fold';
+import { isFarLongerThan } from './text';
+
+const LONGEST_NAME = 100;
 
 export type KnownName = { name: string; foldedName: string };
 
 /** Up to `most` of the `known` names for a field that holds `typed`, and the one that it names. */
 export function suggest(known: readonly KnownName[], typed: string, most: number) {
+  if (isFarLongerThan(typed, LONGEST_NAME)) return { offered: [], chosen: undefined };
   const folded = fold(typed);
   const holding = known.filter(({ foldedName }) => foldedName.includes(folded));
   const chosen = holding.find(

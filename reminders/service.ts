@@ -147,6 +147,7 @@ export class ReminderService {
       const style = this.dateStyle();
       Object.assign(found, await this.reconciler.reconcile({ settings, style, isOn, attempt }));
     });
+    this.lastPass.time = Math.max(this.lastPass.time, Date.now());
     this.publish(found);
   }
 

@@ -33,7 +33,7 @@ export function DeadlineRow({ project }: { project: ProjectSummary }) {
         )}
       </View>
       <View style={styles.timing}>
-        <Text variant="detail" color={color} style={styles.relativeDay}>
+        <Text variant="notice" color={color}>
           {dates.relativeDeadline(deadline)}
         </Text>
         <PriorityLabel priority={priority} />
@@ -55,5 +55,4 @@ const styles = StyleSheet.create({
   overdue: { backgroundColor: colors.dangerSurface },
   subject: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: spacing.xs },
   timing: { flexShrink: 1, alignItems: 'flex-end', gap: spacing.xs },
-  relativeDay: { fontSize: 15 },
 });

@@ -19,11 +19,7 @@ export function PriorityControl({ value, onChange }: Props) {
           style={[styles.segment, priority === value && styles.selected]}
           onPress={() => onChange(priority)}
         >
-          <Text
-            variant="caption"
-            color={priority === value ? 'onAccent' : 'text'}
-            style={styles.label}
-          >
+          <Text variant="title" color={priority === value ? 'onAccent' : 'text'}>
             {PRIORITY_LABELS[priority]}
           </Text>
         </Touchable>
@@ -48,5 +44,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   selected: { backgroundColor: colors.accent },
-  label: { fontSize: 15 },
 });

@@ -16,18 +16,6 @@ export const screenLayout = Platform.select({
   ),
 });
 
-/** Only beneath a transparent screen does the browser's stack keep the layout. */
-export const stackPresentation = Platform.select({ web: 'transparentModal' as const });
-
-type Routes = readonly { key: string; name: string }[];
-
-/** A tapped reminder can open Detail above the editor's sheet, where a card would go behind it. */
-export function detailPresentation(routes: Routes, key: string | undefined) {
-  const place = routes.findIndex((route) => route.key === key);
-  const beneath = place < 0 ? routes : routes.slice(0, place);
-  return stackPresentation ?? (beneath.some(({ name }) => name === 'editor') ? 'modal' : 'card');
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   covered: { visibility: 'hidden' },
