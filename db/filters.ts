@@ -30,9 +30,16 @@ export const status = sql<Status>`case
   when ${FILTER_CONDITIONS.overdue} then 'overdue'
   else 'active' end`;
 
-export const countsColumn = jsonObject<Counts>(
-  byFilter((filter) => sql`count(*) filter (where ${FILTER_CONDITIONS[filter]})`),
-);
+/** The count under each filter, of the rows that also meet `condition`. */
+export function countsWhere(condition: SQL) {
+  return jsonObject<Counts>(
+    byFilter(
+      (filter) => sql`count(*) filter (where ${condition} and ${FILTER_CONDITIONS[filter]})`,
+    ),
+  );
+}
+
+export const countsColumn = countsWhere(sql`true`);
 
 /** The value of the placeholder that `inCategory` reads. Null stands for no category. */
 export type ChosenCategory = { categoryId: string | null };

@@ -1,4 +1,4 @@
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { getTableConfig } from 'drizzle-orm/sqlite-core';
@@ -97,11 +97,24 @@ describe('the upgrade from format 1', () => {
     const names = (list) => list.map(({ name }) => name);
     for (const { name, columns, indexes } of Object.values(schema).map(getTableConfig)) {
       expect(names(stored(`pragma_table_xinfo('${name}')`))).toEqual(names(columns));
+      const created = names(stored(`pragma_index_list('${name}') where not "unique"`));
+      expect(created.sort()).toEqual(indexes.map(({ config }) => config.name).sort());
       for (const { config } of indexes) {
         expect(names(stored(`pragma_index_info('${config.name}')`))).toEqual(names(config.columns));
       }
     }
   });
+});
+
+// Babel copies the SQL into a module, and its cache misses a change: `npx jest --clearCache`.
+test('the migrations under test are the ones on disk', () => {
+  const folder = join(__dirname, '../../drizzle');
+  const files = readdirSync(folder)
+    .filter((file) => file.endsWith('.sql'))
+    .sort();
+  expect(MIGRATIONS.flat().filter((step) => typeof step === 'string')).toEqual(
+    files.map((file) => readFileSync(join(folder, file), 'utf8')),
+  );
 });
 
 test('a failed migration keeps the last version, and the next launch goes on from there', async () => {

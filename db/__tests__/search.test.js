@@ -128,7 +128,7 @@ describe('matches', () => {
   ])('the page and counts for "%s" pass over the text %i times', async (query, passes) => {
     const search = await searcher(numbered(120, () => ({ name: 'Projects' })));
     await search.engine.prepare();
-    const statements = watchSql(/ glob /);
+    const statements = watchSql(/from "projects" indexed by projects_search\s+where[^]* glob /);
     expect(await search(query)).toMatchObject({ counts: { all: 120 }, rows: { length: 50 } });
     expect(statements).toHaveLength(passes);
   });
@@ -272,6 +272,34 @@ describe('guesses', () => {
       counts: { all: 2 },
       reading: 'tax return',
     });
+  });
+
+  test('pages go on from the close matches that the chip lists', async () => {
+    const { engine } = await searcher([
+      { name: 'Return the context' },
+      ...['Context return', 'Tax return A', 'Tax return B'].map((name) => ({
+        name,
+        priority: 'urgent',
+      })),
+    ]);
+    const view = { phrase: 'return tex', filter: 'urgent', category: 'all', order: 'best' };
+    const { rows } = await engine.read(view, { offset: 2, limit: 1 });
+    expect(rows).toMatchObject(named('Tax return B'));
+  });
+
+  test('one slip in the notes is likelier than two in the name', async () => {
+    const search = await searcher([{ name: 'Brand guide' }, { name: 'Grand', notes: 'guide' }]);
+    expect((await search('grand gudie')).guesses).toEqual(['Grand', 'Brand guide']);
+  });
+
+  test('short words that were run together must stand side by side', async () => {
+    const search = await searcher(named('CS 150', 'CS and physics 150'));
+    expect((await search('cs150')).guesses).toEqual(['CS 150']);
+  });
+
+  test('a nearer word in Trash does not hide a farther one', async () => {
+    const search = await searcher([{ name: 'Nortwind', trashed: true }, { name: 'Northwind' }]);
+    expect((await search('nortwimd')).guesses).toEqual(['Northwind']);
   });
 
   test('every reading is listed, and the one named is that of the first row', async () => {

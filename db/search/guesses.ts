@@ -15,7 +15,15 @@ import { untrashed } from '../filters';
 import { listValues, SORT_COLUMNS, type ListValues } from '../lists';
 import { projects } from '../schema';
 import { summaryFields, type Page } from '../summaries';
-import { matchedNotes, NO_HITS, shapeOf, viewOfHits, type Totals, type ViewShape } from './hits';
+import {
+  hits,
+  matchedNotes,
+  NO_HITS,
+  shapeOf,
+  viewOfHits,
+  type Totals,
+  type ViewShape,
+} from './hits';
 import { BEST_MATCH, isOnlyInNotes, literal, scoreOf, weakHits } from './ranks';
 import { projectsAt } from './source';
 import { anywhere, holds, startsWord, termColumns, type Term } from './terms';
@@ -107,7 +115,7 @@ const selectGuesses = compiled<
     hits as materialized (
       select ${view.columns(termScores)}, place as reading, doubt as reading_doubt
       from readings cross join ${projectsAt(sql`holders`)} where ${untrashed})
-    select ${found} as found, (
+    select (select ${found} from ${hits}) as found, (
       select ${jsonArray(row, sortKeys)}
       from ${view.stretch(sortKeys)} cross join readings on place = reading) as page`;
 });

@@ -4,12 +4,10 @@ import type { ListedProject, ListView } from '@/libs/listing';
 import { byFilter, type Counts, type Filter, type Order } from '@/libs/project';
 
 import { jsonObject } from '../connection/json';
-import { countsColumn, FILTER_CONDITIONS, inCategory } from '../filters';
+import { countsWhere, FILTER_CONDITIONS, inCategory } from '../filters';
 import { onPage } from '../lists';
 import { projects } from '../schema';
 import { completedWeight, score } from './ranks';
-
-// A search tests text once, into a table named `hits`. Its page and its counts all come from there.
 
 /** What a view decides about the text of a statement. */
 export type ViewShape = [filter: Filter, order: Order, hasCategory: boolean];
@@ -22,8 +20,8 @@ export const shapeOf = (view: ListView): ViewShape => [
 export type Totals = { counts: Counts; countInAll: number };
 export const NO_HITS: Totals = { counts: byFilter(() => 0), countInAll: 0 };
 
-// Under this name, the filters and sorts of the plain list apply to hits as they are.
-const hits = sql`hits as ${projects}`;
+/** A statement's table of scored hits. Under this name, the plain list's filters and sorts apply. */
+export const hits = sql`hits as ${projects}`;
 
 export function viewOfHits(...[filter, order, hasCategory]: ViewShape) {
   const columns = [
@@ -35,18 +33,20 @@ export function viewOfHits(...[filter, order, hasCategory]: ViewShape) {
     ...(order === 'updated' ? [projects.updatedAt] : []),
     ...(hasCategory ? [projects.categoryId] : []),
   ];
-  const listed = sql`${hits} where ${inCategory(hasCategory)} and ${FILTER_CONDITIONS[filter]}`;
+  const isListed = sql`${inCategory(hasCategory)} and ${FILTER_CONDITIONS[filter]}`;
   return {
+    isListed,
     /** What `hits` must hold, given the score of a row's terms. */
     columns: (termScore: SQL) => sql`${sql.join(columns, sql`, `)},
       ${termScore} + ${completedWeight} as ${score}`,
+    /** Aggregates over every hit, listed or not. */
     totals: {
-      counts: sql`json((select ${countsColumn} from ${hits} where ${inCategory(hasCategory)}))`,
-      countInAll: sql`(select count(*) from hits)`,
+      counts: countsWhere(inCategory(hasCategory)),
+      countInAll: sql`count(*)`,
     } satisfies Record<keyof Totals, SQL>,
     /** A stretch of the listed hits, each joined to its project. */
     stretch: (sortKeys: SQL, limit = onPage) => sql`
-      (select * from ${listed} order by ${sortKeys} ${limit}) as hit
+      (select * from ${hits} where ${isListed} order by ${sortKeys} ${limit}) as hit
       cross join ${projects} on ${projects.seq} = hit.seq`,
   };
 }

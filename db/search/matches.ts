@@ -19,6 +19,7 @@ import {
   completedWeight,
   isClose,
   isOnlyInNotes,
+  leads,
   literal,
   score,
   scoreOf,
@@ -40,12 +41,14 @@ type Values = ListValues &
   Term & {
     /** Each word of the phrase, followed by its singulars. */
     words: Json<Term[][]>;
-    candidates: Json<Holders | null>;
+    /** The projects to read. Null stands for all. */
+    revisions: Json<Holders | null>;
   };
 
 type Row = Omit<ListedProject, 'terms'>;
 
 type Found = Totals & {
+  rows: ListedProject[];
   /** If every hit has some word only inside another, their revisions. Otherwise null. */
   doubtful: Holders | null;
 };
@@ -57,9 +60,10 @@ const notesOfPhrase = sql`case when ${isOnlyInNotes(sql`${score} - ${completedWe
 
 /** A lone word with no singular can have no close matches. */
 const PHRASE_ALONE = {
-  tables: sql``,
+  withWords: sql``,
   isHit: holds(phrase),
   score: scoreOf(phrase),
+  /** Whether a hit rules out guesses. */
   isSure: sql`true`,
   matchedNotes: notesOfPhrase,
 };
@@ -72,45 +76,60 @@ function phraseOrWords(formsPerWord: number): typeof PHRASE_ALONE {
   const formCases = forms.map((form) => sql`when ${holds(form)} then ${form('text')}`);
   const heldForm = sql`case ${sql.join(formCases, sql` `)} end`;
   return {
-    tables: sql`words as materialized (
-      select key as place, ${columns} from json_each(${value('words')})),`,
+    withWords: sql`with words as materialized (
+      select key as place, ${columns} from json_each(${value('words')}))`,
     isHit: everyWord(holds),
     score: sql`case when ${holds(phrase)} then ${scoreOf(phrase)}
       else ${literal(WEIGHT.closeMatch)} + (select sum(${wordScore}) from words) end`,
-    isSure: sql`not ${isClose} or ${everyWord(startsWord)}`,
+    isSure: sql`${holds(phrase)} or ${everyWord(startsWord)}`,
     matchedNotes: sql`case when not ${isClose} then ${notesOfPhrase} when ${weakHits} then json((
       select ${matchedNotes(heldForm)} from words where ${isOnlyInNotes(wordScore)}
       order by place limit 1)) end`,
   };
 }
 
-type Shape = [formsPerWord: number, isNarrowed: boolean, ...ViewShape];
+const ruleFor = (formsPerWord: number) =>
+  formsPerWord === 0 ? PHRASE_ALONE : phraseOrWords(formsPerWord);
 
-const selectMatches = compiled<Values, [Json<Found>, Json<Row[]>], Shape>(
-  (_, formsPerWord, isNarrowed, filter, order, hasCategory) => {
-    const rule = formsPerWord === 0 ? PHRASE_ALONE : phraseOrWords(formsPerWord);
-    const view = viewOfHits(filter, order, hasCategory);
-    const sortKeys = order === 'best' ? BEST_MATCH : sql`${isClose}, ${SORT_COLUMNS[order]}`;
-    const row = jsonObject<Row>({
-      ...summaryFields,
-      group: sql`case when ${isClose} then 'close' else 'match' end`,
-      matchedNotes: rule.matchedNotes,
-    });
-    const hitProjects = sql`hits cross join ${projects} on ${projects.seq} = hits.seq`;
-    const found = jsonObject<Found>({
-      ...view.totals,
-      doubtful: sql`case when not exists (select 1 from ${hitProjects} where ${rule.isSure})
-        then json((select json_group_array(${projects.revision}) from ${hitProjects})) end`,
-    });
-    return sql`
-      with ${rule.tables} hits as materialized (
-        select ${view.columns(rule.score)}
-        from ${isNarrowed ? projectsAt(value('candidates')) : everyProject}
-        where ${untrashed} and ${rule.isHit})
-      select ${found} as found,
-        (select ${jsonArray(row, sortKeys)} from ${view.stretch(sortKeys)}) as page`;
-  },
-);
+/** The one pass over the text. It gathers revisions in no particular order. */
+const scan = compiled<
+  Values,
+  [Json<Totals>, hits: Json<Holders>, leaders: Json<Holders>],
+  [formsPerWord: number, isNarrowed: boolean, ...ViewShape]
+>((_, formsPerWord, isNarrowed, filter, order, hasCategory) => {
+  const rule = ruleFor(formsPerWord);
+  const view = viewOfHits(filter, order, hasCategory);
+  const revisions = sql`json_group_array(${projects.revision})`;
+  const isLeader = order === 'best' ? sql`${view.isListed} and ${leads(phrase)}` : sql`false`;
+  return sql`
+    ${rule.withWords}
+    select ${jsonObject<Totals>(view.totals)} as totals, ${revisions} as hits,
+      ${revisions} filter (where ${isLeader}) as leaders
+    from ${isNarrowed ? projectsAt(value('revisions')) : everyProject}
+    where ${untrashed} and ${rule.isHit}`;
+});
+
+const selectPage = compiled<
+  Values,
+  [Json<Row[]>, isSure: number],
+  [formsPerWord: number, ...ViewShape]
+>((_, formsPerWord, filter, order, hasCategory) => {
+  const rule = ruleFor(formsPerWord);
+  const view = viewOfHits(filter, order, hasCategory);
+  const sortKeys = order === 'best' ? BEST_MATCH : sql`${isClose}, ${SORT_COLUMNS[order]}`;
+  const row = jsonObject<Row>({
+    ...summaryFields,
+    group: sql`case when ${isClose} then 'close' else 'match' end`,
+    matchedNotes: rule.matchedNotes,
+  });
+  const source = projectsAt(value('revisions'));
+  return sql`
+    ${rule.withWords}
+    select (
+        with hits as (select ${view.columns(rule.score)} from ${source})
+        select ${jsonArray(row, sortKeys)} from ${view.stretch(sortKeys)}) as page,
+      exists (select 1 from ${source} where ${rule.isSure}) as is_sure`;
+});
 
 /** The matches and close matches. Without a word list, every project's text is read. */
 export async function readMatches(
@@ -118,7 +137,7 @@ export async function readMatches(
   list: WordList | null,
   view: ListView,
   page: Page,
-): Promise<Found & { rows: ListedProject[] }> {
+): Promise<Found> {
   const typedWords = splitPhrase(view.phrase);
   const candidates = list && findCandidates(list, typedWords);
   if (candidates?.length === 0) return { ...NO_HITS, rows: [], doubtful: [] };
@@ -131,12 +150,20 @@ export async function readMatches(
     ...listValues(view, page),
     ...anywhere(view.phrase),
     words: toJson(words),
-    candidates: toJson(candidates),
+    revisions: toJson(candidates),
   };
-  const [result] = await selectMatches(run, values, formsPerWord, !!candidates, ...shapeOf(view));
-  const found = fromJson(result![0]);
-  const rows = fromJson(result![1]).map((row) =>
-    Object.assign(row, { terms: row.group === 'close' ? terms.close : terms.match }),
-  );
-  return { ...found, rows };
+  const shape = shapeOf(view);
+  const [scanned] = await scan(run, values, formsPerWord, candidates !== null, ...shape);
+  const [totals, hits, leaders] = scanned!;
+  // If the leaders fill the page, the other hits need no score.
+  const revisions = fromJson(leaders).length > page.offset + page.limit ? leaders : hits;
+  const [paged] = await selectPage(run, { ...values, revisions }, formsPerWord, ...shape);
+  const [rows, isSure] = paged!;
+  return {
+    ...fromJson(totals),
+    rows: fromJson(rows).map((row) =>
+      Object.assign(row, { terms: row.group === 'close' ? terms.close : terms.match }),
+    ),
+    doubtful: isSure ? null : fromJson(hits),
+  };
 }

@@ -34,18 +34,19 @@ function scoreAt(rank: (typeof RANKS)[number]): SQL {
 }
 
 const column = (field: ProminentField) => projects[searchColumn(field)];
+const wordStartIn = (field: ProminentField, term: TermSql) =>
+  sql`instr(${column(field)}, ${term('wordStart')})`;
 
 /** Meaningful only for a project that holds the term. */
 export function scoreOf(term: TermSql): SQL {
-  const wordStartIn = (field: ProminentField) => sql`instr(${column(field)}, ${term('wordStart')})`;
   const scoreOfWord = (field: ProminentField) =>
     field !== 'name'
       ? scoreAt(`word in ${field}`)
-      : sql`case when ${wordStartIn(field)} > 1 then ${scoreAt('word in name')}
+      : sql`case when ${wordStartIn(field, term)} > 1 then ${scoreAt('word in name')}
           when ${column(field)} = ${term('wholeField')} then ${scoreAt('whole name')}
           else ${scoreAt('start of name')} end`;
   const strongCases = PROMINENT_FIELDS.map(
-    (field) => sql`when ${wordStartIn(field)} then ${scoreOfWord(field)}`,
+    (field) => sql`when ${wordStartIn(field, term)} then ${scoreOfWord(field)}`,
   );
   // Word starts cost more to look for, so the fields before the first hit are spared.
   const cases = PROMINENT_FIELDS.map(
@@ -53,6 +54,12 @@ export function scoreOf(term: TermSql): SQL {
       case ${sql.join(strongCases.slice(index), sql` `)} else ${scoreAt(`inside ${field}`)} end`,
   );
   return sql`case ${sql.join(cases, sql` `)} else ${scoreAt('only in notes')} end`;
+}
+
+/** Under Best match, the matches that pass this come before all that do not. */
+export function leads(phrase: TermSql): SQL {
+  const strongHits = PROMINENT_FIELDS.map((field) => wordStartIn(field, phrase));
+  return sql`${unfinished} and (${sql.join(strongHits, sql` or `)})`;
 }
 
 export const isOnlyInNotes = (termScore: SQLWrapper) =>

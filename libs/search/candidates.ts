@@ -28,9 +28,10 @@ function meetingAll(conditions: Candidates[]): Candidates {
 }
 
 function holdersOfWord(list: WordList, word: string): Candidates {
-  const forms = [word, ...singularsOf(word)].map((form) =>
-    meetingAll(wordsOf(form).map((piece) => holdersOfPiece(list, piece))),
-  );
+  const forms = [
+    meetingAll(wordsOf(word).map((piece) => holdersOfPiece(list, piece))),
+    ...singularsOf(word).map((one) => inEvery(wordsOf(one).map((whole) => list.holdersOf(whole)))),
+  ];
   return forms.every((one) => one !== null) ? inAny(forms) : null;
 }
 
