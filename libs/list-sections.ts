@@ -8,7 +8,7 @@ const DAYS_AHEAD = 7;
 type DueSection = 'overdue' | 'today' | 'week' | 'later' | 'completed';
 export type Section = DueSection | Exclude<ResultGroup, 'match'>;
 
-export type SectionStart = { id: string; section: Section };
+type SectionStart = { id: string; section: Section };
 export type ListItem = ListedProject | SectionStart;
 
 type SectionRule = (project: ListedProject) => Section | null;

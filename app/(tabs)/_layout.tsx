@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { screenLayout } from '@/components/shell/screen-layout';
 import { Icon } from '@/components/ui/icon';
 import { colors, sizes, typography } from '@/constants/theme';
+import { useSearchWarmUp } from '@/hooks/runtime/use-search-warm-up';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
 
@@ -17,6 +18,7 @@ const TABS = [
 // not report their height, which "+" and the snackbars must clear.
 export default function TabsLayout() {
   const { bottom } = useSafeAreaInsets();
+  useSearchWarmUp();
   return (
     <Tabs
       screenLayout={screenLayout}

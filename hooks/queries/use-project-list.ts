@@ -60,11 +60,5 @@ export function useProjectList() {
   const revealedId = useAwaitedProject(isCurrent ? loaded : undefined, loadThrough);
   useSortSaving(isCurrent);
 
-  // Only now, so that the first rows do not queue behind the word list.
-  const hasOpened = loaded !== undefined;
-  useEffect(() => {
-    if (hasOpened) void search.prepare();
-  }, [hasOpened, search]);
-
   return { list: loaded, revealedId, loadMore };
 }

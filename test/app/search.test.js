@@ -156,8 +156,8 @@ describe('a guess', () => {
     expect(lines()).toEqual(GUESSED);
   });
 
-  test('finds the word list ready, since opening the list read it', async () => {
-    await app.wait(100);
+  test('finds the word list ready, soon after launch', async () => {
+    await app.wait(500);
     const statements = watchSql(/./);
     await app.search('nortwind');
     const firstGuess = statements.splice(0).length;
