@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { installDatabase, buildDatabase, storageHolds } from '../test/browser/database-file.mjs';
 import { expect, inDays, test as base } from './support/fixtures.mjs';
 
@@ -120,3 +122,39 @@ for (const room of [1000, 150_000]) {
     await app.expectCounts({ total: 201 });
   });
 }
+
+async function startLongRestore(app, page) {
+  const backup = JSON.parse(readFileSync('test/fixtures/backup-1.json'));
+  const project = { ...backup.projects[0], notes: BULKY[0].notes };
+  const projects = Array.from({ length: 3000 }, () => ({ ...project, id: crypto.randomUUID() }));
+  const buffer = Buffer.from(JSON.stringify({ ...backup, projects }));
+  const choosing = page.waitForEvent('filechooser');
+  await app.button('Restore from a file').click();
+  await (await choosing).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  await page.getByTestId('confirm-accept').press('Enter');
+}
+
+test('a restore that runs out of room changes nothing, and the app carries on', async ({
+  app,
+  page,
+  leaveRoom,
+}) => {
+  await leaveRoom(6_000_000);
+  await app.open('/settings', [{ name: 'Logo' }]);
+  await startLongRestore(app, page);
+  await expect(page.getByText('Could not restore')).toBeVisible({ timeout: 60_000 });
+  await app.button('Back').click();
+  await app.create({ name: 'Flyer' });
+  await page.reload();
+  await app.expectCounts({ total: 2 });
+});
+
+test('a reload during a restore opens with all of it or none', async ({ app, page }) => {
+  await app.open('/settings', [{ name: 'Logo' }]);
+  await startLongRestore(app, page);
+  await page.waitForFunction(
+    () => Number(document.querySelector('[aria-label=Restoring]')?.ariaValueNow) > 85,
+  );
+  await page.goto('/');
+  await app.expectCounts({ total: '(1|3001)' });
+});
