@@ -174,11 +174,12 @@ export const rowButton = (name) => within(row(name)).getByRole('button');
 export const openRow = (name) => tap(rowButton(name));
 export const tick = (name) => tap(within(row(name)).getByRole('checkbox'));
 
-export async function swipe(id, translationX, translationY = 0, velocityX = 0) {
+/** `release` adds to the gesture's last event, such as its `velocityX`. */
+export async function swipe(id, translationX, translationY = 0, release = {}) {
   const events = [
     { translationX: 0 },
     { translationX, translationY },
-    { translationX, translationY, velocityX },
+    { translationX, translationY, ...release },
   ];
   await act(() => fireGestureHandler(getByGestureTestId(`swipe-${id}`), events));
   await settle();

@@ -19,6 +19,16 @@ export function lines() {
     .map(([, line]) => line);
 }
 
+export async function scrollTo(y) {
+  const nativeEvent = {
+    contentOffset: { x: 0, y },
+    contentSize: { width: 400, height: y + 900 },
+    layoutMeasurement: { width: 400, height: 900 },
+  };
+  await app.fireEvent.scroll(app.screen.getByTestId('project-list'), { nativeEvent });
+  await app.settle();
+}
+
 async function choose(menu, name) {
   await app.tap(menu);
   await app.tap(app.screen.getByRole('radio', { name }));

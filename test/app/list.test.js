@@ -8,7 +8,7 @@ import { failSql, inDays, inMinutes, MIXED, numbered, stored } from '../data';
 import { sqliteHost } from '../node/sqlite';
 import { reports } from '../reports';
 import * as app from './driver';
-import { lines, sortBy, watchSearch } from './list-driver';
+import { lines, scrollTo, sortBy, watchSearch } from './list-driver';
 
 const MINUTES_TO_MIDNIGHT = 14 * 60;
 const afterMidnight = (days, minutes) => inMinutes(MINUTES_TO_MIDNIGHT + days * 1440 + minutes);
@@ -150,6 +150,21 @@ describe('a new project', () => {
     expect(read.mock.calls.filter(([, page]) => page.offset > 0)).toHaveLength(1);
   });
 
+  test('once shown, neither pulls the list back nor enlarges later pages', async () => {
+    await app.launch(numbered(200));
+    await app.create({ name: 'Fresh', date: inDays(10) });
+    await app.settle();
+    await app.wait(500);
+    await scrollTo(0);
+    await app.tick('Project 0');
+    expect(app.rowNames()[0]).toBe('Project 1');
+
+    await sortBy('Priority');
+    const read = watchSearch('read');
+    await scrollTo(4000);
+    expect(read.mock.calls.map(([, page]) => page)).toEqual([{ offset: 50, limit: 50 }]);
+  });
+
   test('is brought into view though a refresh interrupts the reading', async () => {
     await app.launch(numbered(120));
     const read = watchSearch('read');
@@ -169,15 +184,6 @@ describe('a new project', () => {
 
 test('rows load a page at a time, and after a write come back in one read', async () => {
   await app.launch(numbered(160), '/projects');
-  const scrollTo = async (y) => {
-    const nativeEvent = {
-      contentOffset: { x: 0, y },
-      contentSize: { width: 400, height: y + 900 },
-      layoutMeasurement: { width: 400, height: 900 },
-    };
-    await app.fireEvent.scroll(app.screen.getByTestId('project-list'), { nativeEvent });
-    await app.settle();
-  };
   const read = watchSearch('read');
   for (const y of [4000, 9000, 11_000]) await scrollTo(y);
   await app.tick('Project 112');

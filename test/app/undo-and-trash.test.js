@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { showSnackbar } from '@/components/ui/snackbar';
@@ -36,21 +37,22 @@ describe('swipes', () => {
     expect(stored()).toEqual(before);
   });
 
-  test('a short or steep drag does nothing', async () => {
+  test('a short, steep or interrupted drag does nothing', async () => {
     const before = stored();
     await app.swipe(ids.Logo, -60);
     await app.swipe(ids.Logo, 120, 200);
+    await app.swipe(ids.Logo, -150, 0, { state: State.CANCELLED });
     expect([stored(), app.pathname()]).toEqual([before, '/projects']);
   });
 
   test('a firm flick is enough, unless it is a twitch or goes back the way it came', async () => {
-    await app.swipe(ids.Logo, -10, 0, -1500);
-    await app.swipe(ids.Logo, -40, 0, -400);
-    await app.swipe(ids.Logo, -40, 0, 1500);
-    await app.swipe(ids.Logo, -150, 0, 1500);
+    await app.swipe(ids.Logo, -10, 0, { velocityX: -1500 });
+    await app.swipe(ids.Logo, -40, 0, { velocityX: -400 });
+    await app.swipe(ids.Logo, -40, 0, { velocityX: 1500 });
+    await app.swipe(ids.Logo, -150, 0, { velocityX: 1500 });
     expect(app.snackbars()).toEqual([]);
-    await app.swipe(ids.Logo, -40, 0, -900);
-    await app.swipe(ids.Shop, 40, 0, 900);
+    await app.swipe(ids.Logo, -40, 0, { velocityX: -900 });
+    await app.swipe(ids.Shop, 40, 0, { velocityX: 900 });
     expect(app.snackbars()).toEqual(['Moved “Logo” to Trash', 'Completed “Shop”']);
   });
 
