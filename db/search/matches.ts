@@ -41,9 +41,10 @@ type Values = ListValues &
   Term & {
     /** Each word of the phrase, followed by its singulars. */
     words: Json<Term[][]>;
-    /** The projects to read. Null stands for all. */
-    revisions: Json<Holders | null>;
   };
+
+/** Projects by their `seq`, in no particular order. */
+type Seqs = Json<number[]>;
 
 type Row = Omit<ListedProject, 'terms'>;
 
@@ -91,29 +92,29 @@ function phraseOrWords(formsPerWord: number): typeof PHRASE_ALONE {
 const ruleFor = (formsPerWord: number) =>
   formsPerWord === 0 ? PHRASE_ALONE : phraseOrWords(formsPerWord);
 
-/** The one pass over the text. It gathers revisions in no particular order. */
+/** The one pass over the text. */
 const scan = compiled<
-  Values,
-  [Json<Totals>, hits: Json<Holders>, leaders: Json<Holders>],
+  Values & { candidates: Json<Holders | null> },
+  [Json<Totals>, hits: Seqs, leaders: Seqs],
   [formsPerWord: number, isNarrowed: boolean, ...ViewShape]
->((_, formsPerWord, isNarrowed, filter, order, hasCategory) => {
+>((given, formsPerWord, isNarrowed, filter, order, hasCategory) => {
   const rule = ruleFor(formsPerWord);
   const view = viewOfHits(filter, order, hasCategory);
-  const revisions = sql`json_group_array(${projects.revision})`;
+  const seqs = sql`json_group_array(${projects.seq})`;
   const isLeader = order === 'best' ? sql`${view.isListed} and ${leads(phrase)}` : sql`false`;
   return sql`
     ${rule.withWords}
-    select ${jsonObject<Totals>(view.totals)} as totals, ${revisions} as hits,
-      ${revisions} filter (where ${isLeader}) as leaders
-    from ${isNarrowed ? projectsAt(value('revisions')) : everyProject}
+    select ${jsonObject<Totals>(view.totals)} as totals, ${seqs} as hits,
+      ${seqs} filter (where ${isLeader}) as leaders
+    from ${isNarrowed ? projectsAt(given('candidates')) : everyProject}
     where ${untrashed} and ${rule.isHit}`;
 });
 
 const selectPage = compiled<
-  Values,
-  [Json<Row[]>, isSure: number],
+  Values & { seqs: Seqs },
+  [Json<Row[]>, doubtful: Json<Holders> | null],
   [formsPerWord: number, ...ViewShape]
->((_, formsPerWord, filter, order, hasCategory) => {
+>((given, formsPerWord, filter, order, hasCategory) => {
   const rule = ruleFor(formsPerWord);
   const view = viewOfHits(filter, order, hasCategory);
   const sortKeys = order === 'best' ? BEST_MATCH : sql`${isClose}, ${SORT_COLUMNS[order]}`;
@@ -122,13 +123,15 @@ const selectPage = compiled<
     group: sql`case when ${isClose} then 'close' else 'match' end`,
     matchedNotes: rule.matchedNotes,
   });
-  const source = projectsAt(value('revisions'));
+  const source = sql`json_each(${given('seqs')}) as wanted
+    cross join ${projects} on ${projects.seq} = wanted.value`;
   return sql`
     ${rule.withWords}
     select (
         with hits as (select ${view.columns(rule.score)} from ${source})
         select ${jsonArray(row, sortKeys)} from ${view.stretch(sortKeys)}) as page,
-      exists (select 1 from ${source} where ${rule.isSure}) as is_sure`;
+      case when not exists (select 1 from ${source} where ${rule.isSure})
+        then (select json_group_array(${projects.revision}) from ${source}) end as doubtful`;
 });
 
 /** The matches and close matches. Without a word list, every project's text is read. */
@@ -150,20 +153,20 @@ export async function readMatches(
     ...listValues(view, page),
     ...anywhere(view.phrase),
     words: toJson(words),
-    revisions: toJson(candidates),
+    candidates: toJson(candidates),
   };
   const shape = shapeOf(view);
   const [scanned] = await scan(run, values, formsPerWord, candidates !== null, ...shape);
   const [totals, hits, leaders] = scanned!;
   // If the leaders fill the page, the other hits need no score.
-  const revisions = fromJson(leaders).length > page.offset + page.limit ? leaders : hits;
-  const [paged] = await selectPage(run, { ...values, revisions }, formsPerWord, ...shape);
-  const [rows, isSure] = paged!;
+  const seqs = fromJson(leaders).length > page.offset + page.limit ? leaders : hits;
+  const [paged] = await selectPage(run, { ...values, seqs }, formsPerWord, ...shape);
+  const [rows, doubtful] = paged!;
   return {
     ...fromJson(totals),
     rows: fromJson(rows).map((row) =>
       Object.assign(row, { terms: row.group === 'close' ? terms.close : terms.match }),
     ),
-    doubtful: isSure ? null : fromJson(hits),
+    doubtful: doubtful && fromJson(doubtful),
   };
 }

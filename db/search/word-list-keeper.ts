@@ -9,7 +9,8 @@ import { projects } from '../schema';
 import { everyProject } from './source';
 
 // A slice is split into words in one go, so its size bounds how long the JS thread is held.
-const SLICE_BYTES = 20_000;
+// A new word costs the most, so slices start small and grow as the list does.
+const SLICE_BYTES = { first: 4000, perProjectRead: 30, most: 20_000 };
 const SLICE_ROWS = 100;
 /** Revisions that lead nowhere are kept until they outnumber the rest by this many. */
 const STALE_ALLOWANCE = 100;
@@ -25,9 +26,10 @@ const selectCountUpTo = compiled<{ revision: number }, [number]>(
 );
 
 // Trash is included, since a restored project keeps its revision.
-const selectSlice = compiled<{ after: number }, [Json<Revised[]>, latest: number]>((value) => {
-  const revised = jsonObject<Revised>({ revision: projects.revision, text: projects.searchText });
-  return sql`
+const selectSlice = compiled<{ after: number; bytes: number }, [Json<Revised[]>, latest: number]>(
+  (value) => {
+    const revised = jsonObject<Revised>({ revision: projects.revision, text: projects.searchText });
+    return sql`
     with sizes as (
       select ${projects.revision}, octet_length(${projects.searchText}) as bytes from ${everyProject}
       where ${projects.revision} > ${value('after')} order by ${projects.revision} limit ${SLICE_ROWS}),
@@ -35,8 +37,9 @@ const selectSlice = compiled<{ after: number }, [Json<Revised[]>, latest: number
     select ${jsonArray(revised, sql`${projects.revision}`)} as slice, (${latestRevision})
     from ${everyProject}
     where ${projects.revision} > ${value('after')}
-      and ${projects.revision} <= (select max(revision) from offsets where bytes_before < ${SLICE_BYTES})`;
-});
+      and ${projects.revision} <= (select max(revision) from offsets where bytes_before < ${value('bytes')})`;
+  },
+);
 
 /** Keeps a word list in step with the database, by reading the revisions that it has not seen. */
 export function keepWordList(database: Database) {
@@ -55,7 +58,9 @@ export function keepWordList(database: Database) {
         lastRead = 0;
       }
     }
-    const [slice, latest] = (await selectSlice(run, { after: lastRead }))[0]!;
+    const { first, perProjectRead, most } = SLICE_BYTES;
+    const bytes = Math.min(first + perProjectRead * list.size, most);
+    const [slice, latest] = (await selectSlice(run, { after: lastRead, bytes }))[0]!;
     for (const { revision, text } of fromJson(slice)) {
       list.add(revision, text);
       lastRead = revision;

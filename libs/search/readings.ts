@@ -18,7 +18,7 @@ type Guesser = {
   list: WordList;
   /** Looks for a hunch in its holders' text, and returns what is there. */
   confirm: (hunch: Hunch) => Promise<Meaning[]>;
-  /** Called between words, so that a long phrase need not hold the JS thread. */
+  /** Called between steps, so that a long phrase need not hold the JS thread. */
   pause: () => Promise<void>;
   isFarFetched: boolean;
 };
@@ -51,6 +51,7 @@ async function readWords(guesser: Guesser, { words, doubt }: Wording): Promise<R
   for (const [index, text] of longestFirst.entries()) {
     const isLast = text === words[words.length - 1];
     const { meanings, hunches } = interpret(list, { text, isLast, isFarFetched });
+    await pause();
     const before = drafts;
     const draftOf = index === 0 ? () => start : (revision: number) => before.get(revision);
     for (const hunch of hunches) {
@@ -107,6 +108,7 @@ export async function guessReadings(
   const readings: Reading[] = [];
   for (const wording of wordingsOf(phrase, guesser.isFarFetched)) {
     readings.push(...(await readWords(guesser, wording)));
+    await guesser.pause();
   }
   const fewestLetters = Math.min(phrase.length, FEWEST_LETTERS);
   const taken = new Set(leftOut);

@@ -108,8 +108,8 @@ export class WordList {
 }
 
 export function inAny(lists: Holders[]): Holders {
-  const filled = lists.filter(({ length }) => length > 0);
-  return filled.length > 1 ? [...new Set(filled.flat())] : (filled[0] ?? []);
+  const [first = [], ...others] = lists.filter(({ length }) => length > 0);
+  return others.length > 0 ? [...new Set(first.concat(...others))] : first;
 }
 
 export function inEvery(lists: Holders[]): Holders {
