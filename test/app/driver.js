@@ -2,6 +2,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { Alert, AppState, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { queryClient } from '@/hooks/queries/query-client';
@@ -174,12 +175,12 @@ export const rowButton = (name) => within(row(name)).getByRole('button');
 export const openRow = (name) => tap(rowButton(name));
 export const tick = (name) => tap(within(row(name)).getByRole('checkbox'));
 
-/** `release` adds to the gesture's last event, such as its `velocityX`. */
 export async function swipe(id, translationX, translationY = 0, release = {}) {
+  const { velocityX = 0, isInterrupted = false } = release;
   const events = [
     { translationX: 0 },
     { translationX, translationY },
-    { translationX, translationY, ...release },
+    { translationX, translationY, velocityX, state: isInterrupted ? State.CANCELLED : State.END },
   ];
   await act(() => fireGestureHandler(getByGestureTestId(`swipe-${id}`), events));
   await settle();

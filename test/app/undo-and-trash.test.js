@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-import { State } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { showSnackbar } from '@/components/ui/snackbar';
@@ -41,7 +40,7 @@ describe('swipes', () => {
     const before = stored();
     await app.swipe(ids.Logo, -60);
     await app.swipe(ids.Logo, 120, 200);
-    await app.swipe(ids.Logo, -150, 0, { state: State.CANCELLED });
+    await app.swipe(ids.Logo, -150, 0, { isInterrupted: true });
     expect([stored(), app.pathname()]).toEqual([before, '/projects']);
   });
 
