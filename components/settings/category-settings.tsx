@@ -12,6 +12,8 @@ import { CategoryRow } from './category-row';
 
 /** Room for a rename's error line and its buttons. */
 const KEYBOARD_CLEARANCE = sizes.touch * 2.5;
+/** Rows this light can be drawn just before they are seen. */
+const DRAW_AHEAD = sizes.touch * 3;
 
 const Scroller = (props: ScrollViewProps) => (
   <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />
@@ -27,6 +29,7 @@ export function CategorySettings({ categories, above, below }: Props) {
   return (
     <PagedList
       data={categories}
+      drawDistance={DRAW_AHEAD}
       renderScrollComponent={Scroller}
       keyboardDismissMode="none"
       contentContainerStyle={styles.content}
