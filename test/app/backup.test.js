@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { fileOf, FIXTURE, fromBytes, LOGO, MENU, toBytes } from '../backups';
-import { failSql, holdSql, inMinutes, stored } from '../data';
+import { failSql, holdSql, inMinutes, stored, watchSql } from '../data';
 import { phone } from '../fakes/phone';
 import { reports } from '../reports';
 import * as app from './driver';
@@ -160,4 +160,25 @@ test('both show their progress, and keep the screen awake meanwhile', async () =
     await app.settle();
     expect([progressLabel(), isAwake()]).toEqual([undefined, false]);
   }
+});
+
+test('the work waits for its progress to be drawn, and a second press starts no more', async () => {
+  await app.launch([{ name: 'Logo' }], '/settings');
+  const batches = watchSql(/select rowid/);
+  await app.fireEvent.press(app.button('Back up to a file'));
+  await app.fireEvent.press(app.button('Back up to a file'));
+  expect([progressLabel(), batches.length]).toEqual(['Backing up', 0]);
+  await app.settle();
+  expect(batches).toHaveLength(1);
+});
+
+test('a restore takes away the Undos from before it', async () => {
+  await app.launch([{ name: 'Flyer' }], '/projects');
+  await app.tick('Flyer');
+  await app.tap('tab-dashboard');
+  await app.press('Settings');
+  await choose(FIXTURE);
+  expect(app.sees('Undo')).toBe(true);
+  await app.answer('Restore');
+  expect(app.sees('Undo')).toBe(false);
 });
