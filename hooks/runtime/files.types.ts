@@ -1,5 +1,5 @@
 /** Neither the share sheet nor a browser tells what became of a file that it was handed. */
-export type SaveOutcome = 'saved' | 'handed-over' | 'cancelled';
+type SaveOutcome = 'saved' | 'handed-over' | 'cancelled';
 
 /** Puts a JSON file where the person chooses. */
 export type SaveFile = (name: string, bytes: Uint8Array<ArrayBuffer>) => Promise<SaveOutcome>;
