@@ -37,6 +37,7 @@ export async function tour(app, visit) {
   await app.tap('confirm-accept');
   await app.button('Move to Trash').click();
   await app.search.fill('');
+  await expect(app.rows.first()).toBeVisible();
   await stop('snackbar', app.button('Undo'));
   await page.clock.fastForward(6000);
   await expect(app.snackbar).toHaveCount(0);
