@@ -8,10 +8,11 @@ import { fromJson, jsonArray, jsonObject, type Json } from '../connection/json';
 import { projects } from '../schema';
 import { everyProject } from './source';
 
-// A slice is split into words in one go, so its size bounds how long the JS thread is held.
-// A new word costs the most, so slices start small and grow as the list does.
-const SLICE_BYTES = { first: 4000, perProjectRead: 30, most: 20_000 };
-const SLICE_ROWS = 100;
+// A slice is split into words in one go, and each costs a trip to SQLite's thread. So it is sized
+// by how long the one before it took.
+const SLICE_MS = 6;
+const SLICE_BYTES = { least: 4000, most: 200_000 };
+const LEAST_BYTES_PER_ROW = 100;
 /** Revisions that lead nowhere are kept until they outnumber the rest by this many. */
 const STALE_ALLOWANCE = 100;
 
@@ -26,26 +27,34 @@ const selectCountUpTo = compiled<{ revision: number }, [number]>(
 );
 
 // Trash is included, since a restored project keeps its revision.
-const selectSlice = compiled<{ after: number; bytes: number }, [Json<Revised[]>, latest: number]>(
-  (value) => {
-    const revised = jsonObject<Revised>({ revision: projects.revision, text: projects.searchText });
-    return sql`
+const selectSlice = compiled<
+  { after: number; bytes: number; rows: number },
+  [Json<Revised[]>, latest: number]
+>((value) => {
+  const revised = jsonObject<Revised>({ revision: projects.revision, text: projects.searchText });
+  return sql`
     with sizes as (
       select ${projects.revision}, octet_length(${projects.searchText}) as bytes from ${everyProject}
-      where ${projects.revision} > ${value('after')} order by ${projects.revision} limit ${SLICE_ROWS}),
+      where ${projects.revision} > ${value('after')} order by ${projects.revision} 
+      limit cast(${value('rows')} as integer)),
     offsets as (select revision, sum(bytes) over (order by revision) - bytes as bytes_before from sizes)
     select ${jsonArray(revised, sql`${projects.revision}`)} as slice, (${latestRevision})
     from ${everyProject}
     where ${projects.revision} > ${value('after')}
       and ${projects.revision} <= (select max(revision) from offsets where bytes_before < ${value('bytes')})`;
-  },
-);
+});
+
+function nextSliceBytes(bytes: number, tookMs: number): number {
+  const fitting = bytes * Math.min(SLICE_MS / tookMs, 2);
+  return Math.max(SLICE_BYTES.least, Math.min(fitting, SLICE_BYTES.most));
+}
 
 /** Keeps a word list in step with the database, by reading the revisions that it has not seen. */
 export function keepWordList(database: Database) {
   let list = new WordList();
   let lastRead = 0;
   let isBuilt = false;
+  let sliceBytes = SLICE_BYTES.least;
 
   /** Reads one slice at most, and returns whether the list is then up to date. */
   async function advance({ run }: Session): Promise<boolean> {
@@ -58,14 +67,18 @@ export function keepWordList(database: Database) {
         lastRead = 0;
       }
     }
-    const { first, perProjectRead, most } = SLICE_BYTES;
-    const bytes = Math.min(first + perProjectRead * list.size, most);
-    const [slice, latest] = (await selectSlice(run, { after: lastRead, bytes }))[0]!;
+    const values = { after: lastRead, bytes: sliceBytes, rows: sliceBytes / LEAST_BYTES_PER_ROW };
+    const [slice, latest] = (await selectSlice(run, values))[0]!;
+    const start = performance.now();
     for (const { revision, text } of fromJson(slice)) {
       list.add(revision, text);
       lastRead = revision;
     }
-    return (isBuilt = lastRead >= latest);
+    isBuilt = lastRead >= latest;
+    sliceBytes = isBuilt
+      ? SLICE_BYTES.least
+      : nextSliceBytes(sliceBytes, performance.now() - start);
+    return isBuilt;
   }
 
   return {

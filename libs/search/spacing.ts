@@ -1,7 +1,7 @@
 import { fold } from './fold';
 
 /** Punctuation, symbols and emoji: whatever parts two words and is not a space. */
-export const SIGNS = /[^a-z0-9 \p{L}\p{N}\p{M}]/gu;
+const SIGNS = /[^a-z0-9 \p{L}\p{N}\p{M}]/gu;
 
 /**
  * Puts a space on each side of every sign, so that a space is the only edge a word can have and

@@ -100,7 +100,7 @@ const wordsOf = (text: string | null | undefined) => text?.match(/\p{L}{3,}/gu) 
 type QueryKind = (project: SampleProject) => string;
 
 /** What a person has typed when they pause. One in ten is just one or two letters. */
-export const PLAIN_QUERIES: QueryKind[] = [
+const PLAIN_QUERIES: QueryKind[] = [
   ({ name }) => name.slice(0, pick([1, 2])),
   ({ name }) => pick(wordsOf(name)).slice(0, pick([3, 4])),
   ({ name }) => pick(wordsOf(name)),
