@@ -56,6 +56,13 @@ test('with no setting touched, an invoice is told before, on and after its day',
   await expect(page).toHaveURL('/');
 });
 
+test('waking after days shows one summary, and it is true', async ({ app }) => {
+  await app.open('/', [{ ...PITCH, deadline: inDays(1) }]);
+  await visitSettings(app);
+  await wakeAt(app, inDays(3));
+  await expectTitles(app, ['Pitch', '1 overdue']);
+});
+
 test('a reminder months away does not ring early, and rings on waking from sleep', async ({
   app,
   page,

@@ -1,4 +1,5 @@
 import { atHour, toLocalDate, toLocalTime } from './dates';
+import { difference } from './difference';
 import type { Priority, ProjectInput } from './project';
 import { offsetThatCanRing } from './reminder-time';
 import { projectRules } from './validation';
@@ -75,11 +76,18 @@ export function newDraft(changes: DraftChanges, defaultOffsetMin: number | null,
   return { draft: { ...draft, reminderOffsetMin }, deadline, isFallback };
 }
 
+/** Those of `fields` that differ from `base`. Date and time go together, as one zone read them. */
+export function changesTo(base: Draft, fields: DraftChanges): DraftChanges {
+  const changes = difference(fields, base);
+  const isMoved = 'date' in changes || 'time' in changes;
+  return isMoved ? { date: base.date, time: base.time, ...changes } : changes;
+}
+
 /** A stored project's draft. An untouched deadline keeps its instant, whatever the zone does. */
 export function editedDraft(changes: DraftChanges, project: ProjectInput) {
   const draft = { ...draftOf(project), ...changes };
-  const isMoved = 'date' in changes || 'time' in changes;
-  return { draft, deadline: isMoved ? deadlineOf(draft) : project.deadline, isFallback: false };
+  const deadline = 'date' in changes ? deadlineOf(draft) : project.deadline;
+  return { draft, deadline, isFallback: false };
 }
 
 export function checkDraft(
@@ -103,7 +111,6 @@ export function checkDraft(
 
 /** The fields of `input` that the person has set. */
 export function changedFields(input: ProjectInput, changes: DraftChanges): Partial<ProjectInput> {
-  const isChanged = (field: string) =>
-    field === 'deadline' ? 'date' in changes || 'time' in changes : field in changes;
+  const isChanged = (field: string) => (field === 'deadline' ? 'date' : field) in changes;
   return Object.fromEntries(Object.entries(input).filter(([field]) => isChanged(field)));
 }

@@ -1,6 +1,6 @@
 import type { Dates } from './dates';
 import type { Project } from './project';
-import { exactTime } from './reminder-time';
+import { decideReminderTime, exactTime, isNight } from './reminder-time';
 
 export type Permission = 'granted' | 'refused' | 'unanswered' | 'unsupported';
 
@@ -47,20 +47,27 @@ export function describeReminder(
   if (reminderOffsetMin === null) return null;
   if (deletedAt) return silenced('the project is in Trash', 'note');
   if (completedAt) return silenced('the project is completed', 'note');
-  const exact = deadline === null ? null : exactTime(deadline, reminderOffsetMin);
-  if (exact !== null && exact <= now) return PASSED;
+  const exact = deadline === null ? Infinity : exactTime(deadline, reminderOffsetMin);
+  if (exact <= now) return PASSED;
   if (silence && silence !== 'unanswered') return silenced(SILENCE_REASONS[silence], 'warning');
-  if (exact === null || remindAt === null) return null;
+  if (deadline === null || remindAt === null) return null;
 
-  const time = dates.dateTime(remindAt);
-  if (remindAt <= now) return { state: 'past', tone: 'note', text: `The reminder was ${time}` };
+  if (remindAt <= now && !silence) {
+    return { state: 'past', tone: 'note', text: `The reminder was ${dates.dateTime(remindAt)}` };
+  }
+  // A moved time that went by for want of permission will be decided again.
+  const ringsAt =
+    remindAt > now ? remindAt : decideReminderTime({ deadline, reminderOffsetMin }, now)!;
+  const time = dates.dateTime(ringsAt);
   return {
     state: 'ahead',
     tone: 'note',
     text: silence ? `Rings ${time} only if you allow notifications` : `Reminds you ${time}`,
-    ...(remindAt !== exact && {
-      whyMoved: `Moved from ${dates.time(exact)}, so as not to ring at night.`,
-    }),
+    // After a trip, the night that it was moved out of may be another zone's.
+    ...(isNight(exact) &&
+      !isNight(ringsAt) && {
+        whyMoved: `Moved from ${dates.time(exact)}, so as not to ring at night.`,
+      }),
   };
 }
 

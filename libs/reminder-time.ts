@@ -22,7 +22,7 @@ export function exactTime(deadline: string, offsetMin: number): number {
   return Date.parse(deadline) - offsetMin * 60_000;
 }
 
-function isNight(time: number): boolean {
+export function isNight(time: number): boolean {
   const hour = new Date(time).getHours();
   return hour >= NIGHT.fromHour || hour < NIGHT.untilHour;
 }

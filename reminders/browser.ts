@@ -1,7 +1,7 @@
 import { reportError } from '@/libs/errors';
 
 import { createListeners } from './listeners';
-import type { Notice, NotificationId } from './slots';
+import { isStaleSummary, type Notice, type NotificationId } from './slots';
 import type { ReminderDevice } from './types';
 
 // Timers stand still while the computer sleeps, and overflow after 24 days. So no wait is long,
@@ -63,15 +63,19 @@ export function createBrowserDevice(): ReminderDevice {
   function waitForNext() {
     clearTimeout(timer);
     if (pending.size === 0) return;
-    const next = Math.min(...Array.from(pending.values(), ({ fireAt }) => fireAt));
-    timer = setTimeout(ringDue, Math.min(next - Date.now(), LONGEST_WAIT_MS));
+    const times = [...pending.values()]
+      .filter((one) => !isStaleSummary(one))
+      .map(({ fireAt }) => fireAt);
+    timer = setTimeout(ringDue, Math.min(Math.min(...times) - Date.now(), LONGEST_WAIT_MS));
   }
 
   function ringDue() {
     const due = [...pending.values()].filter(({ fireAt }) => fireAt <= Date.now());
-    for (const { id } of due) pending.delete(id);
+    for (const notice of due.filter((one) => !isStaleSummary(one))) {
+      pending.delete(notice.id);
+      show(notice);
+    }
     waitForNext();
-    due.forEach(show);
     if (due.length > 0) changes.notify();
   }
 

@@ -9,6 +9,7 @@ import { planReminders, readStillTrue } from './plan';
 import { createScheduler, type ReminderScheduler } from './scheduler';
 import {
   hasCome,
+  isStaleSummary,
   keyOf,
   OVERFLOW,
   slotKey,
@@ -73,7 +74,10 @@ export class Pass {
     const due = [...Array.from(this.pending, slotOf), ...owed.values()].filter(
       (slot) => slot.fireAt <= this.now && (settings.summaryEnabled || !summaryDateOf(slot)),
     );
-    this.late = await readStillTrue(database, due, style);
+    const retimed = due.map((slot) =>
+      isStaleSummary(slot) ? { ...slot, fireAt: this.now } : slot,
+    );
+    this.late = await readStillTrue(database, retimed, style);
   }
 
   /** Returns whether any stored time changed. */
@@ -132,7 +136,9 @@ export class Pass {
     for (const id of tray ?? []) {
       // One from the future rang under a clock that has since been set back, and must ring again.
       if (!hasCome(slotOf(id))) continue;
-      if (owed.delete(keyOf(id)) || this.wanted.has(keyOf(id))) ledger.noteRung(slotOf(id));
+      const isNews =
+        owed.delete(keyOf(id)) || this.wanted.has(keyOf(id)) || ledger.recorded.has(id);
+      if (isNews) ledger.noteRung(slotOf(id));
     }
     return tray;
   }

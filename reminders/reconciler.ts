@@ -5,7 +5,7 @@ import { Pass, type PassContext } from './pass';
 import type { Slot, SlotKey } from './slots';
 import type { ReminderDevice } from './types';
 
-type Conditions = Pick<PassContext, 'settings' | 'style' | 'isOn' | 'attempt'>;
+type Conditions = Pick<PassContext, 'settings' | 'style' | 'attempt'> & { isAllowed: boolean };
 
 /** Makes what is pending on the device equal what the database calls for. Passes must not overlap. */
 export class Reconciler {
@@ -25,14 +25,15 @@ export class Reconciler {
     this.mustRearm = true;
   }
 
-  async reconcile(conditions: Conditions) {
+  async reconcile({ isAllowed, ...conditions }: Conditions) {
     const { database, device, owed } = this;
     const ledger = await Ledger.read(database, conditions.settings);
-    const pass = new Pass({ ...conditions, database, device, ledger, owed });
+    const isOn = isAllowed && conditions.settings.remindersEnabled;
+    const pass = new Pass({ ...conditions, isOn, database, device, ledger, owed });
 
-    await pass.takeStock(device.ringsWhileClosed || this.hasRecorded);
+    await pass.takeStock(isAllowed && (device.ringsWhileClosed || this.hasRecorded));
     if (this.mustRearm) this.mustRearm = !(await pass.cancelEverything());
-    if (conditions.isOn) {
+    if (isOn) {
       await pass.findLate();
       if (await conditions.attempt(() => pass.decideLapsed())) this.onTimesChanged();
       await pass.plan();

@@ -143,9 +143,12 @@ export class ReminderService {
       if (isExact !== this.wasExact) this.reconciler.rearm();
       this.wasExact = isExact;
       Object.assign(found, { permission, mayBeLate: !isExact });
-      const isOn = settings.remindersEnabled && permission === 'granted';
+      const isAllowed = permission === 'granted';
       const style = this.dateStyle();
-      Object.assign(found, await this.reconciler.reconcile({ settings, style, isOn, attempt }));
+      Object.assign(
+        found,
+        await this.reconciler.reconcile({ settings, style, isAllowed, attempt }),
+      );
     });
     this.lastPass.time = Math.max(this.lastPass.time, Date.now());
     this.publish(found);

@@ -20,11 +20,11 @@ import { useProjectForm, type FormSource } from './use-project-form';
 type Props = FormSource & { clients: KnownName[]; categories: KnownName[] };
 
 export function ProjectForm({ clients, categories, ...source }: Props) {
-  const { project, keeper } = source;
+  const { project } = source;
   const form = useProjectForm(source);
   const { draft, change, errors } = form;
   const { scrollerRef, contentRef, fieldRef, reveal } = useErrorReveal();
-  useDiscardGuard(form, () => keeper.discard());
+  useDiscardGuard(form);
   useLeaveWhenSaved(form.savedId, !project);
 
   return (

@@ -1,15 +1,12 @@
 import { usePreventRemove } from 'expo-router';
-import { useState } from 'react';
 
 import { cancelQuestions, confirm } from '@/components/ui/confirm';
 
-type Guarded = { hasChanges: boolean; isSaving: () => boolean };
+type Guarded = { hasChanges: boolean; isSaving: () => boolean; discard: () => void };
 
 /** Holds back every way out of the screen (Cancel, Back, the dismiss gesture) while it has changes. */
-export function useDiscardGuard({ hasChanges, isSaving }: Guarded, onDiscard: () => void): void {
-  const [isDiscarded, setDiscarded] = useState(false);
-
-  usePreventRemove(hasChanges && !isDiscarded, async ({ repeat }) => {
+export function useDiscardGuard({ hasChanges, isSaving, discard }: Guarded): void {
+  usePreventRemove(hasChanges, async ({ repeat }) => {
     // It is too late to discard, and the form must still be here if the write fails.
     if (isSaving()) return;
     cancelQuestions();
@@ -20,8 +17,7 @@ export function useDiscardGuard({ hasChanges, isSaving }: Guarded, onDiscard: ()
       cancelLabel: 'Keep editing',
     });
     if (!isAccepted) return;
-    onDiscard();
-    setDiscarded(true);
+    discard();
     repeat();
   });
 }

@@ -8,6 +8,7 @@ import { difference, isEmpty } from '@/libs/difference';
 import {
   blankDraft,
   changedFields,
+  changesTo,
   checkDraft,
   draftOf,
   editedDraft,
@@ -50,9 +51,13 @@ export function useProjectForm({ project, defaultOffsetMin, keeper }: FormSource
   function change(fields: DraftChanges) {
     if (isSaving.current) return;
     // In a new project, even a tap on the default reminder is a pick.
-    setChanges((set) =>
-      project ? difference({ ...set, ...fields }, base) : { ...set, ...fields },
-    );
+    setChanges((set) => (project ? changesTo(base, { ...set, ...fields }) : { ...set, ...fields }));
+  }
+
+  function discard() {
+    keeper.discard();
+    setChanges({});
+    setShowsErrors(false);
   }
 
   function planReminder(): Reminded {
@@ -97,6 +102,7 @@ export function useProjectForm({ project, defaultOffsetMin, keeper }: FormSource
     deadline,
     reminder: planReminder(),
     change,
+    discard,
     hasChanges,
     errors: showsErrors ? checkDraft(draft, deadline).errors : {},
     failure,

@@ -8,7 +8,7 @@ import { reportError } from '@/libs/errors';
 import { useServices } from './services';
 import { useAppState } from './use-app-state';
 
-const PAUSE_MS = 800;
+const WRITE_DELAY_MS = 800;
 
 /** Two editors can be open on one project, and each has a draft of its own. */
 const openIds = new Set<number>();
@@ -25,7 +25,7 @@ export class DraftKeeper {
     private mayBeStored: boolean,
   ) {}
 
-  /** Writes `changes` after a pause in typing. With null, there is nothing to keep. */
+  /** Writes `changes` soon, even if typing never pauses. With null, there is nothing to keep. */
   follow(changes: DraftChanges | null): void {
     this.unwritten = async () => {
       if (changes) {
@@ -35,8 +35,7 @@ export class DraftKeeper {
         await discardDraft(this.database, this.draft.id);
       }
     };
-    clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.flush(), PAUSE_MS);
+    this.timer ??= setTimeout(() => this.flush(), WRITE_DELAY_MS);
   }
 
   flush(): void {
@@ -47,6 +46,7 @@ export class DraftKeeper {
   /** Drops what is not yet written. A Save removes the draft, and nothing may bring it back. */
   hold(): void {
     clearTimeout(this.timer);
+    this.timer = undefined;
     this.unwritten = undefined;
   }
 

@@ -1,5 +1,9 @@
-import { toLocalDate, toLocalTime } from '../dates';
+import { DATE_STYLE } from '@/test/data';
+import { travelTo } from '@/test/time-zone';
+
+import { createDates, toLocalDate, toLocalTime } from '../dates';
 import { newDraft } from '../draft';
+import { describeReminder } from '../reminder-notice';
 import { decideReminderTime } from '../reminder-time';
 
 // March 2027: the 1st is a Monday, and New York's clocks go forward on the 14th.
@@ -52,4 +56,32 @@ test('None stays None, a picked chip stays picked, and the short offsets stay ex
   expect(enter('01 10:00', '01 23:59', 1440, { reminderOffsetMin: 60 })).toEqual([60, '01 22:59']);
   expect(enter('01 10:00', '05 23:59', 60)).toEqual([60, '05 22:59']);
   expect(enter('01 10:00', '05 23:59', 0)).toEqual([0, '05 23:59']);
+});
+
+describe('a reminder moved from Thursday 23:59 to 09:00', () => {
+  const reminder = {
+    deadline: '2027-03-06T04:59:00.000Z',
+    reminderOffsetMin: 1440,
+    remindAt: Date.parse('2027-03-04T14:00Z'),
+  };
+  const describeAt = (time, silence) =>
+    describeReminder(
+      reminder,
+      silence,
+      Date.parse(time),
+      createDates(Date.parse(time), DATE_STYLE),
+    );
+
+  test('is said to ring later, if its time went by for want of permission', () => {
+    expect(describeAt('2027-03-04T15:00Z', 'unanswered').text).toMatch('Rings Thu, Mar 4, 18:00');
+  });
+
+  test('is not said to avoid the night in a zone where it does not', () => {
+    travelTo('Asia/Tokyo');
+    expect(describeAt('2027-03-03T15:00Z', null)).toEqual({
+      state: 'ahead',
+      tone: 'note',
+      text: 'Reminds you Thu, Mar 4, 23:00',
+    });
+  });
 });

@@ -102,10 +102,11 @@ test('one that the phone is slow to deliver never names work finished meanwhile'
   expect(rungSummaries()).toEqual(['1 due today']);
 });
 
-test('after days of being unable to ring, only today’s is made up for', async () => {
-  const { database } = await launchWith([due('4 23:59')]);
+test('after days of being unable to ring, only today’s is made up for, as things then stand', async () => {
+  const { database } = await launchWith([due('4 23:59'), due('6 09:00')]);
   phone.forceStop();
   jest.setSystemTime(march('6 12:00'));
   await launch(database);
-  expect(rungSummaries()).toEqual(['1 overdue']);
+  await launch(database);
+  expect(rungSummaries()).toEqual(['2 overdue']);
 });

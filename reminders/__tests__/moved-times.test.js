@@ -81,6 +81,21 @@ describe('a reminder moved from Thursday 23:59 to 09:00', () => {
     expect([phone.reminderRings.length, armedTimes()]).toEqual([1, []]);
   });
 
+  test.each([
+    ['before', '4 08:00', ['4 18:00']],
+    ['after', '4 09:30', []],
+  ])(
+    'with permission revoked %s its time while the app was closed rings once',
+    async (_, revoked, rings) => {
+      phone.isForeground = false;
+      await phone.runUntil(march(revoked));
+      phone.permission = 'denied';
+      await at('4 10:00', () => undefined);
+      await at('4 10:05', () => (phone.permission = 'granted'));
+      expect(armedTimes()).toEqual(rings.map(march));
+    },
+  );
+
   test('that went by while a browser’s page was closed is decided again', async () => {
     phone.pending.clear();
     jest.setSystemTime(march('4 10:00'));

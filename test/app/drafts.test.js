@@ -6,6 +6,7 @@ import { discardDraft, keepDraft } from '@/db/drafts';
 import { failSql, inDays, inMinutes, openWith, stored } from '../data';
 import { phone } from '../fakes/phone';
 import { closeConnections, sqliteHost } from '../node/sqlite';
+import { travelTo } from '../time-zone';
 import * as app from './driver';
 
 const PITCH = { name: 'Pitch', notes: 'Old', deadline: inMinutes(1), reminderOffsetMin: 0 };
@@ -74,6 +75,41 @@ test('every open editor comes back, in order, beneath a tapped reminder’s Deta
   await app.press('Back');
   await app.press('Save');
   expect([app.rowNames(), kept()]).toEqual([['Pitch', 'Call', 'Fresh'], []]);
+});
+
+test('a tap on the morning summary closes no editor that holds a draft', async () => {
+  await editPitch('Long notes');
+  await pause();
+  await endProcess();
+  phone.isForeground = false;
+  await phone.runUntil(Date.parse(inDays(1)));
+  phone.tap();
+  await app.launch();
+  expect(app.field('Notes')).toHaveDisplayValue('Long notes');
+  expect([app.alerts, app.snackbars()]).toEqual([[], [expect.stringMatching(/^Save or discard/)]]);
+});
+
+test('typing that never pauses is kept too', async () => {
+  await editPitch('');
+  for (const notes of ['a', 'ab', 'abc', 'abcd']) {
+    await app.wait(300);
+    await app.type('Notes', notes);
+  }
+  expect(kept()).toEqual([{ notes: 'ab' }]);
+});
+
+test('a drafted deadline keeps its day and time through a trip', async () => {
+  await app.launch(
+    [{ name: 'Pitch', deadline: '2027-03-08T04:59:00Z' }],
+    (ids) => `/editor?id=${ids.Pitch}`,
+  );
+  await app.pick('Deadline date', inDays(5));
+  await pause();
+  await endProcess();
+  travelTo('Europe/Berlin');
+  await app.launch();
+  await app.press('Save');
+  expect(stored()[0].deadline).toBe('2027-03-08T22:59:00.000Z');
 });
 
 test('a launch at the editor’s own address opens one editor', async () => {

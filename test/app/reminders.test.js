@@ -162,16 +162,13 @@ describe('with permission', () => {
   test('exact alarms are offered once on Android, and a banner stays until they are allowed', async () => {
     phone.exactAlarms = false;
     await app.launch();
-    expect(app.sees('Get reminders on time')).toBe(false);
+    expect(app.alerts).toEqual([]);
     await app.create({ name: 'Logo', date: inDays(3) });
-    expect(app.sees('Get reminders on time')).toBe(onAndroid);
-    if (onAndroid) await app.tap('confirm-cancel');
+    expect(app.alerts).toMatchObject(onAndroid ? [{ title: 'Get reminders on time' }] : []);
+    if (onAndroid) await app.answer('Not now');
     await app.quit();
     await app.launch([], '/settings');
-    expect([app.sees('Get reminders on time'), app.sees('Reminders may be late')]).toEqual([
-      false,
-      onAndroid,
-    ]);
+    expect([app.alerts, app.sees('Reminders may be late')]).toEqual([[], onAndroid]);
     if (!onAndroid) return;
     await app.press('Allow exact alarms');
     expect([app.sees('Reminders may be late'), phone.armed[0].isExact]).toEqual([false, true]);
