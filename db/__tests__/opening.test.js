@@ -5,7 +5,6 @@ import { getTableConfig } from 'drizzle-orm/sqlite-core';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { openWith, projectInput, stored } from '@/test/data';
-import expected from '@/test/fixtures/format-1.json';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 import { readFirstPage } from '@/test/sample/first-page';
 
@@ -14,10 +13,13 @@ import { openDatabase } from '../connection/database';
 import { migrate, NewerDatabaseError } from '../connection/migrate';
 import { MIGRATIONS } from '../connection/migrations';
 import { createSqlRunner } from '../connection/statements';
+import { readDrafts } from '../drafts';
 import { createProject, readProject } from '../projects';
 import * as schema from '../schema';
 import { createSearch } from '../search';
 import { readSettings } from '../settings';
+
+const FORMATS = MIGRATIONS.map((_, index) => index + 1);
 
 const path = () => join(sqliteHost.directory, 'deadlines.db');
 
@@ -32,9 +34,11 @@ test('a fresh install has reminders on, one day before, and nothing asked', asyn
   });
 });
 
-// Never regenerate the fixture: it stands for the databases on people's phones.
-test('a database of format 1 opens whole, and its text is still found', async () => {
-  copyFileSync(join(__dirname, '../../test/fixtures/format-1.db'), path());
+// Never regenerate a fixture: each stands for the databases on people's phones.
+test.each(FORMATS)('a database of format %d opens whole, and its text is found', async (format) => {
+  const fixture = join(__dirname, `../../test/fixtures/format-${format}`);
+  const expected = JSON.parse(readFileSync(`${fixture}.json`));
+  copyFileSync(`${fixture}.db`, path());
   const database = await openDatabase();
   expect(stored()).toHaveLength(expected.projects.length);
   for (const project of expected.projects) {
@@ -51,6 +55,7 @@ test('a database of format 1 opens whole, and its text is still found', async ()
   }
   expect((await readCategories(database)).map(({ name }) => name)).toEqual(expected.categories);
   expect(await readSettings(database)).toMatchObject(expected.settings);
+  expect(await readDrafts(database)).toEqual(expected.drafts ?? []);
 });
 
 describe('the upgrade from format 1', () => {
