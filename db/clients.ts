@@ -8,7 +8,7 @@ import type { Database } from './connection/database';
 import { untrashed } from './filters';
 import { projects } from './schema';
 
-const selectNames = compiled<Record<string, never>, [string]>(
+const selectNames = compiled<Record<never, never>, [string]>(
   () => sql`
     select ${projects.clientName} from ${projects}
     where ${untrashed} and ${projects.clientName} is not null

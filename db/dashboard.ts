@@ -5,7 +5,7 @@ import type { Counts, ProjectSummary } from '@/libs/project';
 
 import { compiled } from './connection/compiled';
 import type { Database } from './connection/database';
-import { fromJson, jsonObject, type Json } from './connection/json';
+import { fromJson, jsonArray, jsonObject, type Json } from './connection/json';
 import {
   countsColumn,
   currentTime,
@@ -21,36 +21,39 @@ const OVERDUE_ROWS = 3;
 const DUE_SOON_ROWS = 5;
 const WEEK_DAYS = 7;
 
-const selectRows = (condition: SQL, direction: SQL, limit: number) =>
-  compiled<Now, [Json<ProjectSummary>]>(
-    () => sql`
-      select ${jsonObject<ProjectSummary>(summaryFields)} from ${projects}
-      where ${untrashed} and ${condition}
-      order by ${projects.deadline} ${direction}, ${projects.seq} ${direction} limit ${limit}`,
-  );
+export type Dashboard = {
+  counts: Counts;
+  /** The most recently missed first. */
+  overdue: ProjectSummary[];
+  dueSoon: ProjectSummary[];
+  moreThisWeek: number;
+};
 
-const selectOverdue = selectRows(FILTER_CONDITIONS.overdue, sql`desc`, OVERDUE_ROWS);
-const selectDueSoon = selectRows(upcoming, sql`asc`, DUE_SOON_ROWS);
-
-const selectCounts = compiled<Now & { weekEnd: string }, [Json<Counts>, dueThisWeek: number]>(
-  (value) => sql`
-    select ${countsColumn}, count(*) filter (where ${upcoming} and ${projects.deadline} < ${value('weekEnd')})
-    from ${projects} where ${untrashed}`,
-);
-
-export function readDashboard(database: Database, today: number) {
-  return database.read(async ({ run }) => {
-    const time = currentTime();
-    const weekEnd = new Date(atHour(today, 0, WEEK_DAYS + 1)).toISOString();
-    const [counts, dueThisWeek] = (await selectCounts(run, { ...time, weekEnd }))[0]!;
-    return {
-      counts: fromJson(counts),
-      /** The most recently missed first. */
-      overdue: (await selectOverdue(run, time)).map(([row]) => fromJson(row)),
-      dueSoon: (await selectDueSoon(run, time)).map(([row]) => fromJson(row)),
-      moreThisWeek: Math.max(0, dueThisWeek - DUE_SOON_ROWS),
-    };
-  });
+function firstRows(condition: SQL, direction: SQL, limit: number): SQL {
+  const order = sql`${projects.deadline} ${direction}, ${projects.seq} ${direction}`;
+  return sql`json((
+    select ${jsonArray(jsonObject<ProjectSummary>(summaryFields), order)} from ${projects}
+    where ${projects.seq} in (
+      select ${projects.seq} from ${projects} where ${untrashed} and ${condition}
+      order by ${order} limit ${limit})))`;
 }
 
-export type Dashboard = Awaited<ReturnType<typeof readDashboard>>;
+const selectDashboard = compiled<Now & { weekEnd: string }, [Json<Dashboard>]>((value) => {
+  const dashboard = jsonObject<Dashboard>({
+    counts: sql`json((select ${countsColumn} from ${projects} where ${untrashed}))`,
+    overdue: firstRows(FILTER_CONDITIONS.overdue, sql`desc`, OVERDUE_ROWS),
+    dueSoon: firstRows(upcoming, sql`asc`, DUE_SOON_ROWS),
+    moreThisWeek: sql`(
+      select max(0, count(*) - ${DUE_SOON_ROWS}) from ${projects}
+      where ${untrashed} and ${upcoming} and ${projects.deadline} < ${value('weekEnd')})`,
+  });
+  return sql`select ${dashboard} as dashboard`;
+});
+
+export async function readDashboard(database: Database, today: number): Promise<Dashboard> {
+  const weekEnd = new Date(atHour(today, 0, WEEK_DAYS + 1)).toISOString();
+  const [row] = await database.read(({ run }) =>
+    selectDashboard(run, { ...currentTime(), weekEnd }),
+  );
+  return fromJson(row![0]);
+}

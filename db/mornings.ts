@@ -4,7 +4,7 @@ import type { Project } from '@/libs/project';
 
 import { compiled } from './connection/compiled';
 import type { Database } from './connection/database';
-import { fromJson, jsonFields, jsonObject, toJson, type Json } from './connection/json';
+import { fromJson, jsonArray, jsonFields, jsonObject, toJson, type Json } from './connection/json';
 import { reminded } from './reminders';
 import { projects } from './schema';
 
@@ -54,11 +54,12 @@ const selectNews = compiled<NewsValues, [Json<MorningNews>]>((value) => {
   const between = (from: keyof Morning, until: keyof Morning) => sql`
     from ${projects} where ${reminded} and ${deadline} >= ${morning(from)} and ${deadline} < ${morning(until)}`;
   const count = (source: SQL) => sql`(select count(*) ${source})`;
-  const named = jsonObject<Named>({ name: sql`name`, deadline: sql`deadline` });
-  const firstOf = (source: SQL, direction: SQL) => sql`json((
-    select json_group_array(${named} order by deadline ${direction}, seq ${direction}) from (
-      select ${name}, ${deadline}, ${seq} ${source}
-      order by ${deadline} ${direction}, ${seq} ${direction} limit ${value('mostNames')})))`;
+  function firstOf(source: SQL, direction: SQL) {
+    const order = sql`${deadline} ${direction}, ${seq} ${direction}`;
+    return sql`json((
+      select ${jsonArray(jsonObject<Named>({ name, deadline }), order)} from ${projects}
+      where ${seq} in (select ${seq} ${source} order by ${order} limit ${value('mostNames')})))`;
+  }
 
   const news = jsonObject<MorningNews>({
     index: sql`morning.key`,

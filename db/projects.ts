@@ -8,35 +8,32 @@ import { decideReminderTime, type ReminderChoice } from '@/libs/reminder-time';
 import { enforce, projectRules } from '@/libs/validation';
 
 import { findOrCreateCategory } from './categories';
+import { compiled } from './connection/compiled';
 import type { Database, Session } from './connection/database';
+import { fromJson, jsonObject, type Json } from './connection/json';
 import { removeDraft } from './drafts';
-import { currentTime, status } from './filters';
-import { categories, projects } from './schema';
+import { currentTime, type Now } from './filters';
+import { projects } from './schema';
 import { withSearchColumns } from './search/indexing';
+import { summaryFields } from './summaries';
 
-async function selectProject({ orm }: Session, id: string): Promise<Project | null> {
-  const project = await orm
-    .select({
-      id: projects.id,
-      name: projects.name,
-      clientName: projects.clientName,
-      categoryName: categories.name,
-      priority: projects.priority,
-      deadline: projects.deadline,
-      notes: projects.notes,
-      reminderOffsetMin: projects.reminderOffsetMin,
-      remindAt: projects.remindAt,
-      status,
-      completedAt: projects.completedAt,
-      deletedAt: projects.deletedAt,
-      createdAt: projects.createdAt,
-      updatedAt: projects.updatedAt,
-    })
-    .from(projects)
-    .leftJoin(categories, eq(categories.id, projects.categoryId))
-    .where(eq(projects.id, id))
-    .get(currentTime());
-  return project ?? null;
+const selectById = compiled<Now & { id: string }, [Json<Project>]>((value) => {
+  const project = jsonObject<Project>({
+    ...summaryFields,
+    notes: projects.notes,
+    reminderOffsetMin: projects.reminderOffsetMin,
+    remindAt: projects.remindAt,
+    completedAt: projects.completedAt,
+    deletedAt: projects.deletedAt,
+    createdAt: projects.createdAt,
+    updatedAt: projects.updatedAt,
+  });
+  return sql`select ${project} as project from ${projects} where ${projects.id} = ${value('id')}`;
+});
+
+async function selectProject({ run }: Session, id: string): Promise<Project | null> {
+  const [row] = await selectById(run, { ...currentTime(), id });
+  return row ? fromJson(row[0]) : null;
 }
 
 export function readProject(database: Database, id: string): Promise<Project | null> {

@@ -119,7 +119,7 @@ export async function decideLapsedReminders(
   return true;
 }
 
-const selectNotificationIds = compiled<Record<string, never>, [Json<string[]>]>(
+const selectNotificationIds = compiled<Record<never, never>, [Json<string[]>]>(
   () => sql`
     select json_group_array(${projects.notificationId}) from ${projects}
     where ${projects.notificationId} is not null`,

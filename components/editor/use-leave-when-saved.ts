@@ -38,10 +38,13 @@ export function useLeaveWhenSaved(savedId: string | null, isNew: boolean): void 
   const leave = useEffectEvent((id: string) => {
     if (isNew) revealProject(id);
     router.dismissTo(isNew ? '/projects' : { pathname: '/project/[id]', params: { id } });
-    tellWhenItRings(services, id, dates).catch(reportError);
   });
+  const tell = useEffectEvent((id: string) => tellWhenItRings(services, id, dates));
 
   useEffect(() => {
-    if (savedId !== null && isFocused) leave(savedId);
+    if (savedId === null || !isFocused) return undefined;
+    leave(savedId);
+    // Once the editor has gone: any sooner, drawing the snackbar would hold up the next screen.
+    return () => void tell(savedId).catch(reportError);
   }, [savedId, isFocused]);
 }

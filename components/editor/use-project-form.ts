@@ -72,7 +72,7 @@ export function useProjectForm({ project, defaultOffsetMin, keeper }: FormSource
   }
 
   async function write(input: ProjectInput, isFallback?: boolean): Promise<string> {
-    const draftId = keeper.draft.id;
+    const draftId = keeper.storedId;
     keeper.hold();
     if (!project) return createProject(input, { draftId, isFallback });
     if (hasChanges) await updateProject(project.id, changedFields(input, changes), { draftId });

@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { readClients } from '@/db/clients';
 
 import { useServices } from '../runtime/services';
-import { STORED } from './query-client';
 
+/** Read when an editor opens. Its Save does not wait to read them again. */
 export function useClients() {
   const { database } = useServices();
-  return useQuery({ queryKey: [STORED, 'clients'], queryFn: () => readClients(database) }).data;
+  return useQuery({ queryKey: ['clients'], queryFn: () => readClients(database) }).data;
 }

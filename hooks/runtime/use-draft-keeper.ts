@@ -25,6 +25,11 @@ export class DraftKeeper {
     private mayBeStored: boolean,
   ) {}
 
+  /** What a Save must remove. */
+  get storedId(): number | undefined {
+    return this.mayBeStored ? this.draft.id : undefined;
+  }
+
   /** Writes `changes` soon, even if typing never pauses. With null, there is nothing to keep. */
   follow(changes: DraftChanges | null): void {
     this.unwritten = async () => {
