@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Provider as AtomProvider } from 'jotai';
 
+import { ProgressOverlay } from '@/components/backup/progress-overlay';
 import { BackgroundWork } from '@/components/shell/background-work';
 import { Frame } from '@/components/shell/frame';
 import { LaunchGate } from '@/components/shell/launch-gate';
@@ -21,6 +22,7 @@ export default function RootLayout() {
         <AtomProvider>
           <LaunchGate>
             <RootStack />
+            <ProgressOverlay />
             <SnackbarHost />
             <QuestionHost />
             <BackgroundWork />

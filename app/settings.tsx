@@ -1,5 +1,4 @@
 import { BackupSettings } from '@/components/backup/backup-settings';
-import { ProgressOverlay } from '@/components/backup/progress-overlay';
 import { About } from '@/components/settings/about';
 import { CategorySettings } from '@/components/settings/category-settings';
 import { ReminderSettings } from '@/components/settings/reminder-settings';
@@ -13,22 +12,19 @@ export default function SettingsScreen() {
   const settings = useSettings();
   const categories = useCategories();
   return (
-    <>
-      <StackScreen title="Settings">
-        {settings && categories && (
-          <CategorySettings
-            categories={categories}
-            above={
-              <>
-                <ReminderSettings settings={settings} />
-                <BackupSettings />
-              </>
-            }
-            below={<About />}
-          />
-        )}
-      </StackScreen>
-      <ProgressOverlay />
-    </>
+    <StackScreen title="Settings">
+      {settings && categories && (
+        <CategorySettings
+          categories={categories}
+          above={
+            <>
+              <ReminderSettings settings={settings} />
+              <BackupSettings />
+            </>
+          }
+          below={<About />}
+        />
+      )}
+    </StackScreen>
   );
 }

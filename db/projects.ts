@@ -48,13 +48,18 @@ async function requireEditable(session: Session, id: string): Promise<Project> {
   return project;
 }
 
+/** Never earlier than before, or restoring a backup from a fast clock would undo the change. */
+function nextUpdatedAt({ updatedAt }: Project): string {
+  return new Date(Math.max(Date.now(), Date.parse(updatedAt))).toISOString();
+}
+
 async function toColumns(session: Session, input: ProjectInput) {
   const { categoryName } = input;
   const category = categoryName === null ? null : await findOrCreateCategory(session, categoryName);
   const [columns] = await withSearchColumns(session, [
     { ...input, categoryName: category?.name ?? null },
   ]);
-  return { ...columns!, categoryId: category?.id ?? null, updatedAt: new Date().toISOString() };
+  return { ...columns!, categoryId: category?.id ?? null };
 }
 
 /** The draft of the editor that saves goes in the same transaction, so it cannot be saved twice. */
@@ -69,10 +74,11 @@ export function createProject(
     const id = randomUUID();
     const input = enforce(projectRules, typed);
     const columns = await toColumns(session, input);
+    const createdAt = new Date().toISOString();
     const remindAt = decideReminderTime({ ...input, isFallback }, Date.now());
     await session.orm
       .insert(projects)
-      .values({ ...columns, id, remindAt, createdAt: columns.updatedAt });
+      .values({ ...columns, id, remindAt, createdAt, updatedAt: createdAt });
     if (draftId !== undefined) await removeDraft(session, draftId);
     return id;
   });
@@ -95,7 +101,11 @@ export function updateProject(
     // Deciding at any other edit could move a reminder that has rung to a time still ahead.
     const isRetimed = 'deadline' in changed || 'reminderOffsetMin' in changed;
     const reminder = isRetimed && { remindAt: decideReminderTime(input, Date.now()) };
-    const columns = { ...(await toColumns(session, input)), ...reminder };
+    const columns = {
+      ...(await toColumns(session, input)),
+      ...reminder,
+      updatedAt: nextUpdatedAt(stored),
+    };
     await session.orm.update(projects).set(columns).where(eq(projects.id, id));
   });
 }
@@ -106,10 +116,11 @@ export type CompletionChange = { id: string; before: Completion; after: Completi
 /** Returns the change for `undoCompletion`, or null if the project was already as asked. */
 export function setCompleted(database: Database, id: string, completed: boolean) {
   return database.write(async (session): Promise<CompletionChange | null> => {
-    const { completedAt, updatedAt } = await requireEditable(session, id);
+    const stored = await requireEditable(session, id);
+    const { completedAt, updatedAt } = stored;
     if (completed === (completedAt !== null)) return null;
     const now = new Date().toISOString();
-    const after = { completedAt: completed ? now : null, updatedAt: now };
+    const after = { completedAt: completed ? now : null, updatedAt: nextUpdatedAt(stored) };
     await session.orm.update(projects).set(after).where(eq(projects.id, id));
     return { id, before: { completedAt, updatedAt }, after };
   });

@@ -159,3 +159,18 @@ test('a reload during a restore opens with all of it or none', async ({ app, pag
   await page.goto('/');
   await app.expectCounts({ total: '(1|3001)' });
 });
+
+test('an upgrade with no room changes nothing, and works once there is more', async ({
+  app,
+  page,
+  leaveRoom,
+}) => {
+  await installDatabase(page, readFileSync('test/fixtures/format-1.db'));
+  await leaveRoom(1000);
+  await page.goto('/projects');
+  await expect(app.text('Could not open your projects')).toBeVisible();
+  await leaveRoom(Infinity);
+  await app.button('Retry').press('Enter');
+  await app.search.fill('lumeire');
+  await app.expectRows(['Café Lumière “menu” 🚀']);
+});

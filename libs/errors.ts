@@ -3,6 +3,10 @@ const MOST_FRAMES = 6;
 
 // Engines and native modules quote the values that they complain about.
 const QUOTED = /\B["'`“‘].*["'`”’]\B/s;
+// What they quote after these words is a name in the code.
+const CODE_NAME = /\b(function|Calling the|module|field|Property|reading) '([\w.$]+)'/g;
+// Expo chains a native error's causes inside one message.
+const NATIVE_CAUSE = '\n→ Caused by: ';
 const FRAME = /:\d+:\d+\)?$/;
 
 /** Starts every line that `reportError` logs. */
@@ -22,7 +26,8 @@ function safeMessage(error: Error): string {
   if (error instanceof PrivateError || error.name === 'SyntaxError') return '';
   // Drizzle lists the values of a failed query.
   if ('params' in error) return 'Failed query';
-  return error.message.replace(QUOTED, '“…”');
+  const parts = error.message.replace(CODE_NAME, '$1 $2').split(NATIVE_CAUSE);
+  return parts.map((part) => part.replace(QUOTED, '“…”')).join(NATIVE_CAUSE);
 }
 
 function summarize(error: unknown): string {

@@ -7,9 +7,12 @@ export class Refusal extends PrivateError {
 
 /** A refusal explains itself. Anything else is a fault: it is reported, and `apology` is shown. */
 export function describeFailure(error: unknown, apology: string): string {
-  if (error instanceof Refusal) return error.message;
-  reportError(error);
-  return apology;
+  if (!(error instanceof Refusal)) {
+    reportError(error);
+    return apology;
+  }
+  if (error.cause) reportError(error.cause);
+  return error.message;
 }
 
 export function describeWriteFailure(error: unknown): string {

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import { confirm } from '@/components/ui/confirm';
@@ -16,7 +17,8 @@ import { describeFailure } from '@/libs/refusal';
 const NOTHING_NEW = 'Nothing to restore: the file holds nothing newer';
 
 export function useBackup() {
-  const { database } = useServices();
+  const { database, search } = useServices();
+  const navigation = useNavigation();
   const writeBackup = useWrite(restoreBackup);
   const withProgress = useWithProgress();
   const isBusy = useRef(false);
@@ -51,13 +53,18 @@ export function useBackup() {
     withdrawUndos();
     const counts = await withProgress('Restoring', (onProgress) => writeBackup(backup, onProgress));
     showSnackbar(describeMerge(counts, 'done') ?? NOTHING_NEW);
+    void search.prepare();
   }
 
   async function attempt(job: () => Promise<void>, apology: string) {
     if (isBusy.current) return;
     isBusy.current = true;
     setFailure(null);
-    await job().catch((error: unknown) => setFailure(describeFailure(error, apology)));
+    await job().catch((error: unknown) => {
+      // The system's Back can leave Settings while the job runs.
+      const tell = navigation.isFocused() ? setFailure : showSnackbar;
+      tell(describeFailure(error, apology));
+    });
     isBusy.current = false;
   }
 

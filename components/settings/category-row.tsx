@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, TextButton } from '@/components/ui/button';
+import { guardLastTap } from '@/components/ui/double-tap';
 import { Input } from '@/components/ui/field';
 import { Message } from '@/components/ui/message';
 import { Text } from '@/components/ui/text';
@@ -30,6 +31,10 @@ export function CategoryRow({ category: { id, name }, newName, onNewName }: Prop
     setError(null);
   }
   const save = () => void renameCategory(id, newName ?? name).then(() => edit(null), fail);
+  function remove() {
+    guardLastTap(); // The next category slides under the finger.
+    deleteCategory(id).catch(fail);
+  }
 
   return (
     <View style={styles.container}>
@@ -42,7 +47,7 @@ export function CategoryRow({ category: { id, name }, newName, onNewName }: Prop
             icon="trash-2"
             color="danger"
             size={18}
-            onPress={() => void deleteCategory(id).catch(fail)}
+            onPress={remove}
           />
         </View>
       ) : (

@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 import type { Settings } from '@/db/settings';
 import { useServices } from '@/hooks/runtime/services';
 import { useReminderStatus, useSilence } from '@/hooks/runtime/use-reminders';
+import { reportError } from '@/libs/errors';
 
 import { Banner } from './banner';
 import { ExactAlarmsBanner } from './exact-alarms';
@@ -13,7 +14,10 @@ const HOW_TO_ALLOW =
     ? { step: 'Allow notifications for this site in the browser’s settings' }
     : {
         step: 'Allow notifications for this app in system settings',
-        action: { label: 'Open system settings', onPress: () => void Linking.openSettings() },
+        action: {
+          label: 'Open system settings',
+          onPress: () => void Linking.openSettings().catch(reportError),
+        },
       };
 
 export function ReminderBanners({ settings }: { settings: Settings }) {

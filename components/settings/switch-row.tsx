@@ -1,8 +1,9 @@
-import { Platform, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { colors } from '@/constants/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, spacing } from '@/constants/theme';
 
 // The browser's switch is small unless sized, and colours its thumb by a prop of its own.
 const WEB_SWITCH = Platform.select({
@@ -13,8 +14,16 @@ type Props = { label: string; value: boolean; onValueChange: (isOn: boolean) => 
 
 export function SwitchRow({ label, ...props }: Props) {
   return (
-    <View style={cardStyles.row}>
-      <Text>{label}</Text>
+    <View style={[cardStyles.row, styles.row]}>
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        style={styles.label}
+        onPress={() => props.onValueChange(!props.value)}
+      >
+        <Text>{label}</Text>
+      </Touchable>
       <Switch
         accessible
         accessibilityLabel={label}
@@ -26,3 +35,9 @@ export function SwitchRow({ label, ...props }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
+  // The switch alone is too small for a thumb.
+  label: { flexGrow: 1, flexShrink: 1 },
+});

@@ -41,16 +41,20 @@ export function StackScreen({
     <SafeAreaView style={styles.screen}>
       <View style={styles.header}>
         <View style={styles.leading}>
-          {leading ?? (
-            <View style={styles.back}>
-              <IconButton label="Back" icon="chevron-left" size={28} onPress={goBack} />
-            </View>
-          )}
+          <View style={styles.side}>
+            {leading ?? (
+              <View style={styles.back}>
+                <IconButton label="Back" icon="chevron-left" size={28} onPress={goBack} />
+              </View>
+            )}
+          </View>
         </View>
         <Heading level={1} variant="title" numberOfLines={1} style={styles.title}>
           {title}
         </Heading>
-        <View style={styles.trailing}>{action}</View>
+        <View style={styles.trailing}>
+          <View style={[styles.side, styles.end]}>{action}</View>
+        </View>
       </View>
       {children}
     </SafeAreaView>
@@ -81,8 +85,10 @@ const styles = StyleSheet.create({
   },
   tabHeader: { flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: spacing.sm },
   // Equal sides centre the title, until large text needs the room.
-  leading: { flexGrow: 1, minWidth: 56, alignItems: 'flex-start' },
-  trailing: { flexGrow: 1, minWidth: 56, alignItems: 'flex-end' },
+  leading: { flexGrow: 1, alignItems: 'flex-start' },
+  trailing: { flexGrow: 1, alignItems: 'flex-end' },
+  side: { minWidth: 56, alignItems: 'flex-start' },
+  end: { alignItems: 'flex-end' },
   title: { flexShrink: 1, textAlign: 'center' },
   back: { marginStart: -spacing.md },
   message: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },

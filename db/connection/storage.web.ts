@@ -32,7 +32,11 @@ function takeLock(): Promise<void> {
 export async function claimStorage(databaseName: string): Promise<void> {
   if (!isSecureContext) throw new Error('Storage needs HTTPS or localhost');
   if (!holdsLock) await takeLock();
-  await fitPool(databaseName);
+  await fitPool(databaseName).catch((cause: Error) => {
+    // A tab that still runs version 1.0 holds the files, and no lock.
+    const isHeld = cause.name === 'NoModificationAllowedError';
+    throw isHeld ? new OpenElsewhereError('The files are in use', { cause }) : cause;
+  });
   // Without this, a browser that runs short of space may evict the database. Not all offer it.
   navigator.storage.persist?.().catch(reportError);
 }

@@ -61,7 +61,7 @@ export const openFile: OpenFile = async (checkSize) => {
   if (!picked) return null;
   const file = new File(picked.uri);
   try {
-    checkSize(picked.size ?? 0);
+    checkSize(picked.size ?? file.size);
     return await file.bytes();
   } finally {
     // iOS hands over a copy of its own making. On Android this is the person's own file.

@@ -1,7 +1,8 @@
 import { createProject } from '@/db/projects';
 import { failSql, openWith, projectInput } from '@/test/data';
+import { reports } from '@/test/reports';
 
-import { describeError, REPORT_TAG } from '../errors';
+import { describeError } from '../errors';
 import { describeWriteFailure, Refusal } from '../refusal';
 
 const SECRET = 'Merger\n    at Merger (plan:1:2)';
@@ -37,6 +38,15 @@ test('a failed query keeps its cause and its place, and loses its values', async
   expect(describeError(error)).not.toMatch(/merger/i);
 });
 
+test('a native error keeps its function, its field and its cause', () => {
+  const error = new Error(
+    "Call to function 'Scheduler.schedule' has been rejected.\n→ Caused by: Cannot cast 'Merger' for field 'sound'",
+  );
+  expect(describeError(error)).toContain(
+    'Call to function Scheduler.schedule has been rejected.\n→ Caused by: Cannot cast “…” for field sound',
+  );
+});
+
 test('SQLite’s own words are kept', async () => {
   const { database } = await openWith();
   const error = await thrownBy(() => database.read(({ run }) => run('select * from gone', [])));
@@ -49,12 +59,19 @@ test('an error that is its own cause is still described', () => {
   expect(describeError(error).match(/Loop/g)).toHaveLength(5);
 });
 
-test('a failed write is reported, unless a rule refused it', () => {
-  const { warn } = console;
-  const logged = [];
-  console.warn = (...parts) => logged.push(parts);
-  const shown = [new Refusal('In Trash'), new TypeError('No')].map(describeWriteFailure);
-  console.warn = warn;
-  expect(shown).toEqual(['In Trash', 'Could not save; try again']);
-  expect(logged).toEqual([[REPORT_TAG, expect.stringContaining('TypeError: No')]]);
+test('a failed write is reported; of a refusal, only what caused it', () => {
+  const errors = [
+    new Refusal('In Trash'),
+    new TypeError('No'),
+    new Refusal('Damaged', { cause: new RangeError('Memory') }),
+  ];
+  expect(errors.map(describeWriteFailure)).toEqual([
+    'In Trash',
+    'Could not save; try again',
+    'Damaged',
+  ]);
+  expect(reports.map((report) => report.split('\n')[0])).toEqual([
+    'TypeError: No',
+    'RangeError: Memory',
+  ]);
 });

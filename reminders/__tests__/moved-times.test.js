@@ -1,8 +1,9 @@
 import { openDatabase } from '@/db/connection/database';
 import { setCompleted, updateProject } from '@/db/projects';
+import { decideLapsedReminders, readLastChanceToRing } from '@/db/reminders';
 import { readSettings } from '@/db/settings';
 import { moveToTrash, restoreProject } from '@/db/trash';
-import { fixTheClock, openWith } from '@/test/data';
+import { fixTheClock, openWith, stored } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 import { travelTo } from '@/test/time-zone';
 
@@ -53,6 +54,21 @@ describe('a reminder moved from Thursday 23:59 to 09:00', () => {
       await at('4 10:00', resume);
       expect([phone.reminderRings, armedTimes()]).toEqual([[['Logo', march('4 09:00')]], []]);
     });
+  });
+
+  test('is still to come until it rings, or until its exact time', async () => {
+    expect(await readLastChanceToRing(database)).toBe(march('4 23:59'));
+    await at('4 09:30', () => undefined);
+    expect(await readLastChanceToRing(database)).toBeNull();
+  });
+
+  test('that has lapsed takes the time of an edit that lands while it is being decided', async () => {
+    jest.setSystemTime(march('4 10:00'));
+    await Promise.all([
+      decideLapsedReminders(database, Date.now(), () => false),
+      updateProject(database, id, due('9 23:59')),
+    ]);
+    expect(stored()[0].remind_at).toBe(march('8 09:00'));
   });
 
   test('rings once, whatever edit, launch or trip follows', async () => {

@@ -2,7 +2,7 @@ import { AndroidImportance } from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createProject } from '@/db/projects';
-import { readSettings } from '@/db/settings';
+import { readSettings, updateSettings } from '@/db/settings';
 import { fixTheClock, openWith, projectInput } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 
@@ -68,6 +68,28 @@ describe('while the prompt is open', () => {
       expect(await state()).toEqual(['granted', 'off']);
     },
   );
+});
+
+test('a switch thrown off while a pass reads a refusal stays off', async () => {
+  await launchWith('granted');
+  phone.beforeCall = async () => {
+    phone.beforeCall = () => undefined;
+    void reminders.setEnabled(false);
+    await readSettings(database);
+  };
+  await changeTo('denied');
+  await changeTo('granted');
+  expect(await state()).toEqual(['granted', 'off']);
+});
+
+test('a foreground during a second prompt leaves the switch on', async () => {
+  await launchWith('unasked');
+  await updateSettings(database, { permissionAsked: true });
+  phone.promptAnswer = new Promise(() => {});
+  void reminders.setEnabled(true);
+  await jest.advanceTimersByTimeAsync(0);
+  await reminders.reconcile();
+  expect(await state()).toEqual(['unanswered', 'on']);
 });
 
 test('reminders that a refusal switched off come back with permission, across a restart', async () => {

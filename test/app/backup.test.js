@@ -131,7 +131,8 @@ test.each([
   await app.launch([], '/settings');
   await choose(content, size);
   expect(app.sees(new RegExp(`^This file is ${cause}`))).toBe(true);
-  expect([app.alerts, stored(), filesIn(Paths.cache), reports]).toEqual([[], [], [], []]);
+  expect([app.alerts, stored(), filesIn(Paths.cache)]).toEqual([[], [], []]);
+  expect(reports).toEqual(cause === 'cut short' ? [expect.stringMatching(/^SyntaxError\n/)] : []);
 });
 
 test('a restore that fails says so, and the next try works', async () => {
@@ -181,4 +182,41 @@ test('a restore takes away the Undos from before it', async () => {
   expect(app.sees('Undo')).toBe(true);
   await app.answer('Restore');
   expect(app.sees('Undo')).toBe(false);
+});
+
+test('Android’s Back on the question restores nothing, and leaves the rows working', async () => {
+  await app.launch([], '/settings');
+  await choose(FIXTURE);
+  await app.act(() => app.alerts.pop().onDismiss());
+  await choose(FIXTURE);
+  expect([stored(), app.alerts.length]).toEqual([[], 1]);
+});
+
+test('a restore shows its progress and its failure after Settings was left', async () => {
+  await app.launch();
+  await app.press('Settings');
+  await choose(FIXTURE);
+  failSql(/insert into "projects"/);
+  const release = holdSql(/insert into "projects"/);
+  await app.answer('Restore');
+  await app.press('Back');
+  expect([app.pathname(), progressLabel()]).toEqual(['/', 'Restoring']);
+  await app.act(release);
+  await app.settle();
+  expect(app.snackbars()).toEqual([expect.stringMatching(/^Could not restore/)]);
+});
+
+test('an edit outlasts a second restore of a file from a fast clock', async () => {
+  const file = fileOf({ ...LOGO, updatedAt: inMinutes(600) });
+  await app.launch([], '/settings');
+  await choose(file);
+  await app.answer('Restore');
+  await app.quit();
+  await app.launch([], `/editor?id=${LOGO.id}`);
+  await app.type('Notes', 'Later words');
+  await app.press('Save');
+  await app.quit();
+  await app.launch([], '/settings');
+  await choose(file);
+  expect([app.alerts, stored()[0].notes]).toEqual([[], 'Later words']);
 });

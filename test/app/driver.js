@@ -26,7 +26,9 @@ beforeEach(() => {
   alerts.length = 0;
   jest
     .spyOn(Alert, 'alert')
-    .mockImplementation((title, message, buttons) => alerts.push({ title, message, buttons }));
+    .mockImplementation((title, message, buttons, options) =>
+      alerts.push({ title, message, buttons, ...options }),
+    );
 });
 
 afterEach(async () => {

@@ -63,6 +63,12 @@ test('the chosen category’s chip is shown among any number, and a second tap c
   expect(app.field('Category')).toHaveDisplayValue('');
 });
 
+test('a category that differs by an accent is offered, and not taken as chosen', async () => {
+  await openEditor([{ name: 'A', category: 'Får' }]);
+  await app.type('Category', 'Far');
+  expect(app.screen.getByRole('radio', { name: 'Får' })).not.toBeChecked();
+});
+
 test('known clients are offered most recent first, narrowed by what is typed', async () => {
   await openEditor([
     { name: 'A', clientName: 'acme studio' },

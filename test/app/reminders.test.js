@@ -48,6 +48,7 @@ describe('permission', () => {
     await app.tap(silenceLine());
     await switchReminders(true);
     expect([app.sees(BANNER), isSwitchOn()]).toEqual([true, false]);
+    Linking.openSettings.mockResolvedValue();
     await app.press('Open system settings');
     expect(Linking.openSettings).toHaveBeenCalled();
 

@@ -134,10 +134,14 @@ describe('during a slow write', () => {
   });
 
   test('a tapped reminder stays in view, and the editor closes once it is uncovered', async () => {
-    const { detail, finish } = await saveSlowly();
-    await app.tapNotification();
-    await finish();
+    const detail = await openDetail();
+    await app.passMinutes(1);
     await app.press('Back');
+    const release = holdSql(/insert into "projects"/);
+    await app.create({ name: 'Fresh', date: inDays(3) });
+    await app.tapNotification();
+    await app.act(release);
+    await app.settle();
     expect(app.pathname()).toBe(detail);
     await app.press('Back');
     expect(app.pathname()).toBe('/projects');

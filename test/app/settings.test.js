@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 
-import { failSql, numbered, stored } from '../data';
+import { findOrCreateCategory } from '@/db/categories';
+
+import { failSql, numbered, openWith, stored } from '../data';
 import * as app from './driver';
 
 const categoryNames = () => stored('categories').map(({ name }) => name);
@@ -74,4 +76,22 @@ test('2,000 categories draw no more rows than 20', async () => {
 test('About mentions the phone’s own backup on iOS only', () => {
   expect(app.sees(/stays on this device.*Removing the app removes your projects/)).toBe(true);
   expect(app.sees(/own backup includes it/)).toBe(Platform.OS === 'ios');
+});
+
+test('two taps half a second apart delete one category, not the next as well', async () => {
+  await app.quit();
+  const { database } = await openWith();
+  for (const name of ['Admin', 'Art'])
+    await database.write((session) => findOrCreateCategory(session, name));
+  await app.launch([], '/settings');
+  for (const [name, timestamp] of [
+    ['Admin', 1000],
+    ['Art', 1500],
+  ]) {
+    await app.fireEvent.press(app.button(`Delete ${name}`), {
+      nativeEvent: { timestamp, pageX: 340, pageY: 400 },
+    });
+    await app.settle();
+  }
+  expect(categoryNames()).toEqual(['Design', 'writing', 'Art']);
 });

@@ -86,7 +86,7 @@ test.each([
 
 test('a refresh that fails keeps the screen, says so, and can be retried', async () => {
   await app.launch([{ name: 'Logo' }, { name: 'Shop' }], '/projects');
-  const mend = failSql(/json_object/);
+  const mend = failSql(/json_object(?!.* as project from)/s);
   await app.tick('Logo');
   expect([app.rowNames(), app.sees('Could not load the latest changes')]).toEqual([
     ['Logo', 'Shop'],
