@@ -1,7 +1,7 @@
-import { count, desc, eq, inArray, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
-import { categoryKey, namesakeKey } from '@/libs/category';
+import { categoryKey } from '@/libs/category';
 import { Refusal } from '@/libs/refusal';
 import { fold } from '@/libs/search/fold';
 import { pluralize } from '@/libs/text';
@@ -47,8 +47,7 @@ function findByName({ orm }: Session, name: string) {
   return orm
     .select(categoryFields)
     .from(categories)
-    .where(inArray(categories.key, [namesakeKey(name), categoryKey(name)]))
-    .orderBy(desc(eq(categories.name, name)))
+    .where(eq(categories.key, categoryKey(name)))
     .get();
 }
 

@@ -4,6 +4,9 @@ import { collapseSpaces } from './text';
 // Turkish has two letters here: "ı" must not pass through "I" to "i", and "İ" is the capital of "i".
 const ALL_BUT_DOTLESS_I = /[^ı]+/g;
 const TWICE_DOTTED_I = /i\u0307/g;
+// Case folding would turn the mark in "ᾳ" into a letter, "αι". Its spacing form has no case.
+const IOTA_SUBSCRIPT = /\u0345/g;
+const SPACING_IOTA_SUBSCRIPT = '\u037A';
 
 /**
  * Two names with the same key are the same category: they differ at most by case, runs of spaces,
@@ -11,12 +14,8 @@ const TWICE_DOTTED_I = /i\u0307/g;
  */
 export function categoryKey(name: string): string {
   const caseless = plainForm(name)
+    .replace(IOTA_SUBSCRIPT, SPACING_IOTA_SUBSCRIPT)
     .replace(ALL_BUT_DOTLESS_I, foldCase)
     .replace(TWICE_DOTTED_I, 'i');
   return collapseSpaces(caseless).trim().normalize('NFC');
-}
-
-/** The key of a category that format 1 kept apart from another with the same `categoryKey`. */
-export function namesakeKey(name: string): string {
-  return `${categoryKey(name)}\n${name}`;
 }

@@ -59,7 +59,7 @@ test.each(FORMATS)('a database of format %d opens whole, and its text is found',
 });
 
 describe('the upgrade from format 1', () => {
-  // The first two now fold alike, and the last two have the same key.
+  // The first two now fold alike, and the last two are alike in upper case.
   const NAMES = ['Учёба', 'Учеба', 'ᾳ', 'αι'];
   const PROJECTS = 250;
 

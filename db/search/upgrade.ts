@@ -1,4 +1,4 @@
-import { categoryKey, namesakeKey } from '@/libs/category';
+import { categoryKey } from '@/libs/category';
 import { fold } from '@/libs/search/fold';
 import { toSearchText } from '@/libs/search/spacing';
 
@@ -23,19 +23,14 @@ async function rewrite(
   }
 }
 
-/** Format 2: gives each category its key. Two names that now share one both stay. */
+/** Format 2: gives each category its key. Names that format 1 kept apart never share one. */
 export function keyCategories(run: RunSql): Promise<void> {
-  const taken = new Set<string>();
   return rewrite(
     run,
     'select rowid, name from categories where rowid > ? order by rowid limit ?',
     `update categories set (key, folded_name) = (value ->> 1, value ->> 2)
      from json_each(?) where categories.rowid = value ->> 0`,
-    ([name = '']) => {
-      const key = taken.has(categoryKey(name)) ? namesakeKey(name) : categoryKey(name);
-      taken.add(key);
-      return [key, fold(name)];
-    },
+    ([name = '']) => [categoryKey(name), fold(name)],
   );
 }
 

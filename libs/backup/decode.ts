@@ -3,7 +3,6 @@ import * as z from 'zod/mini';
 import { categoryKey } from '../category';
 import { inBatches, type OnProgress } from '../progress';
 import { Refusal } from '../refusal';
-import { fold } from '../search/fold';
 import {
   categoryRecord,
   FORMAT,
@@ -87,10 +86,9 @@ async function checkRecords<Checked extends { id: string }>(
 function checkCategories(records: unknown[], onProgress?: OnProgress) {
   const seen = new Set<string>();
   function findFault({ name }: CategoryRecord) {
-    // The key alone is not enough: format 1 stored some names that share one.
-    const identity = `${categoryKey(name)}\n${fold(name)}`;
-    if (seen.has(identity)) return 'Its name is repeated';
-    seen.add(identity);
+    const key = categoryKey(name);
+    if (seen.has(key)) return 'Its name is repeated';
+    seen.add(key);
     return null;
   }
   return checkRecords('Category', records, categoryRecord, findFault, onProgress);

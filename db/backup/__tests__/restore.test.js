@@ -157,13 +157,13 @@ test('categories join by id, then by name, and keep the name that they have here
   expect((await readFirstPage(createSearch(database), 'art')).counts.all).toBe(1);
 });
 
-test('two names that only format 1 kept apart become one category', async () => {
+test('two names that are alike only in upper case stay two categories', async () => {
   const categories = [
     { ...DESIGN, id: 'first', name: 'ᾳ' },
     { ...DESIGN, name: 'αι' },
   ];
   const database = await openRestored({ ...fileOf(LOGO), categories });
-  expect(await readProject(database, LOGO.id)).toMatchObject({ categoryName: 'ᾳ' });
+  expect(await readProject(database, LOGO.id)).toMatchObject({ categoryName: 'αι' });
 });
 
 test('a search that is already prepared finds restored text, and not what it replaced', async () => {
