@@ -1,4 +1,5 @@
 import type { Counts, Filter, Order, ProjectSummary } from './project';
+import type { Term } from './search/term';
 
 /** Every category, the projects that have none, or one category. */
 export type CategoryChoice = 'all' | 'none' | { id: string };
@@ -11,10 +12,10 @@ export type ResultGroup = 'match' | 'close' | 'guess';
 export type ListedProject = ProjectSummary & {
   /** Without a search, every row is a match. */
   group: ResultGroup;
-  /** The folded pieces of text that this row was found by. */
-  terms: readonly string[];
+  /** What this row was found by. */
+  terms: readonly Term[];
   /** The notes, and a term that was found only there. */
-  matchedNotes: { text: string; term: string } | null;
+  matchedNotes: { text: string; term: Term } | null;
 };
 
 /** One page of the list: matches, then close matches, then guesses. */

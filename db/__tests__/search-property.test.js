@@ -259,7 +259,12 @@ test('groups, order, pages and counts equal a plain reference under any chip, ca
     const guesses = rows.filter(({ group }) => group === 'guess');
     for (const { id, terms } of guesses) {
       const project = model.find((one) => one.id === id);
-      expect(terms.filter((term) => hitsOf(project, term).length === 0)).toEqual([]);
+      const isHeld = ({ text, fit }) =>
+        hitsOf(project, text).some(
+          ({ startsWord, endsWord }) =>
+            ({ anywhere: true, wordStart: startsWord, wholeWord: startsWord && endsWord })[fit],
+        );
+      expect(terms.filter((term) => !isHeld(term))).toEqual([]);
     }
     const found = findAll(
       model,

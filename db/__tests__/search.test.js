@@ -1,4 +1,5 @@
 import { fold } from '@/libs/search/fold';
+import { anywhere, asWholeWord, atWordStart } from '@/libs/search/term';
 import { WordList } from '@/libs/search/word-list';
 import {
   failSql,
@@ -116,7 +117,7 @@ describe('matches', () => {
     for (const query of ['acme', 'site acme', 'sites acmes', 'site acem']) {
       expect((await search(query)).rows.map((row) => row.matchedNotes)).toEqual([
         null,
-        { text: 'Ask Acme', term: 'acme' },
+        { text: 'Ask Acme', term: expect.objectContaining({ text: 'acme' }) },
       ]);
     }
   });
@@ -144,8 +145,8 @@ describe('close matches', () => {
     ]);
     expect(await search('acme logo')).toMatchObject({
       rows: [
-        { name: 'Portfolio', group: 'match', terms: ['acme logo'] },
-        { name: 'Logo', group: 'close', terms: ['acme', 'logo'] },
+        { name: 'Portfolio', group: 'match', terms: [anywhere('acme logo')] },
+        { name: 'Logo', group: 'close', terms: ['acme', 'logo'].map(anywhere) },
         { name: 'Site', group: 'close' },
       ],
       counts: { all: 3, completed: 1 },
@@ -156,6 +157,18 @@ describe('close matches', () => {
   test('a singular counts only as a whole word', async () => {
     const search = await searcher(named('Case study', 'Case studying', 'Understudy case'));
     expect(await search('case studies')).toMatchObject({ close: ['Case study'], countInAll: 1 });
+  });
+
+  test.each([
+    ['acme ads', asWholeWord('ad')],
+    ['acem ads', asWholeWord('ad')],
+    ['acem ad', atWordStart('ad')],
+  ])('"%s" shows the notes, when the name has the term only inside a word', async (query, term) => {
+    const notes = 'Deadline for the ad';
+    const search = await searcher([{ name: 'Trade show', clientName: 'Acme', notes }]);
+    const [row] = (await search(query)).rows;
+    expect(row.matchedNotes).toEqual({ text: notes, term });
+    expect(row.terms).toContainEqual(term);
   });
 
   test('follow the picked sort, past the first page', async () => {
@@ -247,6 +260,74 @@ describe('guesses', () => {
     expect(await (await searcher(PROJECTS))(query)).toMatchObject({ rows: [], reading: null });
   });
 
+  test('a short word or a number is never dropped', async () => {
+    const search = await searcher(
+      named('Q3 report', 'Invoice 17', 'Invoices', 'HR policy', 'Homework', 'Plant', 'Pitch deck'),
+    );
+    const spaced = ['q4 report', 'invoice 19', 'invoice 9', 'it policy', 'go homework'];
+    const joined = spaced.flatMap((query) => [query.replace(' ', ''), query.replace(' ', '-')]);
+    const others = ['c homework', 'plan b', 'plan-b', 'pitchdeck b', 'invoice usa'];
+    for (const query of [...spaced, ...joined, ...others]) {
+      expect([query, (await search(query)).guesses]).toEqual([query, []]);
+    }
+    expect((await search('h0mework')).guesses).toEqual(['Homework']);
+    expect((await search('ho mewrok')).guesses).toEqual(['Homework']);
+  });
+
+  test.each([
+    ['1250', '$12.50'],
+    ['1250', '12,50 €'],
+    ['12.50', '$1,250'],
+    ['version 1.5', 'Version 15'],
+    ['version 1.5', 'Version 5, part 1'],
+    ['version 15', 'Version 1.5'],
+    ['v15', 'v1.5'],
+    ['v123', 'v1.2.3'],
+    ['week 12', 'Week 1-2'],
+    ['week 12', 'Week 1 & 2'],
+  ])('"%s" is not the number in "%s"', async (query, name) => {
+    expect((await (await searcher(named(name)))(query)).rows).toEqual([]);
+  });
+
+  test.each([
+    ['5000', '5.000 €'],
+    ['5000', '€5 000'],
+    ['100000', '₹1,00,000'],
+    ['1250.50', '$1,250.50'],
+    ['12.50', '12,50 €'],
+    ['verison 1.5', 'Version 1.5-beta'],
+    ['version1.5', 'Version 1.5'],
+    ['5551234567', '(555) 123-4567'],
+    ['5551234567', '555.123.4567'],
+    ['555.123.4567', '5551234567'],
+    ['555-123-4567', '(555) 123-4567'],
+    ['0123456789', '01.23.45.67.89'],
+  ])('"%s" is the number in "%s"', async (query, name) => {
+    expect((await (await searcher(named(name)))(query)).guesses).toEqual([name]);
+  });
+
+  test('a weak hit counts once, however many words another reading has', async () => {
+    const search = await searcher([
+      { name: 'Media kit', clientName: 'Social Club' },
+      { name: 'Launch', notes: 'social media kit' },
+    ]);
+    expect((await search('socialmediakit')).guesses).toEqual(['Launch', 'Media kit']);
+  });
+
+  test('the rows of one reading are in the order of Best match', async () => {
+    const expected = [
+      { name: 'Poster' },
+      { name: 'Wall poster', deadline: inDays(2) },
+      { name: 'Shop poster', deadline: inDays(9) },
+      { name: 'Client', clientName: 'Poster House' },
+      { name: 'Last poster', completed: true, deadline: inDays(-1) },
+      { name: 'Old poster', completed: true, deadline: inDays(-9) },
+      { name: 'Notes', notes: 'poster' },
+    ];
+    const search = await searcher([...expected].reverse());
+    expect((await search('psoter')).guesses).toEqual(expected.map(({ name }) => name));
+  });
+
   test('there are none beside a match or a close match, even one that the controls hide', async () => {
     const search = await searcher([
       { name: 'Logo', clientName: 'Acme', category: 'Design', completed: true },
@@ -267,7 +348,7 @@ describe('guesses', () => {
     expect(await search('tex return')).toMatchObject({
       rows: [
         { name: 'Return the context', group: 'close' },
-        { name: 'Tax return', group: 'guess', terms: ['tax', 'return'] },
+        { name: 'Tax return', group: 'guess', terms: [asWholeWord('tax'), atWordStart('return')] },
       ],
       counts: { all: 2 },
       reading: 'tax return',
@@ -308,7 +389,7 @@ describe('guesses', () => {
       ...named('Plant A', 'Plant B'),
     ]);
     expect(await search('planz')).toMatchObject({
-      rows: [{ terms: ['plant'] }, { terms: ['plant'] }, { terms: ['plank'] }],
+      rows: ['plant', 'plant', 'plank'].map((text) => ({ terms: [{ text }] })),
       reading: 'plant',
     });
     expect((await search('planz', { order: 'deadline' })).reading).toBe('plank');
@@ -370,13 +451,29 @@ describe('the word list', () => {
     expect(slices).toHaveLength(1);
   });
 
-  test('is not relied on while it is several slices behind', async () => {
+  test('is not relied on while it is several slices behind, and catches up by itself', async () => {
     const search = await searcher(
       numbered(40, () => ({ category: 'Old', notes: 'word '.repeat(1000) })),
     );
     await search.engine.prepare();
     await renameCategory(search.database, (await readCategories(search.database))[0].id, 'Fresh');
+    const slices = watchSql(SLICES);
     expect((await search('fresh')).matches).toHaveLength(40);
+
+    while (slices.splice(0).length > 0) {
+      await readCategories(search.database);
+      await readCategories(search.database);
+    }
+    const scans = watchSql(/as leaders/);
+    expect((await search('frseh')).guesses).toHaveLength(40);
+    expect([...slices, ...scans]).toEqual([]);
+  });
+
+  test('catches up in one run, however many ask', async () => {
+    const { engine } = await searcher(numbered(40, () => ({ notes: 'word '.repeat(1000) })));
+    const runs = [engine.prepare(), engine.prepare()];
+    await Promise.all(runs);
+    expect(runs[1]).toBe(runs[0]);
   });
 
   test('starts afresh once most of what it has read is gone', async () => {

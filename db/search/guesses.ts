@@ -6,6 +6,7 @@ import { spellAsIn } from '@/libs/search/highlight';
 import { DOUBT, type Hunch, type Meaning } from '@/libs/search/meanings';
 import { guessReadings, type Reading } from '@/libs/search/readings';
 import { completeAsIn } from '@/libs/search/spacing';
+import { atWordStart, type Term } from '@/libs/search/term';
 import type { Holders, WordList } from '@/libs/search/word-list';
 
 import { compiled } from '../connection/compiled';
@@ -26,7 +27,7 @@ import {
 } from './hits';
 import { BEST_MATCH, isOnlyInNotes, literal, scoreOf, weakHits } from './ranks';
 import { projectsAt } from './source';
-import { anywhere, holds, startsWord, termColumns, type Term } from './terms';
+import { holds, termColumns, toSent, type SentTerm } from './terms';
 
 // So many words leave few rows to tell apart, and each one more lengthens the statement.
 const MOST_RANKED_TERMS = 4;
@@ -34,7 +35,7 @@ const MOST_RANKED_TERMS = 4;
 const MOST_BUSY_MS = 4;
 
 const selectSpelled = compiled<
-  { spellings: Json<Term[][]>; holders: Json<Holders> },
+  { spellings: Json<SentTerm[][]>; holders: Json<Holders> },
   [spelling: number, holders: Json<Holders>]
 >((value) => {
   const { columns, terms } = termColumns(sql`value`, 1);
@@ -44,18 +45,18 @@ const selectSpelled = compiled<
       select key as place, ${columns} from json_each(${value('spellings')})),
     spelled as materialized (
       select ${projects.revision},
-        (select place from spellings where ${holds(spelling)} and ${startsWord(spelling)}) as place
+        (select place from spellings where ${holds(spelling)}) as place
       from ${projectsAt(value('holders'))})
     select place, json_group_array(revision) from spelled where place is not null group by place`;
 });
 
 async function confirm({ run }: Session, { spellings, doubt, holders }: Hunch): Promise<Meaning[]> {
   const rows = await selectSpelled(run, {
-    spellings: toJson(spellings.map((spelling) => [anywhere(spelling)])),
+    spellings: toJson(spellings.map((spelling) => [toSent(atWordStart(spelling))])),
     holders: toJson(holders),
   });
   return rows.map(([place, held]) => ({
-    terms: [spellings[place]!],
+    terms: [atWordStart(spellings[place]!)],
     doubt,
     holders: fromJson(held),
   }));
@@ -71,7 +72,7 @@ function pauseWhenBusy({ run }: Session) {
   };
 }
 
-type SentReading = Omit<Reading, 'terms'> & { terms: Term[] };
+type SentReading = Omit<Reading, 'terms'> & { terms: SentTerm[] };
 type Row = Omit<ListedProject, 'group' | 'terms'> & { reading: number };
 type FirstRow = { reading: number; text: string; searchText: string };
 type Found = Totals & { first: FirstRow | null };
@@ -88,7 +89,7 @@ const selectGuesses = compiled<
     reading_doubt + ${weakHits} * ${literal(DOUBT.weakHit)}, ${weakHits}, reading, ${BEST_MATCH}`;
   const sortKeys = order === 'best' ? likeliestFirst : SORT_COLUMNS[order];
   const notesCases = terms.map(
-    (term) => sql`when ${isOnlyInNotes(scoreOf(term))} then ${matchedNotes(term('text'))}`,
+    (term) => sql`when ${isOnlyInNotes(scoreOf(term))} then ${matchedNotes(term)}`,
   );
   const row = jsonObject<Row>({
     ...summaryFields,
@@ -107,13 +108,18 @@ const selectGuesses = compiled<
     ...view.totals,
     first: sql`json((select ${firstRow} from ${view.stretch(sortKeys, sql`limit 1`)}))`,
   });
-  const termScores = sql.join(terms.map(scoreOf), sql` + `);
+  // A reading with fewer terms than the longest repeats its last, which must count only once.
+  const termScores = terms.map(
+    (term, index) => sql`iif(term_count > ${literal(index)}, ${scoreOf(term)}, 0)`,
+  );
   return sql`
     with readings as materialized (
-      select key as place, ${sent('doubt')} as doubt, ${sent('holders')} as holders, ${columns}
+      select key as place, ${sent('doubt')} as doubt, ${sent('holders')} as holders,
+        json_array_length(${sent('terms')}) as term_count, ${columns}
       from json_each(${value('readings')}) as sent),
     hits as materialized (
-      select ${view.columns(termScores)}, place as reading, doubt as reading_doubt
+      select ${view.columns(sql.join(termScores, sql` + `))},
+        place as reading, doubt as reading_doubt
       from readings cross join ${projectsAt(sql`holders`)} where ${untrashed})
     select (select ${found} from ${hits}) as found, (
       select ${jsonArray(row, sortKeys)}
@@ -121,12 +127,12 @@ const selectGuesses = compiled<
 });
 
 /** A reading as a row spells it. A last word that was mended is also typed to its end. */
-function spellReading(terms: string[], row: FirstRow, phrase: string): string {
+function spellReading(terms: Term[], row: FirstRow, phrase: string): string {
   return terms
-    .map((term, index) =>
-      index < terms.length - 1 || phrase.includes(term) ? term : completeAsIn(row.searchText, term),
+    .map(({ text }, index) =>
+      index < terms.length - 1 || phrase.includes(text) ? text : completeAsIn(row.searchText, text),
     )
-    .map((term) => spellAsIn(row.text, term))
+    .map((text) => spellAsIn(row.text, text))
     .join(' ');
 }
 
@@ -138,7 +144,7 @@ async function readHolders(
 ): Promise<ListPage> {
   const sent = readings.map((reading) => ({
     ...reading,
-    terms: reading.terms.slice(0, MOST_RANKED_TERMS).map(anywhere),
+    terms: reading.terms.slice(0, MOST_RANKED_TERMS).map(toSent),
   }));
   const termCount = Math.max(...sent.map(({ terms }) => terms.length));
   const values = { ...listValues(view, page), readings: toJson(sent) };

@@ -1,13 +1,15 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { ListedProject, ListView } from '@/libs/listing';
 import { byFilter, type Counts, type Filter, type Order } from '@/libs/project';
+import type { Term } from '@/libs/search/term';
 
 import { jsonObject } from '../connection/json';
 import { countsWhere, FILTER_CONDITIONS, inCategory } from '../filters';
 import { onPage } from '../lists';
 import { projects } from '../schema';
 import { completedWeight, score } from './ranks';
+import type { TermSql } from './terms';
 
 /** What a view decides about the text of a statement. */
 export type ViewShape = [filter: Filter, order: Order, hasCategory: boolean];
@@ -51,6 +53,9 @@ export function viewOfHits(...[filter, order, hasCategory]: ViewShape) {
   };
 }
 
-export function matchedNotes(term: SQLWrapper): SQL {
-  return jsonObject<NonNullable<ListedProject['matchedNotes']>>({ text: projects.notes, term });
+export function matchedNotes(term: TermSql): SQL {
+  return jsonObject<NonNullable<ListedProject['matchedNotes']>>({
+    text: projects.notes,
+    term: jsonObject<Term>({ text: term('text'), fit: term('fit') }),
+  });
 }

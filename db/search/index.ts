@@ -1,4 +1,3 @@
-import { reportError } from '@/libs/errors';
 import type { ListPage, ListView } from '@/libs/listing';
 import { byFilter, type Sort } from '@/libs/project';
 
@@ -42,8 +41,8 @@ export function createSearch(database: Database) {
     /** A project's index under All, with no search or category. Null if it is not listed. */
     positionOf: (projectId: string, sort: Sort): Promise<number | null> =>
       database.read((session) => readPosition(session, projectId, sort)),
-    /** Gets ready for a first guess. Never rejects. */
-    prepare: (): Promise<void> => wordList.whenReady(async () => {}).catch(reportError),
+    /** Gets ready for the next guess, after launch or a large write. Never rejects. */
+    prepare: wordList.catchUp,
   };
 }
 

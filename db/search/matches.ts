@@ -4,6 +4,7 @@ import type { ListedProject, ListView } from '@/libs/listing';
 import { findCandidates } from '@/libs/search/candidates';
 import { splitPhrase } from '@/libs/search/query';
 import { singularsOf } from '@/libs/search/singular';
+import { anywhere, asWholeWord } from '@/libs/search/term';
 import type { Holders, WordList } from '@/libs/search/word-list';
 
 import { compiled, placeholders } from '../connection/compiled';
@@ -27,20 +28,12 @@ import {
   WEIGHT,
 } from './ranks';
 import { everyProject, projectsAt } from './source';
-import {
-  anywhere,
-  asWholeWord,
-  holds,
-  startsWord,
-  termColumns,
-  type Term,
-  type TermSql,
-} from './terms';
+import { holds, startsWord, termColumns, toSent, type SentTerm, type TermSql } from './terms';
 
 type Values = ListValues &
-  Term & {
+  SentTerm & {
     /** Each word of the phrase, followed by its singulars. */
-    words: Json<Term[][]>;
+    words: Json<SentTerm[][]>;
   };
 
 /** Projects by their `seq`, in no particular order. */
@@ -57,7 +50,7 @@ type Found = Totals & {
 const value = placeholders<Values>();
 const phrase: TermSql = value;
 const notesOfPhrase = sql`case when ${isOnlyInNotes(sql`${score} - ${completedWeight}`)}
-  then ${matchedNotes(phrase('text'))} end`;
+  then ${matchedNotes(phrase)} end`;
 
 /** A lone word with no singular can have no close matches. */
 const PHRASE_ALONE = {
@@ -74,8 +67,8 @@ function phraseOrWords(formsPerWord: number): typeof PHRASE_ALONE {
   const everyWord = (test: (form: TermSql) => SQL) =>
     sql`not exists (select 1 from words where not (${sql.join(forms.map(test), sql` or `)}))`;
   const wordScore = forms.map(scoreOf).reduce((best, next) => sql`min(${best}, ${next})`);
-  const formCases = forms.map((form) => sql`when ${holds(form)} then ${form('text')}`);
-  const heldForm = sql`case ${sql.join(formCases, sql` `)} end`;
+  const formCases = forms.map((form) => sql`when ${holds(form)} then ${matchedNotes(form)}`);
+  const notesOfHeldForm = sql`case ${sql.join(formCases, sql` `)} end`;
   return {
     withWords: sql`with words as materialized (
       select key as place, ${columns} from json_each(${value('words')}))`,
@@ -84,7 +77,7 @@ function phraseOrWords(formsPerWord: number): typeof PHRASE_ALONE {
       else ${literal(WEIGHT.closeMatch)} + (select sum(${wordScore}) from words) end`,
     isSure: sql`${holds(phrase)} or ${everyWord(startsWord)}`,
     matchedNotes: sql`case when not ${isClose} then ${notesOfPhrase} when ${weakHits} then json((
-      select ${matchedNotes(heldForm)} from words where ${isOnlyInNotes(wordScore)}
+      select ${notesOfHeldForm} from words where ${isOnlyInNotes(wordScore)}
       order by place limit 1)) end`,
   };
 }
@@ -146,13 +139,13 @@ export async function readMatches(
   if (candidates?.length === 0) return { ...NO_HITS, rows: [], doubtful: [] };
 
   const words = typedWords.map((word) => [anywhere(word), ...singularsOf(word).map(asWholeWord)]);
-  const terms = { match: [view.phrase], close: words.flat().map(({ text }) => text) };
-  const hasCloseMatches = terms.close.some((text) => text !== view.phrase);
+  const terms = { match: [anywhere(view.phrase)], close: words.flat() };
+  const hasCloseMatches = terms.close.some(({ text }) => text !== view.phrase);
   const formsPerWord = hasCloseMatches ? Math.max(...words.map(({ length }) => length)) : 0;
   const values = {
     ...listValues(view, page),
-    ...anywhere(view.phrase),
-    words: toJson(words),
+    ...toSent(anywhere(view.phrase)),
+    words: toJson(words.map((forms) => forms.map(toSent))),
     candidates: toJson(candidates),
   };
   const shape = shapeOf(view);

@@ -1,32 +1,25 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 
 import { spaceOut } from '@/libs/search/spacing';
+import type { Term } from '@/libs/search/term';
 
 import { projects } from '../schema';
 
-const TERM_PARTS = ['text', 'piece', 'pattern', 'wordStart', 'wholeField'] as const;
+const TERM_PARTS = ['text', 'fit', 'piece', 'pattern', 'wordStart', 'wholeField'] as const;
 type TermPart = (typeof TERM_PARTS)[number];
 
-/** Folded `text` to look for, with what a searched column holds when it has it in each way. */
-export type Term = Record<TermPart, string>;
+/** A term, with what a searched column holds when it has it in each way. */
+export type SentTerm = Record<TermPart, string>;
 export type TermSql = (part: TermPart) => SQLWrapper;
 
 const toPattern = (piece: string) => `*${piece.replace(/[*?[]/g, '[$&]')}*`;
 
-export function anywhere(text: string): Term {
-  const piece = spaceOut(text);
-  return {
-    text,
-    piece,
-    pattern: toPattern(piece),
-    wordStart: ` ${piece}`,
-    wholeField: ` ${piece} `,
-  };
-}
-
-export function asWholeWord(text: string): Term {
-  const word = ` ${spaceOut(text)} `;
-  return { text, piece: word, pattern: toPattern(word), wordStart: word, wholeField: word };
+export function toSent({ text, fit }: Term): SentTerm {
+  const spaced = spaceOut(text);
+  const wholeField = ` ${spaced} `;
+  const wordStart = fit === 'wholeWord' ? wholeField : ` ${spaced}`;
+  const piece = fit === 'anywhere' ? spaced : wordStart;
+  return { text, fit, piece, pattern: toPattern(piece), wordStart, wholeField };
 }
 
 /**

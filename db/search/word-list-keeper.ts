@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { reportError } from '@/libs/errors';
 import { WordList } from '@/libs/search/word-list';
 
 import { compiled } from '../connection/compiled';
@@ -55,6 +56,7 @@ export function keepWordList(database: Database) {
   let lastRead = 0;
   let isBuilt = false;
   let sliceBytes = SLICE_BYTES.least;
+  let catchingUp: Promise<void> | null = null;
 
   /** Reads one slice at most, and returns whether the list is then up to date. */
   async function advance({ run }: Session): Promise<boolean> {
@@ -81,19 +83,29 @@ export function keepWordList(database: Database) {
     return isBuilt;
   }
 
-  return {
-    /** The list as of this session, or null if catching up would be a wait. */
-    async ifReady(session: Session): Promise<WordList | null> {
-      return isBuilt && (await advance(session)) ? list : null;
-    },
-    /** Runs `job` once the list has caught up. Other reads and writes take turns meanwhile. */
-    async whenReady<Result>(job: (session: Session, list: WordList) => Promise<Result>) {
-      for (;;) {
-        const done = await database.read(
-          async (session) => (await advance(session)) && { result: await job(session, list) },
-        );
-        if (done) return done.result;
-      }
-    },
-  };
+  /** Runs `job` once the list has caught up. Other reads and writes take turns meanwhile. */
+  async function whenReady<Result>(job: (session: Session, list: WordList) => Promise<Result>) {
+    for (;;) {
+      const done = await database.read(
+        async (session) => (await advance(session)) && { result: await job(session, list) },
+      );
+      if (done) return done.result;
+    }
+  }
+
+  /** Calls that overlap share one run. Never rejects. */
+  function catchUp(): Promise<void> {
+    return (catchingUp ??= whenReady(async () => {})
+      .catch(reportError)
+      .finally(() => (catchingUp = null)));
+  }
+
+  /** The list as of this session, or null if that would be a wait. Once begun, it then catches up. */
+  async function ifReady(session: Session): Promise<WordList | null> {
+    if (isBuilt && (await advance(session))) return list;
+    if (lastRead > 0) void catchUp();
+    return null;
+  }
+
+  return { whenReady, catchUp, ifReady };
 }

@@ -1,5 +1,6 @@
 import { collapseSpaces } from '../text';
 import { fold, foldSpaced } from './fold';
+import { anywhere, indexOfTerm, type Term } from './term';
 
 export type Segment = { text: string; matched: boolean };
 type Range = { start: number; end: number };
@@ -8,7 +9,8 @@ type Range = { start: number; end: number };
 const ATTACHED =
   /[\p{M}\p{Default_Ignorable_Code_Point}\uFF9E\uFF9F\u1160-\u11FF\u3131-\u318E\uFFA1-\uFFDC]*/u;
 const LETTERS = new RegExp(`[^]${ATTACHED.source}`, 'gu');
-const BLOCKS = new RegExp(`[^]{1,100}${ATTACHED.source}`, 'gu');
+// A block runs on to the end of its word, since a cut would pass for a word's edge.
+const BLOCKS = new RegExp(`[^]{1,100}\\S{0,100}${ATTACHED.source}`, 'gu');
 const EXCERPT_LEAD = 16;
 const EXCERPT_TAIL = 80;
 
@@ -36,13 +38,15 @@ function foldWithPositions(text: string) {
 }
 
 /** Where the folded `terms` occur in `text`, in order, with overlaps merged. */
-function findMatches(text: string, terms: readonly string[]): Range[] {
+function findMatches(text: string, terms: readonly Term[]): Range[] {
   if (terms.length === 0) return [];
   const { folded, starts, ends } = foldWithPositions(text);
   const found: Range[] = [];
   for (const term of terms) {
-    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
-      found.push({ start: starts[at] ?? 0, end: ends[at + term.length - 1] ?? 0 });
+    for (let at = indexOfTerm(folded, term); at >= 0;) {
+      const end = at + term.text.length;
+      found.push({ start: starts[at] ?? 0, end: ends[end - 1] ?? 0 });
+      at = indexOfTerm(folded, term, end);
     }
   }
   const merged: Range[] = [];
@@ -54,7 +58,7 @@ function findMatches(text: string, terms: readonly string[]): Range[] {
   return merged;
 }
 
-export function highlight(text: string, terms: readonly string[]): Segment[] {
+export function highlight(text: string, terms: readonly Term[]): Segment[] {
   const segments: Segment[] = [];
   let position = 0;
   for (const { start, end } of findMatches(text, terms)) {
@@ -67,16 +71,16 @@ export function highlight(text: string, terms: readonly string[]): Segment[] {
 }
 
 /** The stretch of `line` around `term`. Mapping every letter of long notes would stall a row. */
-function neighbourhood(line: string, term: string): string {
+function neighbourhood(line: string, term: Term): string {
   const blocks = line.match(BLOCKS) ?? [];
   const blockEnds: number[] = [];
   let folded = '';
   for (const [index, block] of blocks.entries()) {
     const piece = foldSpaced(block);
-    const searched = Math.max(0, folded.length - term.length);
+    const searched = Math.max(0, folded.length - term.text.length);
     folded += folded.endsWith(' ') ? piece.trimStart() : piece;
     blockEnds.push(folded.length);
-    const at = folded.indexOf(term, searched);
+    const at = indexOfTerm(folded, term, searched);
     if (at < 0) continue;
     const first = blockEnds.findIndex((end) => end > at);
     return blocks.slice(Math.max(0, first - 1), index + 2).join('');
@@ -85,7 +89,7 @@ function neighbourhood(line: string, term: string): string {
 }
 
 /** One line of `notes` that opens a few words before the first match, so a narrow row shows it. */
-export function excerpt(notes: string, term: string): string {
+export function excerpt(notes: string, term: Term): string {
   const line = neighbourhood(collapseSpaces(notes).trim(), term);
   const { start, end } = findMatches(line, [term])[0] ?? { start: 0, end: 0 };
   const before = line.slice(0, start).match(LETTERS) ?? [];
@@ -98,12 +102,13 @@ export function excerpt(notes: string, term: string): string {
   return lead + line.slice(start, end) + tail;
 }
 
-/** Undoes what folding lost ("lumiere", "οδοσ") by spelling `term` as `text` does. */
-export function spellAsIn(text: string, term: string): string {
+/** Undoes what folding lost ("lumiere", "οδοσ") by spelling `folded` as `text` does. */
+export function spellAsIn(text: string, folded: string): string {
   const lowered = text.toLowerCase();
-  if (lowered.includes(term)) return term;
+  if (lowered.includes(folded)) return folded;
+  const term = anywhere(folded);
   const line = neighbourhood(collapseSpaces(lowered), term);
   const [match] = findMatches(line, [term]);
-  const spelling = match ? line.slice(match.start, match.end) : term;
-  return fold(spelling) === term ? spelling : term;
+  const spelling = match ? line.slice(match.start, match.end) : folded;
+  return fold(spelling) === folded ? spelling : folded;
 }

@@ -15,11 +15,13 @@ import {
   wordsOneSlipAway,
   wordsTwoSlipsAway,
 } from './slips';
-import { wordsOf } from './spacing';
+import { piecesOf, wordsOf } from './spacing';
 import { splits, splitsWithSlip } from './splits';
+import { anywhere, atWordStart, textsOf } from './term';
 import { inAny, inEvery, type WordList } from './word-list';
 
 type TypedWord = {
+  /** Has a space in it if two typed words are being read as one. */
   text: string;
   /** The last word may be only half typed. */
   isLast: boolean;
@@ -49,9 +51,9 @@ function withoutSlips(
   const begun = words.filter((word) => word.startsWith(letters));
   const others = words.filter((word) => !word.startsWith(letters));
   return [
-    ...asPieceOf(list, begun, letters, doubt),
+    ...asPieceOf(list, begun, atWordStart(letters), doubt),
     ...singularsOf(letters).flatMap((word) => asWord(list, word, doubt + DOUBT.singular)),
-    ...asPieceOf(list, others, letters, doubt + DOUBT.insideWord),
+    ...asPieceOf(list, others, anywhere(letters), doubt + DOUBT.insideWord),
   ];
 }
 
@@ -88,29 +90,44 @@ function withSigns(list: WordList, text: string): Hunch {
   return { spellings: [text], doubt: DOUBT.asTyped, holders: inEvery(holders) };
 }
 
+/** A slip in a word of several pieces must spare the short ones: "plan b" is not "plant". */
+function sparesShortPieces(pieces: string[], { terms }: Meaning): boolean {
+  if (pieces.length === 1) return true;
+  const found = textsOf(terms).join('');
+  return pieces.every((piece) => piece.length >= FEWEST_LETTERS || found.includes(piece));
+}
+
+/** How words that were typed as one may be written. "5 000" is one number, but "1, 2" is two. */
+function sideBySide(words: string[]): string[] {
+  const spaced = words.join(' ');
+  return /\d \d/.test(spaced) ? [spaced] : GAPS.map((gap) => words.join(gap));
+}
+
 /** All that one typed word may stand for. */
 export function interpret(
   list: WordList,
   word: TypedWord,
 ): { meanings: Meaning[]; hunches: Hunch[] } {
-  const letters = wordsOf(withoutPossessives(word.text)).join('');
-  const hasSigns = letters !== word.text;
+  const pieces = piecesOf(withoutPossessives(word.text));
+  const letters = pieces.join('');
+  const hasSigns = wordsOf(word.text)[0] !== word.text;
   const hunches = hasSigns ? [withSigns(list, word.text)] : [];
   if (letters.length < FEWEST_LETTERS && NAMING_SIGNS.test(word.text))
     return { meanings: [], hunches };
 
   const doubt = hasSigns ? DOUBT.spacing : DOUBT.asTyped;
+  const isFaithful = (meaning: Meaning) => sparesShortPieces(pieces, meaning);
   const meanings = [
     ...withoutSlips(list, letters, doubt, word),
-    ...withSlips(list, letters, doubt, word),
+    ...withSlips(list, letters, doubt, word).filter(isFaithful),
   ];
   for (const split of [
     ...splits(list, letters),
-    ...(word.isFarFetched ? splitsWithSlip(list, letters) : []),
+    ...(word.isFarFetched ? splitsWithSlip(list, letters).filter(isFaithful) : []),
   ]) {
     const { terms, ...held } = split;
-    hunches.push({ ...held, spellings: GAPS.map((gap) => terms.join(gap)) });
-    if (terms.every(({ length }) => length >= FEWEST_LETTERS)) {
+    hunches.push({ ...held, spellings: sideBySide(textsOf(terms)) });
+    if (terms.every(({ text }) => text.length >= FEWEST_LETTERS)) {
       meanings.push({ ...split, doubt: split.doubt + DOUBT.wordsApart });
     }
   }

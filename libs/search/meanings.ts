@@ -1,3 +1,5 @@
+import { POINT } from './spacing';
+import { asWholeWord, atWordStart, type Term } from './term';
 import { inAny, type Holders, type WordList } from './word-list';
 
 /** How unlikely each way of reading a typed word is. A reading's doubt is the sum over its words. */
@@ -15,7 +17,7 @@ export const DOUBT = {
 } as const;
 
 /** One thing that a typed word may stand for. */
-export type Meaning = { terms: string[]; doubt: number; holders: Holders };
+export type Meaning = { terms: Term[]; doubt: number; holders: Holders };
 
 /** Words that `holders` have somewhere. Only their text can tell if they stand as in a spelling. */
 export type Hunch = { spellings: string[]; doubt: number; holders: Holders };
@@ -28,39 +30,40 @@ function spell(spelling: string, word: string, piece: string): string {
   if (spelling === word) return piece;
   const places: number[] = [];
   for (let at = 0; at < spelling.length; at++) {
-    if (spelling[at] === word[places.length]) places.push(at);
+    const next = word[places.length];
+    if (next === spelling[at] || next === POINT) places.push(at);
   }
   const first = word.indexOf(piece);
   return spelling.slice(places[first], places[first + piece.length - 1]! + 1);
 }
 
-/** `piece` as each of `words` has it. */
+/** A term as each of `words` has it. */
 export function asPieceOf(
   list: WordList,
   words: string[],
-  piece: string,
+  { text: piece, fit }: Term,
   doubt: number,
 ): Meaning[] {
-  const holdersByTerm = new Map<string, Holders[]>();
+  const holdersByText = new Map<string, Holders[]>();
   for (const word of words) {
     for (const spelling of list.spellingsOf(word)) {
-      const term = spell(spelling, word, piece);
+      const text = spell(spelling, word, piece);
       // A piece that crosses no sign of a compound is also in one of its parts, which are listed.
-      if (spelling !== word && term === piece) continue;
-      const lists = holdersByTerm.get(term);
+      if (spelling !== word && text === piece) continue;
+      const lists = holdersByText.get(text);
       if (lists) lists.push(list.holdersOf(spelling));
-      else holdersByTerm.set(term, [list.holdersOf(spelling)]);
+      else holdersByText.set(text, [list.holdersOf(spelling)]);
     }
   }
-  return Array.from(holdersByTerm, ([term, lists]) => ({
-    terms: [term],
-    doubt: term === piece ? doubt : doubt + DOUBT.spacing,
+  return Array.from(holdersByText, ([text, lists]) => ({
+    terms: [{ text, fit }],
+    doubt: text === piece ? doubt : doubt + DOUBT.spacing,
     holders: inAny(lists),
   }));
 }
 
 export const asWord = (list: WordList, word: string, doubt: number) =>
-  asPieceOf(list, [word], word, doubt);
+  asPieceOf(list, [word], asWholeWord(word), doubt);
 
 export const asBeginning = (list: WordList, piece: string, doubt: number) =>
-  asPieceOf(list, list.wordsStarting(piece), piece, doubt);
+  asPieceOf(list, list.wordsStarting(piece), atWordStart(piece), doubt);

@@ -1,6 +1,7 @@
 import { interpret, withoutPossessives } from './interpret';
 import { DOUBT, FEWEST_LETTERS, type Hunch, type Meaning } from './meanings';
-import { wordsOf } from './spacing';
+import { piecesOf, wordsOf } from './spacing';
+import { textsOf } from './term';
 import type { Holders, WordList } from './word-list';
 
 /** One way to read a whole phrase. */
@@ -43,13 +44,15 @@ function extend(draftOf: (revision: number) => Draft | undefined, meanings: Mean
 }
 
 async function readWords(guesser: Guesser, { words, doubt }: Wording): Promise<Reading[]> {
-  const { list, confirm, pause, isFarFetched } = guesser;
+  const { list, confirm, pause } = guesser;
   // A long word has few holders, which leaves the others less to do.
   const longestFirst = [...new Set(words)].sort((a, b) => b.length - a.length);
   const start: Draft = { meanings: [], doubt };
   let drafts = new Map<number, Draft>();
   for (const [index, text] of longestFirst.entries()) {
     const isLast = text === words[words.length - 1];
+    // An added space is already one of a word's two mistakes.
+    const isFarFetched = guesser.isFarFetched && !text.includes(' ');
     const { meanings, hunches } = interpret(list, { text, isLast, isFarFetched });
     await pause();
     const before = drafts;
@@ -78,19 +81,19 @@ async function readWords(guesser: Guesser, { words, doubt }: Wording): Promise<R
 }
 
 function wordingsOf(phrase: string, isFarFetched: boolean): Wording[] {
-  const piecesOf = (text: string) => wordsOf(withoutPossessives(text));
-  const words = phrase.split(' ').filter((word) => piecesOf(word).length > 0);
+  const piecesIn = (word: string) => piecesOf(withoutPossessives(word));
+  const words = phrase.split(' ').filter((word) => piecesIn(word).length > 0);
   const wordings: Wording[] = [{ words, doubt: DOUBT.asTyped }];
   // A sign inside a word may part two words that lie far apart: "acme/logo".
-  const pieces = piecesOf(phrase);
+  const pieces = words.flatMap(piecesIn);
   if (pieces.length > words.length) wordings.push({ words: pieces, doubt: DOUBT.wordsApart });
   if (!isFarFetched || pieces.join(' ') !== phrase) return wordings;
   // A space added to a word still leaves a close match, unless there is a slip as well.
   for (let at = 1; at < Math.min(words.length, MOST_REJOINED); at++) {
-    const joined = words.slice(at - 1, at + 1).join('');
+    const joined = words.slice(at - 1, at + 1).join(' ');
     wordings.push({
       words: [...words.slice(0, at - 1), joined, ...words.slice(at + 1)],
-      doubt: DOUBT.spacing,
+      doubt: DOUBT.asTyped,
     });
   }
   return wordings;
@@ -114,7 +117,7 @@ export async function guessReadings(
   const taken = new Set(leftOut);
   const take = (revision: number) => !taken.has(revision) && taken.add(revision);
   return readings
-    .filter(({ terms }) => wordsOf(terms.join('')).join('').length >= fewestLetters)
+    .filter(({ terms }) => wordsOf(textsOf(terms).join('')).join('').length >= fewestLetters)
     .sort((a, b) => a.doubt - b.doubt || b.holders.length - a.holders.length)
     .map((reading) => ({ ...reading, holders: reading.holders.filter(take) }))
     .filter(({ holders }) => holders.length > 0);

@@ -22,8 +22,11 @@ function hasAtMostBits(bits: number, most: number): boolean {
   return bits === 0;
 }
 
-const digitsOf = (word: string) => word.replace(/\D/g, '');
-const isNumber = (word: string) => digitsOf(word) === word;
+/** A digit among letters may be a missed key ("l0go"). At either end it is a number ("phase2"). */
+const STRAY_DIGIT = /^\D+\d\D+$/;
+
+const numberIn = (word: string) => word.replace(/[^\d.]/g, '');
+const isNumber = (word: string) => numberIn(word) === word;
 
 function adjacentSwaps(word: string): string[] {
   const swaps: string[] = [];
@@ -55,6 +58,7 @@ function mayBeInReach(candidates: string[], typed: string, slips: number): strin
   const letters = letterBits(typed);
   const shortest = Math.max(typed.length - slips, SHORTEST_WORD);
   const longest = typed.length + slips;
+  const numbers = STRAY_DIGIT.test(typed) ? [numberIn(typed), ''] : [numberIn(typed)];
   const sized = candidates.filter(({ length }) => length >= shortest && length <= longest);
   return [...new Set(sized)].filter((word) => {
     const bits = letterBits(word);
@@ -63,7 +67,7 @@ function mayBeInReach(candidates: string[], typed: string, slips: number): strin
       hasAtMostBits(bits & ~letters, slips) &&
       word !== typed &&
       // One digit off is another number, not a misspelling.
-      ['', digitsOf(typed)].includes(digitsOf(word))
+      numbers.includes(numberIn(word))
     );
   });
 }
@@ -102,7 +106,11 @@ export function wordsOneSlipAway(list: WordList, typed: string): string[] {
 
 export function wordsTwoSlipsAway(list: WordList, typed: string): string[] {
   if (typed.length < SHORTEST_WITH_TWO_SLIPS) return [];
-  return inReach(wordsSharingPiece(list, typed, 2, true), typed, 2);
+  // Two more letters at one end are a word of their own: "itpolicy" is not "policy".
+  const nearby = wordsSharingPiece(list, typed, 2, true).filter(
+    (word) => word !== typed.slice(2) && word !== typed.slice(0, -2),
+  );
+  return inReach(nearby, typed, 2);
 }
 
 /** As `wordsOneSlipAway`, and also the beginnings of words: "northw" for "norhtw". */

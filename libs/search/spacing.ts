@@ -21,6 +21,20 @@ export function wordsOf(folded: string): string[] {
   return folded.replace(SIGNS, ' ').split(' ').filter(Boolean);
 }
 
+/** Stands for a sign without which a number would be another: "12.50", "12,50", "1/2". */
+export const POINT = '.';
+
+// Three digits after a sign are thousands, as are the pairs in "1,00,000".
+const SIGN_IN_NUMBER = /(?<=\d)[-.,/:](?=\d\d?(?!\d|,\d\d))/;
+const POINTS_AND_SIGNS = new RegExp(`(${SIGN_IN_NUMBER.source})|${SIGNS.source}`, 'gu');
+const PHONE_NUMBER = /\d\d([-.])\d{2,}\1\d\d/;
+
+/** As `wordsOf`, but a number stays in one piece, with a `POINT` for the sign in it. */
+export function piecesOf(word: string): string[] {
+  const toGap = (_: string, point?: string) => (point && !PHONE_NUMBER.test(word) ? POINT : ' ');
+  return word.replace(POINTS_AND_SIGNS, toGap).split(' ').filter(Boolean);
+}
+
 /** `term` with the rest of the word that it begins in `searchText`. */
 export function completeAsIn(searchText: string, term: string): string {
   const start = ` ${spaceOut(term)}`;

@@ -1,4 +1,4 @@
-import { wordsOf } from './spacing';
+import { piecesOf } from './spacing';
 
 /** Distinct revisions of projects. One that has since been edited or deleted leads to no row. */
 export type Holders = readonly number[];
@@ -54,7 +54,7 @@ export class WordList {
 
   private addFirstHolder(revision: number, spelling: string): void {
     this.holders.set(spelling, [revision]);
-    const word = wordsOf(spelling).join('');
+    const word = piecesOf(spelling).join('');
     const others = this.spellings.get(word);
     if (others) others.push(spelling);
     else if (word) {

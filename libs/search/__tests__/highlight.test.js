@@ -2,9 +2,10 @@ import * as fc from 'fast-check';
 
 import { fold } from '../fold';
 import { excerpt, highlight } from '../highlight';
+import { anywhere, asWholeWord, atWordStart } from '../term';
 
-const marked = (text, ...queries) =>
-  highlight(text, queries.map(fold))
+const marked = (text, terms) =>
+  highlight(text, terms)
     .map((segment) => (segment.matched ? `[${segment.text}]` : segment.text))
     .join('');
 
@@ -18,13 +19,30 @@ test.each([
   ['Redesign', ['rede', 'design'], '[Redesign]'],
   ['a.c (abc)', ['a.c'], '[a.c] (abc)'],
 ])('in %s, %j marks %s', (text, queries, expected) => {
-  expect(marked(text, ...queries)).toBe(expected);
+  expect(marked(text, queries.map(fold).map(anywhere))).toBe(expected);
+});
+
+test.each([
+  [anywhere('ad'), 'Tr[ad]e [ad]-hoc [ad]s 𠮷[ad] ([Ad])'],
+  [atWordStart('ad'), 'Trade [ad]-hoc [ad]s 𠮷ad ([Ad])'],
+  [asWholeWord('ad'), 'Trade [ad]-hoc ads 𠮷ad ([Ad])'],
+])('%j is marked only where it fits', (term, expected) => {
+  expect(marked('Trade ad-hoc ads 𠮷ad (Ad)', [term])).toBe(expected);
+});
+
+test('an excerpt opens at the whole word, wherever the words that contain it fall', () => {
+  for (let shift = 0; shift < 20; shift++) {
+    const notes = `${'x'.repeat(shift)} ${'Deadline ahead, add '.repeat(20)}then run just one ad.`;
+    expect(excerpt(notes, asWholeWord('ad'))).toBe('…run just one ad.');
+  }
 });
 
 test('an excerpt is one line that opens just before the match', () => {
   const notes = `${'Große Straße. '.repeat(200)}Then\nask if the Acme work can be shown. ${'x'.repeat(500)}`;
-  expect(excerpt(notes, 'acme')).toMatch(/^…(Then )?ask if the Acme work can be shown\. x+…$/);
-  expect(excerpt('Call Acme', 'acme')).toBe('Call Acme');
+  expect(excerpt(notes, anywhere('acme'))).toMatch(
+    /^…(Then )?ask if the Acme work can be shown\. x+…$/,
+  );
+  expect(excerpt('Call Acme', anywhere('acme'))).toBe('Call Acme');
 });
 
 test('whatever matches is highlighted, in the text and in its excerpt', async () => {
@@ -49,8 +67,8 @@ test('whatever matches is highlighted, in the text and in its excerpt', async ()
           .join('')
           .trim();
         fc.pre(term !== '');
-        for (const shown of [text, excerpt(text, term)]) {
-          const segments = highlight(shown, [term]);
+        for (const shown of [text, excerpt(text, anywhere(term))]) {
+          const segments = highlight(shown, [anywhere(term)]);
           expect(segments.map((segment) => segment.text).join('')).toBe(shown);
           expect(fold(segments.find((segment) => segment.matched).text)).toContain(term);
         }
