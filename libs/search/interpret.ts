@@ -6,6 +6,7 @@ import {
   FEWEST_LETTERS,
   type Hunch,
   type Meaning,
+  type Pause,
 } from './meanings';
 import { singularsOf } from './singular';
 import {
@@ -57,11 +58,18 @@ function withoutSlips(
   ];
 }
 
-function withSlips(list: WordList, letters: string, doubt: number, word: TypedWord): Meaning[] {
+async function withSlips(
+  list: WordList,
+  letters: string,
+  doubt: number,
+  word: TypedWord,
+  pause: Pause,
+): Promise<Meaning[]> {
   const { slip, singular, halfTyped, strayLetter } = DOUBT;
   const asWords = (words: string[], more: number) =>
     words.flatMap((one) => asWord(list, one, doubt + more));
   const near = (word.isLast ? beginningsOneSlipAway : wordsOneSlipAway)(list, letters);
+  await pause();
   const meanings = near.flatMap((mended) => {
     const mistake = slip + (hasStrayLetter(letters, mended) ? strayLetter : 0);
     return [
@@ -73,6 +81,7 @@ function withSlips(list: WordList, letters: string, doubt: number, word: TypedWo
     ];
   });
   if (!word.isFarFetched) return meanings;
+  await pause();
   const nearSingular = singularsOf(letters).flatMap((one) => wordsOneSlipAway(list, one));
   return [
     ...meanings,
@@ -104,10 +113,11 @@ function sideBySide(words: string[]): string[] {
 }
 
 /** All that one typed word may stand for. */
-export function interpret(
+export async function interpret(
   list: WordList,
   word: TypedWord,
-): { meanings: Meaning[]; hunches: Hunch[] } {
+  pause: Pause,
+): Promise<{ meanings: Meaning[]; hunches: Hunch[] }> {
   const pieces = piecesOf(withoutPossessives(word.text));
   const letters = pieces.join('');
   const hasSigns = wordsOf(word.text)[0] !== word.text;
@@ -119,12 +129,12 @@ export function interpret(
   const isFaithful = (meaning: Meaning) => sparesShortPieces(pieces, meaning);
   const meanings = [
     ...withoutSlips(list, letters, doubt, word),
-    ...withSlips(list, letters, doubt, word).filter(isFaithful),
+    ...(await withSlips(list, letters, doubt, word, pause)).filter(isFaithful),
   ];
-  for (const split of [
-    ...splits(list, letters),
-    ...(word.isFarFetched ? splitsWithSlip(list, letters).filter(isFaithful) : []),
-  ]) {
+  await pause();
+  const exact = await splits(list, letters, pause);
+  const slipped = word.isFarFetched ? await splitsWithSlip(list, letters, pause) : [];
+  for (const split of [...exact, ...slipped.filter(isFaithful)]) {
     const { terms, ...held } = split;
     hunches.push({ ...held, spellings: sideBySide(textsOf(terms)) });
     if (terms.every(({ text }) => text.length >= FEWEST_LETTERS)) {

@@ -22,12 +22,15 @@ export type Meaning = { terms: Term[]; doubt: number; holders: Holders };
 /** Words that `holders` have somewhere. Only their text can tell if they stand as in a spelling. */
 export type Hunch = { spellings: string[]; doubt: number; holders: Holders };
 
+/** Called between steps, so that a long guess need not hold the JS thread. */
+export type Pause = () => Promise<void>;
+
 /** Fewer letters than this say too little to be looked for inside a word, or to stand for a query. */
 export const FEWEST_LETTERS = 3;
 
 /** The part of `spelling` that spells `piece` of `word`: "o'bri" for "obri" of "obrien". */
 function spell(spelling: string, word: string, piece: string): string {
-  if (spelling === word) return piece;
+  if (spelling.includes(piece)) return piece;
   const places: number[] = [];
   for (let at = 0; at < spelling.length; at++) {
     const next = word[places.length];

@@ -1,5 +1,5 @@
 import { interpret, withoutPossessives } from './interpret';
-import { DOUBT, FEWEST_LETTERS, type Hunch, type Meaning } from './meanings';
+import { DOUBT, FEWEST_LETTERS, type Hunch, type Meaning, type Pause } from './meanings';
 import { piecesOf, wordsOf } from './spacing';
 import { textsOf } from './term';
 import type { Holders, WordList } from './word-list';
@@ -19,8 +19,7 @@ type Guesser = {
   list: WordList;
   /** Looks for a hunch in its holders' text, and returns what is there. */
   confirm: (hunch: Hunch) => Promise<Meaning[]>;
-  /** Called between steps, so that a long phrase need not hold the JS thread. */
-  pause: () => Promise<void>;
+  pause: Pause;
   isFarFetched: boolean;
 };
 
@@ -53,7 +52,7 @@ async function readWords(guesser: Guesser, { words, doubt }: Wording): Promise<R
     const isLast = text === words[words.length - 1];
     // An added space is already one of a word's two mistakes.
     const isFarFetched = guesser.isFarFetched && !text.includes(' ');
-    const { meanings, hunches } = interpret(list, { text, isLast, isFarFetched });
+    const { meanings, hunches } = await interpret(list, { text, isLast, isFarFetched }, pause);
     await pause();
     const before = drafts;
     const draftOf = index === 0 ? () => start : (revision: number) => before.get(revision);
