@@ -23,7 +23,7 @@ type Props = { categories: Category[]; above: ReactNode; below: ReactNode };
 
 /** The other sections scroll inside this list, so that it can draw only the rows in view. */
 export function CategorySettings({ categories, above, below }: Props) {
-  // Kept here, since a row that scrolls away is gone.
+  // Kept here, since a row that scrolls away is gone. By name, so that a rename ends its edit.
   const [newNames, setNewNames] = useState<ReadonlyMap<string, string | null>>(new Map());
 
   return (
@@ -53,8 +53,8 @@ export function CategorySettings({ categories, above, below }: Props) {
           <CategoryRow
             key={item.id}
             category={item}
-            newName={newNames.get(item.id) ?? null}
-            onNewName={(name) => setNewNames((names) => new Map(names).set(item.id, name))}
+            newName={newNames.get(item.name) ?? null}
+            onNewName={(name) => setNewNames((names) => new Map(names).set(item.name, name))}
           />
         </View>
       )}

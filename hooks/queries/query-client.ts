@@ -34,7 +34,14 @@ export async function refreshStored(): Promise<void> {
   // A first read that is still under way would otherwise be kept, though it predates the change.
   await queryClient.cancelQueries({ queryKey: [STORED] });
   queryClient.setQueriesData({ queryKey: PAGED }, joinPages);
-  await queryClient.invalidateQueries({ queryKey: [STORED] });
+  // Reads take turns, and the newest queries are those of the screen on top.
+  const newestFirst = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [STORED] })
+    .reverse();
+  await Promise.all(
+    newestFirst.map(({ queryKey }) => queryClient.invalidateQueries({ queryKey, exact: true })),
+  );
 }
 
 /** Calls `listener` when a screen keeps old data because reading the new failed. */
