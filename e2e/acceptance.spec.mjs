@@ -110,6 +110,7 @@ test('9. Reminder fires', async ({ app, page }) => {
     reminder: 0,
   });
   await app.expectCounts({ total: 1 });
+  await app.settle();
   await page.clock.fastForward('01:00');
   expect(await app.notifications()).toEqual([]);
   await page.clock.fastForward('01:00');
@@ -131,6 +132,7 @@ test('10. Reminder cancelled', async ({ app, page }) => {
   ]);
   await page.getByRole('checkbox', { name: 'Pitch' }).click();
   await app.expectCounts({ completed: 1 });
+  await app.settle();
   await page.clock.fastForward('03:00');
   await expect.poll(() => app.notifications()).toMatchObject([{ title: 'Control' }]);
 });

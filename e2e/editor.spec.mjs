@@ -34,7 +34,8 @@ test('a draft outlives the page, and a reload opens it once', async ({ app, page
   page.on('dialog', (dialog) => dialog.accept());
   await app.open('/editor');
   await app.field('Notes').fill('Long notes');
-  await page.waitForTimeout(3000); // Nothing on screen shows that the draft has been written.
+  await page.clock.runFor(1000);
+  await app.settle();
   await page.goto('/');
   await expect(app.field('Notes')).toHaveValue('Long notes');
   await page.reload();

@@ -3,31 +3,14 @@ import { expect, inDays, inMinutes, test } from './support/fixtures.mjs';
 const PITCH = { name: 'Pitch', deadline: inMinutes(120), reminderOffsetMin: 0 };
 
 /** As in sleep, the clock moves and timers do not. */
-async function wakeAt({ page }, time) {
-  await expect.poll(() => page.evaluate(() => window.openRequests.size)).toBe(0);
-  await page.clock.setSystemTime(time);
-  await page.clock.runFor(5000);
+async function wakeAt(app, time) {
+  await app.settle();
+  await app.page.clock.setSystemTime(time);
+  await app.page.clock.runFor(5000);
 }
 
 const expectTitles = (app, titles) =>
   expect.poll(async () => (await app.notifications()).map(({ title }) => title)).toEqual(titles);
-
-// Nothing on screen shows that a pass has ended, but it waits for the database's worker until then.
-function trackWorkerRequests() {
-  window.openRequests = new Set();
-  window.Worker = class extends Worker {
-    constructor(...args) {
-      super(...args);
-      this.addEventListener('message', ({ data }) => window.openRequests.delete(data.id));
-    }
-    postMessage(message) {
-      if ('id' in message) window.openRequests.add(message.id);
-      super.postMessage(message);
-    }
-  };
-}
-
-test.beforeEach(({ page }) => page.addInitScript(trackWorkerRequests));
 
 async function visitSettings(app) {
   await app.tap('tab-dashboard');

@@ -39,6 +39,20 @@ function restoreEventTimes() {
   Reflect.defineProperty(Event.prototype, 'timeStamp', window.realTimeStamp);
 }
 
+function trackWorkerRequests() {
+  window.openRequests = new Set();
+  window.Worker = class extends Worker {
+    constructor(...args) {
+      super(...args);
+      this.addEventListener('message', ({ data }) => window.openRequests.delete(data.id));
+    }
+    postMessage(message) {
+      if ('id' in message) window.openRequests.add(message.id);
+      super.postMessage(message);
+    }
+  };
+}
+
 /** The steps that a person takes in the app. */
 class App {
   constructor(page) {
@@ -78,6 +92,11 @@ class App {
     if (notes) await this.field('Notes').fill(notes);
     await this.button('Save').click();
     await expect(this.page).toHaveURL('/projects');
+  }
+
+  /** Outlasts work that no screen shows, such as a reminder pass: it waits on the database throughout. */
+  async settle() {
+    await expect.poll(() => this.page.evaluate(() => window.openRequests.size)).toBe(0);
   }
 
   async expectCounts(counts) {
@@ -145,6 +164,7 @@ export const test = base.extend({
     await page.clock.install({ time: NOW });
     if (hasTouch) await context.addInitScript(restoreEventTimes);
     await page.addInitScript(recordNotifications);
+    await page.addInitScript(trackWorkerRequests);
     await use(new App(page));
   },
 
