@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { atHour } from '@/libs/dates';
+import { endOfNext7Days } from '@/libs/dates';
 import type { Counts, ProjectSummary } from '@/libs/project';
 
 import { compiled } from './connection/compiled';
@@ -19,7 +19,6 @@ import { summaryFields } from './summaries';
 
 const OVERDUE_ROWS = 3;
 const DUE_SOON_ROWS = 5;
-const WEEK_DAYS = 7;
 
 export type Dashboard = {
   counts: Counts;
@@ -51,7 +50,7 @@ const selectDashboard = compiled<Now & { weekEnd: string }, [Json<Dashboard>]>((
 });
 
 export async function readDashboard(database: Database, today: number): Promise<Dashboard> {
-  const weekEnd = new Date(atHour(today, 0, WEEK_DAYS + 1)).toISOString();
+  const weekEnd = endOfNext7Days(today);
   const [row] = await database.read(({ run }) =>
     selectDashboard(run, { ...currentTime(), weekEnd }),
   );

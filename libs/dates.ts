@@ -44,6 +44,13 @@ export function atHour(instant: Instant, hour: number, days = 0): number {
   return new Date(date.getFullYear(), date.getMonth(), date.getDate() + days, hour).getTime();
 }
 
+/** The stored form of the midnight that ends the date `days` after that of `now`. */
+export function endOfDate(now: number, days = 0): string {
+  return new Date(atHour(now, 0, days + 1)).toISOString();
+}
+
+export const endOfNext7Days = (now: number) => endOfDate(now, 7);
+
 /** A deadline given only a date is at 23:59. */
 export function isEndOfDay(instant: Instant): boolean {
   const date = new Date(instant);

@@ -1,9 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
-
+import { endOfDate, endOfNext7Days } from './dates';
 import type { ListedProject, ListView, ResultGroup } from './listing';
-
-const DAYS_AHEAD = 7;
 
 type DueSection = 'overdue' | 'today' | 'week' | 'later' | 'completed';
 export type Section = DueSection | Exclude<ResultGroup, 'match'>;
@@ -18,8 +14,7 @@ const byCompletion: SectionRule = ({ status }) => (status === 'completed' ? stat
 
 function byDueDay(now: number): SectionRule {
   // Stored times sort as text, which spares parsing thousands of them.
-  const dayStart = (days: number) => startOfDay(addDays(now, days)).toISOString();
-  const [tomorrow, later] = [dayStart(1), dayStart(1 + DAYS_AHEAD)];
+  const [tomorrow, later] = [endOfDate(now), endOfNext7Days(now)];
   return ({ status, deadline }) => {
     if (status !== 'active') return status;
     if (deadline < tomorrow) return 'today';
