@@ -52,7 +52,7 @@ export const typography = {
   section: { fontFamily: fonts.bold, fontSize: 20 },
   title: { fontFamily: fonts.semibold, fontSize: 16 },
   body: { fontFamily: fonts.regular, fontSize: 16 },
-  notice: { fontFamily: fonts.regular, fontSize: 15 },
+  callout: { fontFamily: fonts.regular, fontSize: 15 },
   detail: { fontFamily: fonts.regular, fontSize: 13 },
   caption: { fontFamily: fonts.semibold, fontSize: 13 },
   label: { fontFamily: fonts.semibold, fontSize: 13, textTransform: 'uppercase' },

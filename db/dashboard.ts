@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import { endOfNext7Days } from '@/libs/dates';
-import type { Counts, ProjectSummary } from '@/libs/project';
+import type { Counts, ProjectBasics } from '@/libs/project';
 
 import { compiled } from './connection/compiled';
 import type { Database } from './connection/database';
@@ -15,7 +15,7 @@ import {
   type Now,
 } from './filters';
 import { projects } from './schema';
-import { summaryFields } from './summaries';
+import { basicFields } from './rows';
 
 const OVERDUE_ROWS = 3;
 const DUE_SOON_ROWS = 5;
@@ -23,15 +23,15 @@ const DUE_SOON_ROWS = 5;
 export type Dashboard = {
   counts: Counts;
   /** The most recently missed first. */
-  overdue: ProjectSummary[];
-  dueSoon: ProjectSummary[];
+  overdue: ProjectBasics[];
+  dueSoon: ProjectBasics[];
   moreThisWeek: number;
 };
 
 function firstRows(condition: SQL, direction: SQL, limit: number): SQL {
   const order = sql`${projects.deadline} ${direction}, ${projects.seq} ${direction}`;
   return sql`json((
-    select ${jsonArray(jsonObject<ProjectSummary>(summaryFields), order)} from ${projects}
+    select ${jsonArray(jsonObject<ProjectBasics>(basicFields), order)} from ${projects}
     where ${projects.seq} in (
       select ${projects.seq} from ${projects} where ${untrashed} and ${condition}
       order by ${order} limit ${limit})))`;

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { ListedProject, ListPage, ListView } from '@/libs/listing';
-import type { Counts, Filter, ProjectSummary, Sort } from '@/libs/project';
+import type { Counts, Filter, ProjectBasics, Sort } from '@/libs/project';
 
 import { compiled, placeholders } from './connection/compiled';
 import type { Session } from './connection/database';
@@ -17,7 +17,7 @@ import {
   type Now,
 } from './filters';
 import { projects } from './schema';
-import { summaryFields, type Page } from './summaries';
+import { basicFields, type Page } from './rows';
 
 export const SORT_COLUMNS: Record<Sort, SQL> = {
   deadline: sql`${projects.done}, ${projects.deadline}, ${projects.seq}`,
@@ -38,9 +38,9 @@ const paging = placeholders<Page>();
 export const onPage = sql`limit cast(${paging('limit')} as integer) offset ${paging('offset')}`;
 
 // The inner query sorts keys alone, so only the rows of the page are ever built.
-const selectPage = compiled<ListValues, [Json<ProjectSummary>], [Filter, Sort, boolean]>(
+const selectPage = compiled<ListValues, [Json<ProjectBasics>], [Filter, Sort, boolean]>(
   (_, filter, sort, hasCategory) => sql`
-    select ${jsonObject<ProjectSummary>(summaryFields)} from ${projects}
+    select ${jsonObject<ProjectBasics>(basicFields)} from ${projects}
     where ${projects.seq} in (
       select ${projects.seq} from ${projects}
       where ${untrashed} and ${FILTER_CONDITIONS[filter]} and ${inCategory(hasCategory)}

@@ -15,11 +15,11 @@ import { removeDraft } from './drafts';
 import { currentTime, type Now } from './filters';
 import { projects } from './schema';
 import { withSearchColumns } from './search/indexing';
-import { summaryFields } from './summaries';
+import { basicFields } from './rows';
 
 const selectById = compiled<Now & { id: string }, [Json<Project>]>((value) => {
   const project = jsonObject<Project>({
-    ...summaryFields,
+    ...basicFields,
     notes: projects.notes,
     reminderOffsetMin: projects.reminderOffsetMin,
     remindAt: projects.remindAt,

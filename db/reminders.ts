@@ -9,7 +9,7 @@ import { fromJson, jsonFields, jsonObject, toJson, type Json } from './connectio
 import { currentTime, untrashed, type Now } from './filters';
 import { projects, settings } from './schema';
 import type { Settings } from './settings';
-import { categoryName } from './summaries';
+import { categoryName } from './rows';
 
 export type StoredReminder = Pick<
   Project,

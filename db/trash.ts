@@ -5,7 +5,7 @@ import { Refusal } from '@/libs/refusal';
 import type { Database } from './connection/database';
 import { untrashed } from './filters';
 import { drafts, projects } from './schema';
-import type { Page } from './summaries';
+import type { Page } from './rows';
 import { markWipePending, wipeIfPending } from './wipe';
 
 export type TrashedProject = {
@@ -41,7 +41,7 @@ export function moveToTrash(database: Database, id: string): Promise<void> {
   });
 }
 
-export function restoreProject(database: Database, id: string): Promise<void> {
+export function takeOutOfTrash(database: Database, id: string): Promise<void> {
   return database.write(async ({ orm }) => {
     const restored = await orm
       .update(projects)

@@ -1,4 +1,4 @@
-import type { Counts, Filter, Order, ProjectSummary } from './project';
+import type { Counts, Filter, Order, ProjectBasics } from './project';
 import type { Term } from './search/term';
 
 /** Every category, the projects that have none, or one category. */
@@ -9,7 +9,7 @@ export type ListView = { phrase: string; filter: Filter; category: CategoryChoic
 
 export type ResultGroup = 'match' | 'close' | 'guess';
 
-export type ListedProject = ProjectSummary & {
+export type ListedProject = ProjectBasics & {
   /** Without a search, every row is a match. */
   group: ResultGroup;
   /** What this row was found by. */

@@ -53,7 +53,7 @@ export type Project = ProjectInput & {
 };
 
 /** The part of a project that a list row shows. */
-export type ProjectSummary = Pick<
+export type ProjectBasics = Pick<
   Project,
   'id' | 'name' | 'clientName' | 'categoryName' | 'priority' | 'deadline' | 'status'
 >;

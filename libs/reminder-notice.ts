@@ -1,17 +1,7 @@
 import type { Dates } from './dates';
 import type { Project } from './project';
 import { decideReminderTime, exactTime, isNight } from './reminder-time';
-
-export type Permission = 'granted' | 'refused' | 'unanswered' | 'unsupported';
-
-/** Why no reminder can ring. */
-export type Silence = Exclude<Permission, 'granted'> | 'off';
-
-export function silenceOf(permission: Permission, remindersEnabled: boolean): Silence | null {
-  if (permission === 'refused' || permission === 'unsupported') return permission;
-  if (!remindersEnabled) return 'off';
-  return permission === 'granted' ? null : permission;
-}
+import type { Silence } from './silence';
 
 const SILENCE_REASONS = {
   off: 'reminders are off in Settings',

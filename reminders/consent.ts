@@ -1,6 +1,6 @@
 import type { Database } from '@/db/connection/database';
 import { followPermission, readSettings, updateSettings } from '@/db/settings';
-import type { Permission } from '@/libs/reminder-notice';
+import type { Permission } from '@/libs/silence';
 
 import type { Attempt, ReminderDevice } from './types';
 

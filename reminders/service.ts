@@ -5,7 +5,7 @@ import { hasRemindedDeadline } from '@/db/reminders';
 import { readSettings } from '@/db/settings';
 import type { DateStyle } from '@/libs/dates';
 import { reportError } from '@/libs/errors';
-import type { Permission } from '@/libs/reminder-notice';
+import type { Permission } from '@/libs/silence';
 
 import { Consent } from './consent';
 import { createListeners } from './listeners';

@@ -1,4 +1,4 @@
-import type { Permission } from '@/libs/reminder-notice';
+import type { Permission } from '@/libs/silence';
 
 import type { Notice, NotificationId } from './slots';
 

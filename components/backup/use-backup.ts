@@ -7,7 +7,7 @@ import { createBackup } from '@/db/backup/create';
 import { previewRestore, restoreBackup } from '@/db/backup/restore';
 import { useWrite } from '@/hooks/queries/use-writes';
 import { openFile, saveFile } from '@/hooks/runtime/files';
-import { useServices } from '@/hooks/runtime/services';
+import { useServices } from '@/hooks/services';
 import { useWithProgress } from '@/hooks/runtime/progress';
 import { decodeBackup, refuseIfTooLarge } from '@/libs/backup/decode';
 import { backupFileName } from '@/libs/backup/encode';

@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
 import { useDates } from '@/hooks/state/use-dates';
-import type { ProjectSummary } from '@/libs/project';
+import type { ProjectBasics } from '@/libs/project';
 
-export function DeadlineRow({ project }: { project: ProjectSummary }) {
+export function DeadlineRow({ project }: { project: ProjectBasics }) {
   const { id, name, deadline, priority } = project;
   const dates = useDates();
   const isOverdue = project.status === 'overdue';
@@ -33,7 +33,7 @@ export function DeadlineRow({ project }: { project: ProjectSummary }) {
         )}
       </View>
       <View style={styles.timing}>
-        <Text variant="notice" color={color}>
+        <Text variant="callout" color={color}>
           {dates.relativeDeadline(deadline)}
         </Text>
         <PriorityLabel priority={priority} />

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Heading } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { Dashboard } from '@/db/dashboard';
-import type { ProjectSummary } from '@/libs/project';
+import type { ProjectBasics } from '@/libs/project';
 
 import { DeadlineRow } from './deadline-row';
 import { useOpenFilter } from './use-open-filter';
@@ -45,7 +45,7 @@ export function Deadlines({ dashboard }: { dashboard: Dashboard }) {
   );
 }
 
-type GroupProps = { title: string; projects: ProjectSummary[]; children: ReactNode };
+type GroupProps = { title: string; projects: ProjectBasics[]; children: ReactNode };
 
 function Group({ title, projects, children }: GroupProps) {
   if (projects.length === 0) return null;

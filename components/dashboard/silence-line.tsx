@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radius, spacing } from '@/constants/theme';
 import { useHasReminderAhead } from '@/hooks/queries/use-has-reminder-ahead';
-import { useServices } from '@/hooks/runtime/services';
-import type { Silence } from '@/libs/reminder-notice';
+import { useServices } from '@/hooks/services';
+import type { Silence } from '@/libs/silence';
 
 const LINES: Record<Silence, string> = {
   off: 'Reminders are off, so none will ring',

@@ -5,12 +5,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { readProject } from '@/db/projects';
 import { readSettings } from '@/db/settings';
-import { useServices, type Services } from '@/hooks/runtime/services';
+import { useServices, type Services } from '@/hooks/services';
 import { revealProjectAtom } from '@/hooks/state/list';
 import { useDates } from '@/hooks/state/use-dates';
 import type { Dates } from '@/libs/dates';
 import { reportError } from '@/libs/errors';
-import { describeSave, silenceOf } from '@/libs/reminder-notice';
+import { describeSave } from '@/libs/reminder-notice';
+import { silenceOf } from '@/libs/silence';
 
 async function tellWhenItRings({ database, reminders }: Services, id: string, dates: Dates) {
   async function tell() {

@@ -5,10 +5,10 @@ import { Platform } from 'react-native';
 import { showUndo, showWriteFailure } from '@/components/ui/snackbar';
 import { useWrites } from '@/hooks/queries/use-writes';
 import { reportError } from '@/libs/errors';
-import type { ProjectSummary } from '@/libs/project';
+import type { ProjectBasics } from '@/libs/project';
 
-type Named = Pick<ProjectSummary, 'id' | 'name'>;
-type Target = Named & Pick<ProjectSummary, 'status'>;
+type Named = Pick<ProjectBasics, 'id' | 'name'>;
+type Target = Named & Pick<ProjectBasics, 'status'>;
 
 function offerUndo(id: string, message: string, undo: () => Promise<void>) {
   // A browser would buzz the whole phone, or log an error if it may not.
@@ -30,12 +30,12 @@ export function useProjectActions() {
 
       moveToTrash: ({ id, name }: Target, onMoved?: () => void) =>
         writes.moveToTrash(id).then(() => {
-          offerUndo(id, `Moved “${name}” to Trash`, () => writes.restoreProject(id));
+          offerUndo(id, `Moved “${name}” to Trash`, () => writes.takeOutOfTrash(id));
           onMoved?.();
         }, showWriteFailure),
 
       restore: ({ id, name }: Named) =>
-        writes.restoreProject(id).then(() => {
+        writes.takeOutOfTrash(id).then(() => {
           offerUndo(id, `Restored “${name}”`, () => writes.moveToTrash(id));
         }, showWriteFailure),
     }),

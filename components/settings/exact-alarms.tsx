@@ -4,7 +4,7 @@ import { confirm } from '@/components/ui/confirm';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { useSettings } from '@/hooks/queries/use-settings';
 import { useWrites } from '@/hooks/queries/use-writes';
-import { useServices } from '@/hooks/runtime/services';
+import { useServices } from '@/hooks/services';
 import { useReminderStatus } from '@/hooks/runtime/use-reminders';
 import { reportError } from '@/libs/errors';
 import { describeFailure } from '@/libs/refusal';

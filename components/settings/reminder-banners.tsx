@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
 import type { Settings } from '@/db/settings';
-import { useServices } from '@/hooks/runtime/services';
+import { useServices } from '@/hooks/services';
 import { useReminderStatus, useSilence } from '@/hooks/runtime/use-reminders';
 import { reportError } from '@/libs/errors';
 

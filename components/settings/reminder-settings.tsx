@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import type { Settings } from '@/db/settings';
-import { useServices } from '@/hooks/runtime/services';
+import { useServices } from '@/hooks/services';
 import { useReminderStatus } from '@/hooks/runtime/use-reminders';
 import { useWrites } from '@/hooks/queries/use-writes';
 import { useDates } from '@/hooks/state/use-dates';

@@ -7,7 +7,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { fonts } from '@/constants/theme';
-import { ServicesContext, useLaunch } from '@/hooks/runtime/services';
+import { useLaunch } from '@/hooks/runtime/use-launch';
+import { ServicesContext } from '@/hooks/services';
 import { reportError } from '@/libs/errors';
 
 import { FailureScreen } from './failure-screen';

@@ -5,7 +5,7 @@ import { cancelQuestions } from '@/components/ui/confirm';
 import { showSnackbar } from '@/components/ui/snackbar';
 import type { Database } from '@/db/connection/database';
 import { readDrafts, type KeptDraft } from '@/db/drafts';
-import { useServices } from '@/hooks/runtime/services';
+import { useServices } from '@/hooks/services';
 import { reportError } from '@/libs/errors';
 
 /** The Dashboard lies beneath any editor, so going there would close one that holds typed text. */

@@ -55,7 +55,7 @@ function Snackbar({ snackbar: { id, kind, message, action } }: { snackbar: Shown
   return (
     <View testID="snackbar" style={styles.bar}>
       <Text
-        variant="notice"
+        variant="callout"
         role="alert"
         numberOfLines={kind === 'undo' ? 2 : undefined}
         style={styles.message}

@@ -5,7 +5,7 @@ import { readFirstPage } from '@/test/sample/first-page';
 
 import { hasDeadlineBetween } from '../deadlines';
 import { createSearch } from '../search';
-import { FIRST_PAGE } from '../summaries';
+import { FIRST_PAGE } from '../rows';
 import { readTrash } from '../trash';
 
 function planOf(statement) {

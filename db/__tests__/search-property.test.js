@@ -7,7 +7,7 @@ import { inDays, NOW, openWith, projectInput, fixTheClock } from '@/test/data';
 import { readCategories, renameCategory } from '../categories';
 import { createProject, readProject, setCompleted, updateProject } from '../projects';
 import { createSearch } from '../search';
-import { deleteForever, moveToTrash, restoreProject } from '../trash';
+import { deleteForever, moveToTrash, takeOutOfTrash } from '../trash';
 
 fixTheClock();
 
@@ -88,7 +88,7 @@ async function apply(database, model, { kind, target, fields }) {
     await renameCategory(database, categoryId, fields.name.typed);
     for (const one of model) if (one.categoryId === categoryId) one.category = fields.name;
   } else if (project.isTrashed) {
-    await (kind === 'delete' ? deleteForever : restoreProject)(database, project.id);
+    await (kind === 'delete' ? deleteForever : takeOutOfTrash)(database, project.id);
     Object.assign(project, kind === 'delete' ? { isDeleted: true } : { isTrashed: false });
   } else if (kind === 'trash' || kind === 'delete') {
     await moveToTrash(database, project.id);

@@ -16,7 +16,7 @@ import { sampleProjects, sampleTypos } from '@/test/sample/projects';
 import { readCategories, renameCategory } from '../categories';
 import { createProject, updateProject } from '../projects';
 import { createSearch } from '../search';
-import { deleteForever, emptyTrash, moveToTrash, restoreProject } from '../trash';
+import { deleteForever, emptyTrash, moveToTrash, takeOutOfTrash } from '../trash';
 
 fixTheClock();
 
@@ -423,7 +423,7 @@ describe('the word list', () => {
     ]);
     const { database, ids } = search;
     expect((await search('zepelin')).rows).toEqual([]);
-    await restoreProject(database, ids.Zeppelin);
+    await takeOutOfTrash(database, ids.Zeppelin);
     expect((await search('zepelin')).guesses).toEqual(['Zeppelin']);
 
     await moveToTrash(database, ids.Zeppelin);

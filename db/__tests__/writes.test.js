@@ -15,7 +15,7 @@ import {
 } from '../projects';
 import { createSearch } from '../search';
 import { updateSettings } from '../settings';
-import { deleteForever, emptyTrash, moveToTrash, restoreProject } from '../trash';
+import { deleteForever, emptyTrash, moveToTrash, takeOutOfTrash } from '../trash';
 
 fixTheClock();
 
@@ -31,7 +31,7 @@ describe('a failure at any statement leaves all of the write or none of it', () 
     complete: ({ database, ids }) => setCompleted(database, ids.Open, true),
     undo: ({ database, change }) => undoCompletion(database, change),
     trash: ({ database, ids }) => moveToTrash(database, ids.Open),
-    restore: ({ database, ids }) => restoreProject(database, ids.Binned),
+    restore: ({ database, ids }) => takeOutOfTrash(database, ids.Binned),
     deleteForever: ({ database, ids }) => deleteForever(database, ids.Binned),
     emptyTrash: ({ database }) => emptyTrash(database),
     renameCategory: ({ database }) => renameCategory(database, categoryId('Design'), 'Art'),

@@ -15,7 +15,7 @@ import { fromJson, jsonArray, jsonFields, jsonObject, toJson, type Json } from '
 import { untrashed } from '../filters';
 import { listValues, SORT_COLUMNS, type ListValues } from '../lists';
 import { projects } from '../schema';
-import { summaryFields, type Page } from '../summaries';
+import { basicFields, type Page } from '../rows';
 import {
   hits,
   matchedNotes,
@@ -92,12 +92,12 @@ const selectGuesses = compiled<
     (term) => sql`when ${isOnlyInNotes(scoreOf(term))} then ${matchedNotes(term)}`,
   );
   const row = jsonObject<Row>({
-    ...summaryFields,
+    ...basicFields,
     reading: sql`reading`,
     matchedNotes: sql`case when not ${weakHits} then null ${sql.join(notesCases, sql` `)} end`,
   });
   const originals = SEARCHED_FIELDS.map(
-    (field) => ({ ...summaryFields, notes: projects.notes })[field],
+    (field) => ({ ...basicFields, notes: projects.notes })[field],
   );
   const firstRow = jsonObject<FirstRow>({
     reading: sql`reading`,

@@ -3,7 +3,7 @@ import { byFilter, type Sort } from '@/libs/project';
 
 import type { Database } from '../connection/database';
 import { readPlainList, readPosition } from '../lists';
-import type { Page } from '../summaries';
+import type { Page } from '../rows';
 import { readGuesses } from './guesses';
 import { readMatches } from './matches';
 import { keepWordList } from './word-list-keeper';

@@ -13,7 +13,7 @@ import { fromJson, jsonArray, jsonObject, toJson, type Json } from '../connectio
 import { untrashed } from '../filters';
 import { listValues, SORT_COLUMNS, type ListValues } from '../lists';
 import { projects } from '../schema';
-import { summaryFields, type Page } from '../summaries';
+import { basicFields, type Page } from '../rows';
 import { matchedNotes, NO_HITS, shapeOf, viewOfHits, type Totals, type ViewShape } from './hits';
 import {
   BEST_MATCH,
@@ -112,7 +112,7 @@ const selectPage = compiled<
   const view = viewOfHits(filter, order, hasCategory);
   const sortKeys = order === 'best' ? BEST_MATCH : sql`${isClose}, ${SORT_COLUMNS[order]}`;
   const row = jsonObject<Row>({
-    ...summaryFields,
+    ...basicFields,
     group: sql`case when ${isClose} then 'close' else 'match' end`,
     matchedNotes: rule.matchedNotes,
   });

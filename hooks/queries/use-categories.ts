@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { readCategories } from '@/db/categories';
 
 import { STORED } from './query-client';
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 
 export function useCategories() {
   const { database } = useServices();

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { readCategoryName } from '@/db/categories';
 
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 import { categoryAtom } from '../state/list';
 import { STORED } from './query-client';
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { readClients } from '@/db/clients';
 
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 
 /** Read when an editor opens. Its Save does not wait to read them again. */
 export function useClients() {

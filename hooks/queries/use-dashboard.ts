@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 
 import { readDashboard } from '@/db/dashboard';
 
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 import { todayAtom } from '../state/now';
 import { STORED } from './query-client';
 

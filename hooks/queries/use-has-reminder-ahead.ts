@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 
 import { readLastChanceToRing } from '@/db/reminders';
 
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 import { nowAtom } from '../state/now';
 import { STORED } from './query-client';
 

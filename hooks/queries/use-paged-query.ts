@@ -1,7 +1,7 @@
 import { keepPreviousData, skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef } from 'react';
 
-import { FIRST_PAGE, PAGE_SIZE, type Page } from '@/db/summaries';
+import { FIRST_PAGE, PAGE_SIZE, type Page } from '@/db/rows';
 
 import { PAGED, queryClient } from './query-client';
 

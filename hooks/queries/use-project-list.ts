@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { reportError } from '@/libs/errors';
 import type { ListPage, ListView } from '@/libs/listing';
 
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 import { awaitedProjectAtom, categoryAtom, filterAtom, phraseAtom } from '../state/list';
 import { useListOrder, useSortSaving } from './use-list-order';
 import { usePagedQuery } from './use-paged-query';

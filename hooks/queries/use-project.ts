@@ -3,7 +3,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { readProject } from '@/db/projects';
 
 import { STORED } from './query-client';
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 
 /** Undefined while loading or without an id; null when there is no such project. */
 export function useProject(id: string | undefined) {

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { readSettings } from '@/db/settings';
 
 import { STORED } from './query-client';
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 
 export function useSettings() {
   const { database } = useServices();

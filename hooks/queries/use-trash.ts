@@ -1,6 +1,6 @@
 import { readTrash } from '@/db/trash';
 
-import { useServices } from '../runtime/services';
+import { useServices } from '../services';
 import { usePagedQuery } from './use-paged-query';
 
 export function useTrash() {

@@ -4,9 +4,9 @@ import { deleteCategory, renameCategory } from '@/db/categories';
 import type { Database } from '@/db/connection/database';
 import { createProject, setCompleted, undoCompletion, updateProject } from '@/db/projects';
 import { updateSettings } from '@/db/settings';
-import { deleteForever, emptyTrash, moveToTrash, restoreProject } from '@/db/trash';
+import { deleteForever, emptyTrash, moveToTrash, takeOutOfTrash } from '@/db/trash';
 
-import { useServices, type Services } from '../runtime/services';
+import { useServices, type Services } from '../services';
 import { refreshStored } from './query-client';
 
 type Write<Args extends unknown[], Result> = (database: Database, ...args: Args) => Promise<Result>;
@@ -38,7 +38,7 @@ export function useWrites() {
       setCompleted: throughPath(services, setCompleted),
       undoCompletion: throughPath(services, undoCompletion),
       moveToTrash: throughPath(services, moveToTrash),
-      restoreProject: throughPath(services, restoreProject),
+      takeOutOfTrash: throughPath(services, takeOutOfTrash),
       deleteForever: throughPath(services, deleteForever),
       emptyTrash: throughPath(services, emptyTrash),
       renameCategory: throughPath(services, renameCategory),

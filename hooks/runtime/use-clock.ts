@@ -7,7 +7,7 @@ import { reportError } from '@/libs/errors';
 import { refreshStored } from '../queries/query-client';
 import { dateStyleAtom } from '../state/date-style';
 import { nowAtom } from '../state/now';
-import { useServices } from './services';
+import { useServices } from '../services';
 import { useAppState } from './use-app-state';
 
 const MINUTE_MS = 60_000;

@@ -5,7 +5,7 @@ import { discardDraft, keepDraft, readDrafts, type KeptDraft } from '@/db/drafts
 import type { DraftChanges } from '@/libs/draft';
 import { reportError } from '@/libs/errors';
 
-import { useServices } from './services';
+import { useServices } from '../services';
 import { useAppState } from './use-app-state';
 
 const WRITE_DELAY_MS = 800;

@@ -1,10 +1,10 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { silenceOf } from '@/libs/reminder-notice';
+import { silenceOf } from '@/libs/silence';
 
 import { refreshStored } from '../queries/query-client';
 import { useSettings } from '../queries/use-settings';
-import { useServices } from './services';
+import { useServices } from '../services';
 import { useAppState } from './use-app-state';
 
 export function useReminderStatus() {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useServices } from './services';
+import { useServices } from '../services';
 
 // Long enough for the first screen to be read and drawn.
 const AFTER_LAUNCH_MS = 250;

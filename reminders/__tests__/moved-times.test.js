@@ -2,7 +2,7 @@ import { openDatabase } from '@/db/connection/database';
 import { setCompleted, updateProject } from '@/db/projects';
 import { decideLapsedReminders, readLastChanceToRing } from '@/db/reminders';
 import { readSettings } from '@/db/settings';
-import { moveToTrash, restoreProject } from '@/db/trash';
+import { moveToTrash, takeOutOfTrash } from '@/db/trash';
 import { fixTheClock, openWith, stored } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 import { travelTo } from '@/test/time-zone';
@@ -26,7 +26,7 @@ describe('a reminder moved from Thursday 23:59 to 09:00', () => {
 
   const PAUSES = [
     ['completed', () => setCompleted(database, id, true), () => setCompleted(database, id, false)],
-    ['in Trash', () => moveToTrash(database, id), () => restoreProject(database, id)],
+    ['in Trash', () => moveToTrash(database, id), () => takeOutOfTrash(database, id)],
     ['switched off', () => reminders.setEnabled(false), () => reminders.setEnabled(true)],
     ['not allowed', () => (phone.permission = 'denied'), () => (phone.permission = 'granted')],
   ];

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { openDatabase } from '@/db/connection/database';
 import { createProject, setCompleted, updateProject } from '@/db/projects';
 import { readSettings, updateSettings } from '@/db/settings';
-import { deleteForever, moveToTrash, restoreProject } from '@/db/trash';
+import { deleteForever, moveToTrash, takeOutOfTrash } from '@/db/trash';
 import { NOW, projectInput, stored } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
@@ -146,7 +146,7 @@ export class World {
 
   restore = ({ target }) =>
     this.change(target, true, (one) =>
-      restoreProject(this.database, Object.assign(one, { isTrashed: false }).id),
+      takeOutOfTrash(this.database, Object.assign(one, { isTrashed: false }).id),
     );
 
   delete = ({ target }) =>

@@ -1,5 +1,5 @@
 import type { Search } from '@/db/search';
-import { FIRST_PAGE } from '@/db/summaries';
+import { FIRST_PAGE } from '@/db/rows';
 import type { ListView } from '@/libs/listing';
 import { toPhrase } from '@/libs/search/query';
 

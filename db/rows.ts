@@ -1,6 +1,6 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { ProjectSummary } from '@/libs/project';
+import type { ProjectBasics } from '@/libs/project';
 
 import { status } from './filters';
 import { categories, projects } from './schema';
@@ -13,7 +13,7 @@ export const FIRST_PAGE: Page = { offset: 0, limit: PAGE_SIZE };
 export const categoryName = sql`(
   select ${categories.name} from ${categories} where ${categories.id} = ${projects.categoryId})`;
 
-export const summaryFields: Record<keyof ProjectSummary, SQLWrapper> = {
+export const basicFields: Record<keyof ProjectBasics, SQLWrapper> = {
   id: projects.id,
   name: projects.name,
   clientName: projects.clientName,

@@ -1,19 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { createContext, use } from 'react';
 
-import { openDatabase, type Database } from '@/db/connection/database';
-import { createSearch, type Search } from '@/db/search';
+import { openDatabase } from '@/db/connection/database';
+import { createSearch } from '@/db/search';
 import { wipeIfPending } from '@/db/wipe';
-import { createReminderService, type ReminderService } from '@/reminders';
+import { createReminderService } from '@/reminders';
 
+import type { Services } from '../services';
 import { readDateStyle } from '../state/date-style';
 import { removeSharedCopies } from './files';
-
-export type Services = {
-  database: Database;
-  search: Search;
-  reminders: ReminderService;
-};
 
 async function openServices(): Promise<Services> {
   const database = await openDatabase();
@@ -36,12 +30,4 @@ export function useLaunch() {
     throwOnError: false,
   });
   return { services: data, error, retry: () => void refetch() };
-}
-
-export const ServicesContext = createContext<Services | null>(null);
-
-export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices needs a ServicesContext above it');
-  return services;
 }
