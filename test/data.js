@@ -1,5 +1,5 @@
 import { seed } from './sample/seed';
-import { openDatabase } from '@/db/connection/database';
+import { openDatabase } from '@/db/open';
 
 import { sqliteHost } from './node/sqlite';
 

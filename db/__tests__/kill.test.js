@@ -6,7 +6,7 @@ import { backUp, copies, fileOf, FIXTURE, LOGO, restore } from '@/test/backups';
 import { fixTheClock, inMinutes, stored } from '@/test/data';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 
-import { openDatabase } from '../connection/database';
+import { openDatabase } from '../open';
 
 fixTheClock();
 

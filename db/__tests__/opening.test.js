@@ -9,11 +9,11 @@ import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 import { readFirstPage } from '@/test/sample/first-page';
 
 import { findOrCreateCategory, readCategories } from '../categories';
-import { openDatabase } from '../connection/database';
 import { migrate, NewerDatabaseError } from '../connection/migrate';
-import { MIGRATIONS } from '../connection/migrations';
 import { createSqlRunner } from '../connection/statements';
 import { readDrafts } from '../drafts';
+import { MIGRATIONS } from '../migrations';
+import { openDatabase } from '../open';
 import { createProject, readProject } from '../projects';
 import * as schema from '../schema';
 import { createSearch } from '../search';

@@ -3,7 +3,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { reportError } from '@/libs/errors';
 
-import { migrate } from './migrate';
+import { migrate, type Migration } from './migrate';
 import { createSqlRunner, type RunSql } from './statements';
 
 /** The connection, lent to one job at a time. */
@@ -19,13 +19,13 @@ const PRAGMAS = `
   pragma cache_size = -32000;`;
 
 /** Opens the file and brings it to the newest format. */
-export async function connect(name: string): Promise<Connection> {
+export async function connect(name: string, migrations: Migration[]): Promise<Connection> {
   const sqlite = await openDatabaseAsync(name);
   const run = createSqlRunner(sqlite);
   try {
     // Heeded only by a new file. Larger pages keep most rows of the search index in one piece.
     await sqlite.execAsync('pragma page_size = 16384');
-    await migrate(sqlite, run);
+    await migrate(sqlite, run, migrations);
     await sqlite.execAsync(PRAGMAS);
   } catch (error) {
     await sqlite.closeAsync().catch(reportError);

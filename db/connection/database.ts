@@ -4,6 +4,7 @@ import { reportError } from '@/libs/errors';
 import { Refusal } from '@/libs/refusal';
 
 import { connect, type Connection, type Session } from './connect';
+import type { Migration } from './migrate';
 import { claimStorage, FAILED_WRITE_BREAKS_CONNECTION } from './storage';
 
 export type { Session };
@@ -18,14 +19,14 @@ export type Database = {
   maintain(job: Job<void>): Promise<void>;
 };
 
-export async function openDatabase(name = 'deadlines.db'): Promise<Database> {
+export async function createDatabase(name: string, migrations: Migration[]): Promise<Database> {
   await claimStorage(name);
-  let connection: Connection | null = await connect(name);
+  let connection: Connection | null = await connect(name, migrations);
 
   // Transactions on one connection collide, and a stray read would see uncommitted rows.
   const queue = new Mutex();
   const inTurn = <Result>(job: (connection: Connection) => Promise<Result>) =>
-    queue.runExclusive(async () => job((connection ??= await connect(name))));
+    queue.runExclusive(async () => job((connection ??= await connect(name, migrations))));
 
   const changeFile = <Result>(job: (connection: Connection) => Promise<Result>) =>
     inTurn(async (current) => {

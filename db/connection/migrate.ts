@@ -1,7 +1,9 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { MIGRATIONS } from './migrations';
 import type { RunSql } from './statements';
+
+/** The steps of one transaction: SQL scripts, and JavaScript for what SQL cannot compute. */
+export type Migration = (string | ((run: RunSql) => Promise<void>))[];
 
 export class NewerDatabaseError extends Error {}
 
@@ -18,7 +20,7 @@ async function readVersion(connection: SQLiteDatabase): Promise<number> {
 export async function migrate(
   connection: SQLiteDatabase,
   run: RunSql,
-  migrations = MIGRATIONS,
+  migrations: Migration[],
 ): Promise<void> {
   let version = await readVersion(connection);
   if (version > migrations.length) throw new NewerDatabaseError(`Schema version ${version}`);

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { openDatabase } from '@/db/connection/database';
+import { openDatabase } from '@/db/open';
 import { createSearch } from '@/db/search';
 import { wipeIfPending } from '@/db/wipe';
 import { createReminderService } from '@/reminders';

@@ -1,4 +1,4 @@
-import { openDatabase } from '@/db/connection/database';
+import { openDatabase } from '@/db/open';
 import { setCompleted, updateProject } from '@/db/projects';
 import { decideLapsedReminders, readLastChanceToRing } from '@/db/reminders';
 import { readSettings } from '@/db/settings';

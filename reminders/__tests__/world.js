@@ -1,7 +1,7 @@
 // A person, the app and a phone, beside a plain account of what should be pending and ring.
 import assert from 'node:assert/strict';
 
-import { openDatabase } from '@/db/connection/database';
+import { openDatabase } from '@/db/open';
 import { createProject, setCompleted, updateProject } from '@/db/projects';
 import { readSettings, updateSettings } from '@/db/settings';
 import { deleteForever, moveToTrash, takeOutOfTrash } from '@/db/trash';

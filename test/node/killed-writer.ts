@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 
 import { restoreBackup } from '@/db/backup/restore';
-import { openDatabase } from '@/db/connection/database';
+import { openDatabase } from '@/db/open';
 import { createProject } from '@/db/projects';
 import { decodeBackup } from '@/libs/backup/decode';
 

@@ -1,6 +1,7 @@
 import { basename, dirname } from 'node:path';
 
-import { openDatabase, type Database } from '@/db/connection/database';
+import type { Database } from '@/db/connection/database';
+import { openDatabase } from '@/db/open';
 import { createProject, setCompleted } from '@/db/projects';
 import { moveToTrash } from '@/db/trash';
 import { closeConnections, sqliteHost } from '../node/sqlite';

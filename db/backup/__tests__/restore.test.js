@@ -22,7 +22,7 @@ import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 import { readFirstPage } from '@/test/sample/first-page';
 
 import { renameCategory } from '../../categories';
-import { openDatabase } from '../../connection/database';
+import { openDatabase } from '../../open';
 import { readProject } from '../../projects';
 import { createSearch } from '../../search';
 import { createBackup } from '../create';

@@ -1,6 +1,6 @@
 import { decideReminderTime } from '@/libs/reminder-time';
 
-import type { RunSql } from './connection/statements';
+import type { RunSql } from '../connection/statements';
 
 type Row = [seq: number, deadline: string, reminderOffsetMin: number];
 
