@@ -49,8 +49,8 @@ const selectDashboard = compiled<Now & { weekEnd: string }, [Json<Dashboard>]>((
   return sql`select ${dashboard} as dashboard`;
 });
 
-export async function readDashboard(database: Database, today: number): Promise<Dashboard> {
-  const weekEnd = endOfNext7Days(today);
+export async function readDashboard(database: Database): Promise<Dashboard> {
+  const weekEnd = endOfNext7Days(Date.now());
   const [row] = await database.read(({ run }) =>
     selectDashboard(run, { ...currentTime(), weekEnd }),
   );

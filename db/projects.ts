@@ -1,10 +1,12 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
+import { postponed } from '@/libs/deadline';
 import { difference, isEmpty } from '@/libs/difference';
 import type { Project, ProjectInput } from '@/libs/project';
 import { Refusal } from '@/libs/refusal';
-import { decideReminderTime, type ReminderChoice } from '@/libs/reminder-time';
+import { reminderTimeAfterWrite } from '@/libs/reminder-time';
+import { SEARCHED_FIELDS } from '@/libs/search/fields';
 import { enforce, projectRules } from '@/libs/validation';
 
 import { findOrCreateCategory } from './categories';
@@ -40,12 +42,27 @@ export function readProject(database: Database, id: string): Promise<Project | n
   return database.read((session) => selectProject(session, id));
 }
 
-/** The gate of every change to a project: it must exist, and not be in Trash. */
-async function requireEditable(session: Session, id: string): Promise<Project> {
+export async function requireProject(session: Session, id: string): Promise<Project> {
   const project = await selectProject(session, id);
   if (!project) throw new Refusal('This project no longer exists');
+  return project;
+}
+
+async function requireEditable(session: Session, id: string): Promise<Project> {
+  const project = await requireProject(session, id);
   if (project.deletedAt) throw new Refusal('This project is in Trash; restore it first');
   return project;
+}
+
+type Columns = Partial<typeof projects.$inferInsert>;
+
+/** Writes `columns` over a stored project, with the reminder time that follows from them. */
+export async function overwrite({ orm }: Session, stored: Project, columns: Columns) {
+  const remindAt = reminderTimeAfterWrite(stored, { ...stored, ...columns }, Date.now());
+  await orm
+    .update(projects)
+    .set({ remindAt, ...columns })
+    .where(eq(projects.id, stored.id));
 }
 
 /** Never earlier than before, or restoring a backup from a fast clock would undo the change. */
@@ -53,7 +70,7 @@ function nextUpdatedAt({ updatedAt }: Project): string {
   return new Date(Math.max(Date.now(), Date.parse(updatedAt))).toISOString();
 }
 
-async function toColumns(session: Session, input: ProjectInput) {
+async function withTextColumns(session: Session, input: ProjectInput) {
   const { categoryName } = input;
   const category = categoryName === null ? null : await findOrCreateCategory(session, categoryName);
   const [columns] = await withSearchColumns(session, [
@@ -68,14 +85,14 @@ type SaveOptions = { draftId?: number };
 export function createProject(
   database: Database,
   typed: ProjectInput,
-  { draftId, isFallback }: SaveOptions & Pick<ReminderChoice, 'isFallback'> = {},
+  { draftId }: SaveOptions = {},
 ): Promise<string> {
   return database.write(async (session) => {
     const id = randomUUID();
     const input = enforce(projectRules, typed);
-    const columns = await toColumns(session, input);
+    const columns = await withTextColumns(session, input);
     const createdAt = new Date().toISOString();
-    const remindAt = decideReminderTime({ ...input, isFallback }, Date.now());
+    const remindAt = reminderTimeAfterWrite(null, input, Date.now());
     await session.orm
       .insert(projects)
       .values({ ...columns, id, remindAt, createdAt, updatedAt: createdAt });
@@ -94,46 +111,52 @@ export function updateProject(
   return database.write(async (session) => {
     const stored = await requireEditable(session, id);
     const input = enforce(projectRules, { ...stored, ...changes });
-    const changed = difference(input, stored);
+    const changed = difference<ProjectInput>(input, stored);
     if (draftId !== undefined) await removeDraft(session, draftId);
     if (isEmpty(changed)) return;
 
-    // Deciding at any other edit could move a reminder that has rung to a time still ahead.
-    const isRetimed = 'deadline' in changed || 'reminderOffsetMin' in changed;
-    const reminder = isRetimed && { remindAt: decideReminderTime(input, Date.now()) };
-    const columns = {
-      ...(await toColumns(session, input)),
-      ...reminder,
-      updatedAt: nextUpdatedAt(stored),
-    };
-    await session.orm.update(projects).set(columns).where(eq(projects.id, id));
+    const hasNewText = SEARCHED_FIELDS.some((field) => field in changed);
+    const columns = hasNewText ? await withTextColumns(session, input) : changed;
+    await overwrite(session, stored, { ...columns, updatedAt: nextUpdatedAt(stored) });
   });
 }
 
-type Completion = { completedAt: string | null; updatedAt: string };
-export type CompletionChange = { id: string; before: Completion; after: Completion };
+type Stamped = Partial<Project> & Pick<Project, 'updatedAt'>;
+/** What `undoChange` takes back. */
+export type Change = { id: string; before: Stamped; after: Stamped };
 
-/** Returns the change for `undoCompletion`, or null if the project was already as asked. */
+/** Returns null if the project was already as asked. */
 export function setCompleted(database: Database, id: string, completed: boolean) {
-  return database.write(async (session): Promise<CompletionChange | null> => {
+  return database.write(async (session): Promise<Change | null> => {
     const stored = await requireEditable(session, id);
     const { completedAt, updatedAt } = stored;
     if (completed === (completedAt !== null)) return null;
     const now = new Date().toISOString();
     const after = { completedAt: completed ? now : null, updatedAt: nextUpdatedAt(stored) };
-    await session.orm.update(projects).set(after).where(eq(projects.id, id));
+    await overwrite(session, stored, after);
     return { id, before: { completedAt, updatedAt }, after };
   });
 }
 
-/** Takes back one `setCompleted`, and nothing that happened since. */
-export function undoCompletion(database: Database, { id, before, after }: CompletionChange) {
+export function postponeProject(database: Database, id: string, days: number) {
+  return database.write(async (session): Promise<Change> => {
+    const stored = await requireEditable(session, id);
+    const { deadline, reminderOffsetMin, remindAt, updatedAt } = stored;
+    const later = enforce(projectRules.shape.deadline, postponed(deadline, days, Date.now()));
+    // With the offset, since the old stored time would be wrong for any other.
+    const after = { deadline: later, reminderOffsetMin, updatedAt: nextUpdatedAt(stored) };
+    await overwrite(session, stored, after);
+    return { id, before: { deadline, remindAt, updatedAt }, after };
+  });
+}
+
+/** Takes back one change, and nothing that happened since. */
+export function undoChange(database: Database, { id, before, after }: Change): Promise<void> {
   return database.write(async (session) => {
     const current = await requireEditable(session, id);
-    const updatedAt = current.updatedAt === after.updatedAt ? before.updatedAt : current.updatedAt;
-    await session.orm
-      .update(projects)
-      .set({ completedAt: before.completedAt, updatedAt })
-      .where(and(eq(projects.id, id), sql`${projects.completedAt} is ${after.completedAt}`));
+    const { updatedAt, ...written } = after;
+    if (!isEmpty(difference<Project>(written, current))) return;
+    const latest = current.updatedAt === updatedAt ? before : current;
+    await overwrite(session, current, { ...before, updatedAt: latest.updatedAt });
   });
 }

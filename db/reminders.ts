@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Project } from '@/libs/project';
-import { decideReminderTime, LONGEST_MOVE_MS } from '@/libs/reminder-time';
+import { decideReminderTime } from '@/libs/reminder-time';
 
 import { compiled } from './connection/compiled';
 import type { Database } from './connection/database';
@@ -10,6 +10,8 @@ import { currentTime, untrashed, type Now } from './filters';
 import { projects, settings } from './schema';
 import type { Settings } from './settings';
 import { categoryName } from './rows';
+
+const LONGEST_MOVE_MS = 86_400_000;
 
 export type StoredReminder = Pick<
   Project,

@@ -1,9 +1,8 @@
 import { and, count, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 
-import { Refusal } from '@/libs/refusal';
-
 import type { Database } from './connection/database';
 import { untrashed } from './filters';
+import { overwrite, requireProject } from './projects';
 import { drafts, projects } from './schema';
 import type { Page } from './rows';
 import { markWipePending, wipeIfPending } from './wipe';
@@ -42,14 +41,9 @@ export function moveToTrash(database: Database, id: string): Promise<void> {
 }
 
 export function takeOutOfTrash(database: Database, id: string): Promise<void> {
-  return database.write(async ({ orm }) => {
-    const restored = await orm
-      .update(projects)
-      .set({ deletedAt: null })
-      .where(eq(projects.id, id))
-      .returning({ id: projects.id });
-    if (restored.length === 0) throw new Refusal('This project no longer exists');
-  });
+  return database.write(async (session) =>
+    overwrite(session, await requireProject(session, id), { deletedAt: null }),
+  );
 }
 
 async function erase(database: Database, condition: SQL | undefined): Promise<void> {

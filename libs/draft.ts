@@ -1,7 +1,7 @@
-import { atHour, toLocalDate, toLocalTime } from './dates';
+import { toLocalDate, toLocalTime } from './dates';
+import { deadlineAt } from './deadline';
 import { difference } from './difference';
 import type { Priority, ProjectInput } from './project';
-import { offsetThatCanRing } from './reminder-time';
 import { projectRules } from './validation';
 
 export const END_OF_DAY = '23:59';
@@ -57,23 +57,16 @@ export function draftOf(project: ProjectInput): Draft {
 /** The instant that the date and time fields name, or null while they name none. */
 export function deadlineOf({ date, time }: Pick<Draft, 'date' | 'time'>): string | null {
   if (date === '' || date === HALF_TYPED || time === HALF_TYPED) return null;
-  const instant = new Date(`${date}T${time || END_OF_DAY}:00`);
-  // A time that the clocks skip reads as later. If that is tomorrow, the day's last minute serves.
-  return (toLocalDate(instant) === date ? instant : new Date(atHour(instant, 0) - 60_000)).toJSON();
+  return deadlineAt(date, time || END_OF_DAY);
 }
 
 export function isTimeSkipped({ time }: Draft, deadline: string): boolean {
   return toLocalTime(deadline) !== (time || END_OF_DAY);
 }
 
-/** A new project's draft. Until a reminder is picked, a default that has passed gives way. */
-export function newDraft(changes: DraftChanges, defaultOffsetMin: number | null, now: number) {
+export function newDraft(changes: DraftChanges, defaultOffsetMin: number | null) {
   const draft = { ...blankDraft(defaultOffsetMin), ...changes };
-  const deadline = deadlineOf(draft);
-  if (deadline === null || 'reminderOffsetMin' in changes) return { draft, deadline };
-  const reminderOffsetMin = offsetThatCanRing(deadline, defaultOffsetMin, now);
-  const isFallback = reminderOffsetMin !== defaultOffsetMin;
-  return { draft: { ...draft, reminderOffsetMin }, deadline, isFallback };
+  return { draft, deadline: deadlineOf(draft) };
 }
 
 /** Those of `fields` that differ from `base`. Date and time go together, as one zone read them. */
@@ -87,7 +80,7 @@ export function changesTo(base: Draft, fields: DraftChanges): DraftChanges {
 export function editedDraft(changes: DraftChanges, project: ProjectInput) {
   const draft = { ...draftOf(project), ...changes };
   const deadline = 'date' in changes ? deadlineOf(draft) : project.deadline;
-  return { draft, deadline, isFallback: false };
+  return { draft, deadline };
 }
 
 export function checkDraft(

@@ -1,25 +1,24 @@
+import { millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+
 import { atHour } from './dates';
+import type { Project } from './project';
 import { REMINDER_CHOICES } from './reminder-offset';
 
 const NIGHT = { fromHour: 22, untilHour: 7 };
-const MORNING_HOUR = 9;
-const EVENING_HOUR = 18;
-const HOUR_MIN = 60;
-const DAY_MIN = 1440;
-
-/** No reminder moves further than this from its exact time. */
-export const LONGEST_MOVE_MS = DAY_MIN * 60_000;
+const DAYTIME_HOURS = [9, 18];
+/** Any sooner, a reminder tells of something that the person has only just entered. */
+const TOO_SOON_MS = 2 * millisecondsInHour;
 
 /** What a reminder's time is decided from. */
-export type ReminderChoice = {
-  deadline: string;
-  reminderOffsetMin: number | null;
-  /** The app chose this offset, because the default had passed. */
-  isFallback?: boolean;
-};
+type Timing = Pick<Project, 'deadline' | 'reminderOffsetMin'>;
+
+/** The two ways in which a project stops ringing. */
+const CLOSINGS = ['completedAt', 'deletedAt'] as const;
+type Written = Timing & Partial<Pick<Project, (typeof CLOSINGS)[number]>>;
+type Stored = Written & Pick<Project, 'remindAt'>;
 
 export function exactTime(deadline: string, offsetMin: number): number {
-  return Date.parse(deadline) - offsetMin * 60_000;
+  return Date.parse(deadline) - offsetMin * millisecondsInMinute;
 }
 
 export function isNight(time: number): boolean {
@@ -27,30 +26,57 @@ export function isNight(time: number): boolean {
   return hour >= NIGHT.fromHour || hour < NIGHT.untilHour;
 }
 
-function hourBefore(time: number, hour: number): number {
-  return atHour(time, hour, new Date(time).getHours() < hour ? -1 : 0);
+/** `time` itself by day; at night, the 09:00 and the 18:00 before it. */
+function byDay(time: number): number[] {
+  if (!isNight(time)) return [time];
+  const days = new Date(time).getHours() < NIGHT.untilHour ? -1 : 0;
+  return DAYTIME_HOURS.map((hour) => atHour(time, hour, days));
 }
 
-function daytimeHours(offsetMin: number, isFallback: boolean): number[] {
-  if (offsetMin >= DAY_MIN) return [MORNING_HOUR, EVENING_HOUR];
-  return offsetMin === HOUR_MIN && isFallback ? [EVENING_HOUR] : [];
+/** The times by day of this offset and of each shorter one down to an hour, earliest first. */
+function daytimeOptions(deadline: string, offsetMin: number): number[] {
+  return REMINDER_CHOICES.flatMap(({ value }) =>
+    value && value <= offsetMin ? byDay(exactTime(deadline, value)) : [],
+  ).sort((a, b) => a - b);
 }
 
-/** When a reminder that is set at `now` rings. One that falls at night moves earlier if it can. */
-export function decideReminderTime(choice: ReminderChoice, now: number): number | null {
-  const { deadline, reminderOffsetMin, isFallback = false } = choice;
+/** When a reminder that is set at `now` rings. Null means None, and nothing else. */
+export function decideReminderTime({ deadline, reminderOffsetMin }: Timing, now: number) {
   if (reminderOffsetMin === null) return null;
   const exact = exactTime(deadline, reminderOffsetMin);
-  if (!isNight(exact)) return exact;
-  const byDay = daytimeHours(reminderOffsetMin, isFallback).map((hour) => hourBefore(exact, hour));
-  return byDay.find((time) => time > now) ?? exact;
+  const isAhead = (time: number) => time > now;
+  if (isAhead(exact) && (reminderOffsetMin <= minutesInHour || !isNight(exact))) return exact;
+
+  const options = daytimeOptions(deadline, reminderOffsetMin).filter(isAhead);
+  const lastResorts = [minutesInHour, 0].map((offsetMin) => exactTime(deadline, offsetMin));
+  return (
+    options.find((time) => time > now + TOO_SOON_MS) ??
+    options.at(-1) ??
+    lastResorts.find(isAhead) ??
+    exact
+  );
 }
 
-/** The default offset or, if its time has passed, the longest one that is still ahead. */
-export function offsetThatCanRing(deadline: string, defaultMin: number | null, now: number) {
-  if (defaultMin === null) return null;
-  const ahead = REMINDER_CHOICES.filter(
-    ({ value }) => value !== null && value <= defaultMin && exactTime(deadline, value) > now,
-  );
-  return ahead.at(-1)?.value ?? defaultMin;
+export function isRetimed(before: Timing, after: Timing): boolean {
+  return before.deadline !== after.deadline || before.reminderOffsetMin !== after.reminderOffsetMin;
+}
+
+/** The project comes back after its stored time went by in silence, but before its exact time. */
+function isBackInTime(before: Stored, after: Written, now: number): boolean {
+  const { deadline, reminderOffsetMin, remindAt } = before;
+  if (remindAt === null || reminderOffsetMin === null) return false;
+  if (remindAt > now || exactTime(deadline, reminderOffsetMin) <= now) return false;
+  return CLOSINGS.some((field) => {
+    const closedAt = before[field];
+    return closedAt && !after[field] && Date.parse(closedAt) < remindAt;
+  });
+}
+
+/**
+ * The time that a write stores; `before` is null if it adds the project. Any other write keeps the
+ * stored time, since deciding again could move a reminder that has rung to a time still ahead.
+ */
+export function reminderTimeAfterWrite(before: Stored | null, after: Written, now: number) {
+  const decides = !before || isRetimed(before, after) || isBackInTime(before, after, now);
+  return decides ? decideReminderTime(after, now) : before.remindAt;
 }

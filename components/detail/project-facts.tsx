@@ -1,26 +1,18 @@
-import { useAtomValue } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 
 import { PriorityLabel } from '@/components/projects/priority-label';
+import { ReminderOutlook } from '@/components/projects/reminder-outlook';
 import { Card, cardStyles, Section } from '@/components/ui/card';
-import { Message } from '@/components/ui/message';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { useSilence } from '@/hooks/runtime/use-reminders';
-import { nowAtom } from '@/hooks/state/now';
 import { useDates } from '@/hooks/state/use-dates';
 import type { Project } from '@/libs/project';
-import { describeReminder } from '@/libs/reminder-notice';
 import { describeOffset } from '@/libs/reminder-offset';
 
 export function ProjectFacts({ project }: { project: Project }) {
   const dates = useDates();
   const when = dates.dateTime;
-  const { deadline, reminderOffsetMin, remindAt, completedAt, deletedAt } = project;
-  const silence = useSilence();
-  const notice = describeReminder(project, silence, useAtomValue(nowAtom), dates);
-  // A reminder that will ring, or whose time has come, needs no word beyond its time.
-  const isInDoubt = notice?.state === 'silenced' || (notice?.state === 'ahead' && silence !== null);
+  const { deadline, reminderOffsetMin, completedAt, deletedAt } = project;
 
   return (
     <>
@@ -34,12 +26,11 @@ export function ProjectFacts({ project }: { project: Project }) {
           </View>
           <Fact label="Deadline" value={when(deadline)} />
           <Fact label="Reminder" value={describeOffset(reminderOffsetMin)} />
-          {remindAt !== null && <Fact label="Reminder time" value={when(remindAt)} />}
           <Fact label="Created" value={when(project.createdAt)} />
           {completedAt && <Fact label="Completed" value={when(completedAt)} />}
           {deletedAt && <Fact label="Moved to Trash" value={when(deletedAt)} />}
         </Card>
-        {isInDoubt && <Message tone={notice.tone}>{notice.text}</Message>}
+        <ReminderOutlook reminder={project} />
       </View>
       {project.notes !== '' && (
         <Section title="Notes">

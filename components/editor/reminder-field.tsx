@@ -1,19 +1,19 @@
-import { useAtomValue } from 'jotai';
 import { Platform } from 'react-native';
 
+import { ReminderOutlook } from '@/components/projects/reminder-outlook';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Message } from '@/components/ui/message';
-import { useSilence } from '@/hooks/runtime/use-reminders';
-import { nowAtom } from '@/hooks/state/now';
-import { useDates } from '@/hooks/state/use-dates';
-import { describeReminder, type Reminded } from '@/libs/reminder-notice';
+import type { Reminded } from '@/libs/reminder-outlook';
 import { REMINDER_CHOICES } from '@/libs/reminder-offset';
+
+const BROWSER_LIMIT = Platform.OS === 'web' && (
+  <Message tone="note">In a browser, reminders ring only while this page is open.</Message>
+);
 
 type Props = { reminder: Reminded; onChange: (offsetMin: number | null) => void };
 
 export function ReminderField({ reminder, onChange }: Props) {
-  const notice = describeReminder(reminder, useSilence(), useAtomValue(nowAtom), useDates());
   return (
     <Field label="Reminder">
       <ChipGroup label="Reminder">
@@ -27,11 +27,7 @@ export function ReminderField({ reminder, onChange }: Props) {
           />
         ))}
       </ChipGroup>
-      {notice && <Message tone={notice.tone}>{notice.text}</Message>}
-      {notice?.whyMoved && <Message tone="note">{notice.whyMoved}</Message>}
-      {Platform.OS === 'web' && notice?.state === 'ahead' && (
-        <Message tone="note">In a browser, reminders ring only while this page is open.</Message>
-      )}
+      <ReminderOutlook reminder={reminder} ifItWillRing={BROWSER_LIMIT} />
     </Field>
   );
 }

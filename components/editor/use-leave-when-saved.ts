@@ -10,7 +10,7 @@ import { revealProjectAtom } from '@/hooks/state/list';
 import { useDates } from '@/hooks/state/use-dates';
 import type { Dates } from '@/libs/dates';
 import { reportError } from '@/libs/errors';
-import { describeSave } from '@/libs/reminder-notice';
+import { describeReminder } from '@/libs/reminder-outlook';
 import { silenceOf } from '@/libs/silence';
 
 async function tellWhenItRings({ database, reminders }: Services, id: string, dates: Dates) {
@@ -18,8 +18,9 @@ async function tellWhenItRings({ database, reminders }: Services, id: string, da
     const project = await readProject(database, id);
     const { remindersEnabled } = await readSettings(database);
     const silence = silenceOf(reminders.status.permission, remindersEnabled);
-    if (project)
-      showSnackbar(describeSave(project, silence, Date.now(), dates), undefined, 'saved');
+    if (!project) return null;
+    const [line] = describeReminder(project, silence, Date.now(), dates).lines;
+    showSnackbar(line ? `Saved. ${line.text}` : 'Saved with no reminder', undefined, 'saved');
     return silence;
   }
   if ((await tell()) !== 'unanswered') return;

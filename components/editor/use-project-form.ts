@@ -18,8 +18,8 @@ import {
 } from '@/libs/draft';
 import type { Project, ProjectInput } from '@/libs/project';
 import { describeWriteFailure } from '@/libs/refusal';
-import type { Reminded } from '@/libs/reminder-notice';
-import { decideReminderTime } from '@/libs/reminder-time';
+import type { Reminded } from '@/libs/reminder-outlook';
+import { decideReminderTime, isRetimed } from '@/libs/reminder-time';
 
 export type FormSource = {
   project: Project | undefined;
@@ -40,9 +40,9 @@ export function useProjectForm({ project, defaultOffsetMin, keeper }: FormSource
 
   const base = project ? draftOf(project) : blankDraft(defaultOffsetMin);
   const hasChanges = savedId === null && !isEmpty(difference(changes, base));
-  const compose = (at: number) =>
-    project ? editedDraft(changes, project) : newDraft(changes, defaultOffsetMin, at);
-  const { draft, deadline, isFallback } = compose(now);
+  const { draft, deadline } = project
+    ? editedDraft(changes, project)
+    : newDraft(changes, defaultOffsetMin);
 
   useEffect(() => {
     if (!isSaving.current) keeper.follow(hasChanges ? changes : null);
@@ -50,7 +50,6 @@ export function useProjectForm({ project, defaultOffsetMin, keeper }: FormSource
 
   function change(fields: DraftChanges) {
     if (isSaving.current) return;
-    // In a new project, even a tap on the default reminder is a pick.
     setChanges((set) => (project ? changesTo(base, { ...set, ...fields }) : { ...set, ...fields }));
   }
 
@@ -62,19 +61,16 @@ export function useProjectForm({ project, defaultOffsetMin, keeper }: FormSource
 
   function planReminder(): Reminded {
     const { reminderOffsetMin } = draft;
-    if (project && isEmpty(difference<Reminded>({ deadline, reminderOffsetMin }, project)))
-      return project;
-    const remindAt =
-      deadline === null
-        ? null
-        : decideReminderTime({ deadline, reminderOffsetMin, isFallback }, now);
-    return { ...project, deadline, reminderOffsetMin, remindAt };
+    if (deadline === null) return { ...project, deadline, reminderOffsetMin, remindAt: null };
+    const timing = { deadline, reminderOffsetMin };
+    if (project && !isRetimed(project, timing)) return project;
+    return { ...project, ...timing, remindAt: decideReminderTime(timing, now), isUnsaved: true };
   }
 
-  async function write(input: ProjectInput, isFallback?: boolean): Promise<string> {
+  async function write(input: ProjectInput): Promise<string> {
     const draftId = keeper.storedId;
     keeper.hold();
-    if (!project) return createProject(input, { draftId, isFallback });
+    if (!project) return createProject(input, { draftId });
     if (hasChanges) await updateProject(project.id, changedFields(input, changes), { draftId });
     else keeper.discard();
     return project.id;
@@ -82,14 +78,13 @@ export function useProjectForm({ project, defaultOffsetMin, keeper }: FormSource
 
   async function save(onInvalid: (errors: DraftErrors) => void) {
     if (isSaving.current) return;
-    const latest = compose(Date.now());
-    const { input, errors } = checkDraft(latest.draft, latest.deadline);
+    const { input, errors } = checkDraft(draft, deadline);
     setShowsErrors(true);
     setFailure(null);
     if (!input) return onInvalid(errors);
     isSaving.current = true;
     try {
-      setSavedId(await write(input, latest.isFallback));
+      setSavedId(await write(input));
     } catch (error) {
       isSaving.current = false;
       keeper.follow(changes);

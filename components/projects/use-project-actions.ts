@@ -25,7 +25,7 @@ export function useProjectActions() {
       toggleCompleted: ({ id, name, status }: Target) =>
         writes.setCompleted(id, status !== 'completed').then((change) => {
           const verb = status === 'completed' ? 'Reopened' : 'Completed';
-          if (change) offerUndo(id, `${verb} “${name}”`, () => writes.undoCompletion(change));
+          if (change) offerUndo(id, `${verb} “${name}”`, () => writes.undoChange(change));
         }, showWriteFailure),
 
       moveToTrash: ({ id, name }: Target, onMoved?: () => void) =>

@@ -8,7 +8,7 @@ import { FILTER_LABELS, FILTERS, type Counts } from '@/libs/project';
 
 import { CategoryFilter } from './category-filter';
 
-export function FilterBar({ counts }: { counts: Counts | undefined }) {
+export function FilterBar({ counts }: { counts: Counts | undefined; isWaiting: boolean }) {
   const [selected, select] = useAtom(filterAtom);
   return (
     <ScrollView

@@ -6,13 +6,7 @@ import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 import { readFirstPage } from '@/test/sample/first-page';
 
 import { deleteCategory, renameCategory } from '../categories';
-import {
-  createProject,
-  readProject,
-  setCompleted,
-  undoCompletion,
-  updateProject,
-} from '../projects';
+import { createProject, readProject, setCompleted, undoChange, updateProject } from '../projects';
 import { createSearch } from '../search';
 import { updateSettings } from '../settings';
 import { deleteForever, emptyTrash, moveToTrash, takeOutOfTrash } from '../trash';
@@ -29,7 +23,7 @@ describe('a failure at any statement leaves all of the write or none of it', () 
     update: ({ database, ids }) =>
       updateProject(database, ids.Open, projectInput({ categoryName: 'New' })),
     complete: ({ database, ids }) => setCompleted(database, ids.Open, true),
-    undo: ({ database, change }) => undoCompletion(database, change),
+    undo: ({ database, change }) => undoChange(database, change),
     trash: ({ database, ids }) => moveToTrash(database, ids.Open),
     restore: ({ database, ids }) => takeOutOfTrash(database, ids.Binned),
     deleteForever: ({ database, ids }) => deleteForever(database, ids.Binned),
@@ -125,7 +119,7 @@ test('undo takes back its own change and no later one', async () => {
   jest.advanceTimersByTime(1000);
   await updateProject(database, ids.Logo, projectInput({ name: 'Logo v2' }));
   const { updatedAt } = await readProject(database, ids.Logo);
-  await undoCompletion(database, reopening);
+  await undoChange(database, reopening);
   expect(await readProject(database, ids.Logo)).toMatchObject({
     name: 'Logo v2',
     updatedAt,
@@ -140,7 +134,7 @@ test('undo leaves alone a completion that was made after its own', async () => {
   jest.advanceTimersByTime(1000);
   await setCompleted(database, ids.Logo, true);
   const before = everything();
-  await undoCompletion(database, first);
+  await undoChange(database, first);
   expect(everything()).toEqual(before);
 });
 

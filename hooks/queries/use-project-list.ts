@@ -60,5 +60,5 @@ export function useProjectList() {
   const revealedId = useAwaitedProject(isCurrent ? loaded : undefined, loadThrough);
   useSortSaving(isCurrent);
 
-  return { list: loaded, revealedId, loadMore };
+  return { list: loaded, isWaiting: !isCurrent, revealedId, loadMore };
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { deleteCategory, renameCategory } from '@/db/categories';
 import type { Database } from '@/db/connection/database';
-import { createProject, setCompleted, undoCompletion, updateProject } from '@/db/projects';
+import { createProject, setCompleted, undoChange, updateProject } from '@/db/projects';
 import { updateSettings } from '@/db/settings';
 import { deleteForever, emptyTrash, moveToTrash, takeOutOfTrash } from '@/db/trash';
 
@@ -36,7 +36,7 @@ export function useWrites() {
       createProject: throughPath(services, createProject),
       updateProject: throughPath(services, updateProject),
       setCompleted: throughPath(services, setCompleted),
-      undoCompletion: throughPath(services, undoCompletion),
+      undoChange: throughPath(services, undoChange),
       moveToTrash: throughPath(services, moveToTrash),
       takeOutOfTrash: throughPath(services, takeOutOfTrash),
       deleteForever: throughPath(services, deleteForever),

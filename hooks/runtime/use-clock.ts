@@ -6,7 +6,7 @@ import { reportError } from '@/libs/errors';
 
 import { refreshStored } from '../queries/query-client';
 import { dateStyleAtom } from '../state/date-style';
-import { nowAtom } from '../state/now';
+import { nowAtom, todayAtom } from '../state/now';
 import { useServices } from '../services';
 import { useAppState } from './use-app-state';
 
@@ -30,12 +30,14 @@ export function useClock(): void {
     let timer: ReturnType<typeof setTimeout>;
 
     async function tick() {
-      const [before, now] = [store.get(nowAtom), Date.now()];
+      const [before, day, now] = [store.get(nowAtom), store.get(todayAtom), Date.now()];
       store.set(nowAtom, now);
       timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS) + TICK_LAG_MS);
-      const hasPassedOne = await hasDeadlineBetween(database, before, now).catch(reportError);
+      const isOutdated =
+        store.get(todayAtom) !== day ||
+        (await hasDeadlineBetween(database, before, now).catch(reportError));
       // When in doubt refresh: that path tells the person of a failing database.
-      if (hasPassedOne !== false) await refreshStored();
+      if (isOutdated !== false) await refreshStored();
     }
 
     void tick();

@@ -107,33 +107,48 @@ describe('the reminder', () => {
     expect(app.snackbars()).toEqual(['Saved. Reminds you Fri, Mar 5, 09:00']);
   });
 
-  test('gives way while the default has passed, until a chip is picked', async () => {
+  test('keeps its chip when that time has passed, and rings later instead', async () => {
     await app.fillEditor({ name: 'Logo', date: inDays(0) });
-    expect(app.screen.getByTestId('reminder-60')).toBeChecked();
-    expect(app.sees('Reminds you Wed, Mar 3, 18:00')).toBe(true);
-    await app.tap(app.field('Deadline time'));
-    await app.pick('Deadline date', inDays(3));
     expect(app.screen.getByTestId('reminder-1440')).toBeChecked();
-    await app.tap('reminder-1440');
-    await app.tap(app.field('Deadline time')); // Closes the calendar, so that a pick opens it.
-    await app.pick('Deadline date', inDays(0));
     expect(app.sees('Reminder time has passed')).toBe(true);
+    expect(app.sees('Reminds you Wed, Mar 3, 18:00 instead.')).toBe(true);
     await app.press('Save');
-    expect(app.snackbars()).toEqual(['Saved. No reminder is left to ring']);
+    expect(app.snackbars()).toEqual(['Saved. Reminds you Wed, Mar 3, 18:00']);
+    for (const open of [() => app.openRow('Logo'), () => app.press('Edit')]) {
+      await open();
+      expect([app.sees('Reminds you Wed, Mar 3, 18:00'), app.sees(/passed/)]).toEqual([
+        true,
+        false,
+      ]);
+    }
   });
 
-  test('that has rung at a moved time is a plain fact in Detail, and has not “passed” in the editor', async () => {
-    await app.fillEditor({ name: 'Logo', date: inDays(0) });
+  test.each([
+    ['from today to Friday', 0, { date: inDays(2) }, 'Thu, Mar 4, 09:00'],
+    ['from next week to today', 7, { date: inDays(0), time: inMinutes(420) }, 'Wed, Mar 3, 16:00'],
+  ])('follows a deadline that moves %s', async (_, days, moved, rings) => {
+    await app.fillEditor({ name: 'Logo', date: inDays(days) });
+    await app.press('Save');
+    await app.openRow('Logo');
+    await app.press('Edit');
+    await app.fillEditor(moved);
+    await app.press('Save');
+    expect(app.snackbars()).toEqual([`Saved. Reminds you ${rings}`]);
+    expect([app.sees('1 day before'), app.sees(`Reminds you ${rings}`)]).toEqual([true, true]);
+  });
+
+  test('that has rung has passed, in Detail, the editor and the snackbar alike', async () => {
+    await app.fillEditor({ name: 'Logo', date: inDays(1) });
     await app.press('Save');
     jest.setSystemTime(Date.parse(inMinutes(479)));
     await app.passMinutes(1);
-    await app.tapNotification();
-    expect([app.sees('Wed, Mar 3, 18:00'), app.sees(/passed|not ring/)]).toEqual([true, false]);
-    await app.press('Edit');
-    expect([app.sees('The reminder was Wed, Mar 3, 18:00'), app.sees(/passed/)]).toEqual([
-      true,
-      false,
-    ]);
+    for (const open of [app.tapNotification, () => app.press('Edit')]) {
+      await open();
+      expect([app.sees('Reminder time has passed'), app.sees(/18:00/)]).toEqual([true, false]);
+    }
+    await app.type('Notes', 'Blue');
+    await app.press('Save');
+    expect(app.snackbars()).toEqual(['Saved. Reminder time has passed']);
   });
 });
 
