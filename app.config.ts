@@ -5,6 +5,9 @@ import { version } from './package.json';
 const APP_ID = 'app.deadlinetracker';
 const BLACK = '#000000';
 
+/** Android wants a whole number that rises with each version: 1.2.3 is 1002003. */
+const versionCode = version.split('.').reduce((code, part) => code * 1000 + Number(part), 0);
+
 /** What the template and the libraries' own manifests add, and the app does not use. */
 const UNUSED_PERMISSIONS = [
   // The template and expo-file-system
@@ -46,9 +49,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: BLACK,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, buildNumber: version },
   android: {
     package: APP_ID,
+    versionCode,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -1,18 +1,29 @@
 // Generates the native projects as a release build would, and reads what they declare.
 import { execFileSync } from 'node:child_process';
-import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  globSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { Platform } from 'react-native';
+
+import packageJson from '../../package.json';
 
 const root = join(__dirname, '../..');
 const copy = mkdtempSync(join(tmpdir(), 'deadlines-'));
 const read = (pattern) => readFileSync(join(copy, globSync(pattern, { cwd: copy })[0]), 'utf8');
 
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins'])
+  for (const name of ['app.config.ts', 'assets', 'plugins'])
     cpSync(join(root, name), join(copy, name), { recursive: true });
+  writeFileSync(join(copy, 'package.json'), JSON.stringify({ ...packageJson, version: '2.13.4' }));
   symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
   const env = {
     ...process.env,
@@ -74,7 +85,15 @@ if (Platform.OS === 'android') {
       '"splashscreen_background">#000000',
     );
   });
+
+  test('the build number follows the version', () => {
+    expect(read('android/app/build.gradle')).toMatch(/versionCode\W+2013004\b/);
+  });
 } else {
+  test('the build number follows the version', () => {
+    expect(read('ios/*/Info.plist')).toMatch(/CFBundleVersion<\/key>\s*<string>2\.13\.4</);
+  });
+
   test('there is no push entitlement or background mode, and the app is dark from launch', () => {
     expect(read('ios/*/*.entitlements')).not.toContain('aps-environment');
     expect(read('ios/*/Info.plist')).not.toContain('UIBackgroundModes');
