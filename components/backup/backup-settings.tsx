@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Card, cardStyles, Section } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -8,10 +8,19 @@ import { Touchable } from '@/components/ui/touchable';
 
 import { useBackup } from './use-backup';
 
-function Row({ label, icon, onPress }: { label: string; icon: IconName; onPress: () => void }) {
+const FOLDER_HINT = Platform.select({
+  android: 'Pick a folder such as Documents. Android refuses Downloads.',
+});
+
+type RowProps = { label: string; hint?: string; icon: IconName; onPress: () => void };
+
+function Row({ label, hint, icon, onPress }: RowProps) {
   return (
-    <Touchable aria-label={label} style={cardStyles.row} onPress={onPress}>
-      <Text style={styles.label}>{label}</Text>
+    <Touchable aria-label={label} accessibilityHint={hint} style={cardStyles.row} onPress={onPress}>
+      <View style={styles.label}>
+        <Text>{label}</Text>
+        {hint && <Message tone="note">{hint}</Message>}
+      </View>
       <Icon name={icon} color="accent" />
     </Touchable>
   );
@@ -22,7 +31,7 @@ export function BackupSettings() {
   return (
     <Section title="Backup">
       <Card>
-        <Row label="Back up to a file" icon="upload" onPress={backUp} />
+        <Row label="Back up to a file" hint={FOLDER_HINT} icon="upload" onPress={backUp} />
         <Row label="Restore from a file" icon="download" onPress={restore} />
       </Card>
       {failure && <Message tone="error">{failure}</Message>}

@@ -25,9 +25,10 @@ export function useBackup() {
   const [failure, setFailure] = useState<string | null>(null);
 
   async function backUp() {
-    const outcome = await withProgress('Backing up', async (onProgress) =>
-      saveFile(backupFileName(new Date()), await createBackup(database, onProgress)),
+    const bytes = await withProgress('Backing up', (onProgress) =>
+      createBackup(database, onProgress),
     );
+    const outcome = await saveFile(backupFileName(new Date()), bytes);
     if (outcome === 'saved') showSnackbar('Backup saved');
   }
 

@@ -1,11 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { reportError } from '@/libs/errors';
 
 import type { OpenFile, SaveFile } from './files.types';
+import { onceInForeground } from './foreground';
+
+/** The sheet would report it as a success, though it keeps the file nowhere. */
+const COPY = 'com.apple.UIKit.activity.CopyToPasteboard';
 
 const outbox = () => new Directory(Paths.cache, 'outbox');
 
@@ -26,8 +29,9 @@ const share: SaveFile = async (name, bytes) => {
     const file = new File(outbox(), name);
     file.create({ intermediates: true, overwrite: true });
     await file.write(bytes);
-    await shareAsync(file.uri); // Resolves once the sheet has closed.
-    return 'handed-over';
+    // Not expo-sharing, which resolves when a chosen app is cancelled and the sheet stays up.
+    const { action } = await Share.share({ url: file.uri }, { excludedActivityTypes: [COPY] });
+    return action === Share.sharedAction ? 'saved' : 'cancelled';
   } finally {
     removeSharedCopies();
   }
@@ -52,7 +56,11 @@ const saveToFolder: SaveFile = async (name, bytes) => {
   }
 };
 
-export const saveFile = Platform.OS === 'android' ? saveToFolder : share;
+export const saveFile: SaveFile = async (name, bytes) => {
+  // An app in the background can open neither a picker nor a sheet.
+  await new Promise<void>(onceInForeground);
+  return Platform.OS === 'android' ? saveToFolder(name, bytes) : share(name, bytes);
+};
 
 export const openFile: OpenFile = async (checkSize) => {
   // Any type, since mail and chat apps often pass JSON on as something else.

@@ -1,4 +1,4 @@
-/** Neither the share sheet nor a browser tells what became of a file that it was handed. */
+/** A browser does not tell what became of a file that it was handed. */
 type SaveOutcome = 'saved' | 'handed-over' | 'cancelled';
 
 /** Puts a JSON file where the person chooses. */

@@ -4,12 +4,23 @@ import { atom, useSetAtom } from 'jotai';
 import { reportError } from '@/libs/errors';
 import type { OnProgress } from '@/libs/progress';
 
+import { onceOutOfForeground } from './foreground';
+
 const DRAW_EVERY_MS = 50;
 
 /** The long job that is under way. It outlives the screen that started it. */
 export const progressAtom = atom<{ label: string; fraction: number } | null>(null);
 
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
+/** The job may hold the database meanwhile, and Android runs no timer while the app is paused. */
+function letScreenDraw(): Promise<void> {
+  return new Promise((resolve) => {
+    const stopWatching = onceOutOfForeground(resolve);
+    setTimeout(() => {
+      stopWatching();
+      resolve();
+    });
+  });
+}
 
 /** Not `useKeepAwake`: in a browser it never lets go of a lock that is granted after the job ends. */
 function keepAwakeDuring(job: Promise<unknown>): void {

@@ -1,42 +1,34 @@
 // Drives the whole app as a person would, on real SQLite and the fake phone.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
-import { Alert, AppState, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { queryClient } from '@/hooks/queries/query-client';
 
 import { NOW, openWith } from '../data';
+import { alerts, changeAppState, isPaused, resetAppState } from '../fakes/app-state';
 import { phone } from '../fakes/phone';
 import { closeConnections } from '../node/sqlite';
 
-const appStateListeners = new Set();
 let app;
 
-/** The system alerts that are on screen, the top one last. */
-export const alerts = [];
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: NOW });
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-  alerts.length = 0;
-  jest
-    .spyOn(Alert, 'alert')
-    .mockImplementation((title, message, buttons, options) =>
-      alerts.push({ title, message, buttons, ...options }),
-    );
-});
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
 afterEach(async () => {
   await quit();
   jest.clearAllMocks();
 });
 
-export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const wait = (ms) =>
+  act(async () => {
+    if (!isPaused()) return jest.advanceTimersByTimeAsync(ms);
+    jest.setSystemTime(Date.now() + ms);
+    await nextTurn();
+  });
 
 /** Lets reads, writes and renders finish, in far less than the search debounce. */
 export async function settle() {
@@ -47,6 +39,7 @@ export async function launch(projects = [], initialUrl = '/') {
   let ids = {};
   if (projects.length > 0) ({ ids } = await openWith(projects));
   closeConnections();
+  resetAppState();
   app = await renderRouter('./app', {
     initialUrl: typeof initialUrl === 'function' ? initialUrl(ids) : initialUrl,
   });
@@ -66,7 +59,7 @@ export const pathname = () => app.getPathname();
 
 export async function setAppState(state) {
   phone.isForeground = state === 'active';
-  await act(() => appStateListeners.forEach((listener) => listener(state)));
+  await act(() => changeAppState(state));
   await settle();
 }
 
@@ -79,6 +72,7 @@ export async function passMinutes(minutes) {
 
 export async function tapNotification(notification) {
   await act(() => phone.tap(notification));
+  if (AppState.currentState !== 'active') await setAppState('active');
   await settle();
 }
 
@@ -188,4 +182,4 @@ export async function swipe(id, translationX, translationY = 0, release = {}) {
   await settle();
 }
 
-export { act, fireEvent, screen, within };
+export { act, alerts, fireEvent, screen, within };
