@@ -1,10 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Project } from '@/libs/project';
 
 import { compiled } from './connection/compiled';
 import type { Database } from './connection/database';
 import { fromJson, jsonArray, jsonFields, jsonObject, toJson, type Json } from './connection/json';
+import { FILTER_CONDITIONS, unfinished, untrashed, type Now } from './filters';
 import { reminded } from './reminders';
 import { projects } from './schema';
 
@@ -13,6 +14,7 @@ export type Morning = { missedFrom: string; at: string; midnight: string; dueUnt
 
 type Named = Pick<Project, 'name' | 'deadline'>;
 
+/** It counts every unfinished project, and names only those that have a reminder. */
 export type MorningNews = {
   /** Which of the mornings asked for this is. */
   index: number;
@@ -48,12 +50,17 @@ export async function readDeadlineDays(database: Database, from: string, limit: 
 
 type NewsValues = { mornings: Json<Morning[]>; mostNames: number; limit: number };
 
-const selectNews = compiled<NewsValues, [Json<MorningNews>]>((value) => {
+const selectNews = compiled<NewsValues & Now, [Json<MorningNews>]>((value) => {
   const { deadline, name, seq } = projects;
   const morning = jsonFields<Morning>('morning');
-  const between = (from: keyof Morning, until: keyof Morning) => sql`
+  const remindedBetween = (from: keyof Morning, until: keyof Morning) => sql`
     from ${projects} where ${reminded} and ${deadline} >= ${morning(from)} and ${deadline} < ${morning(until)}`;
-  const count = (source: SQL) => sql`(select count(*) ${source})`;
+  const countWhere = (condition: SQL) =>
+    sql`(select count(*) from ${projects} where ${untrashed} and ${condition})`;
+  const count = (from: SQLWrapper, until: SQL) =>
+    countWhere(sql`${unfinished} and ${deadline} >= ${from} and ${deadline} < ${until}`);
+  // There may be thousands, so they are counted once, with the first morning as "now".
+  const overdueAtFirst = countWhere(FILTER_CONDITIONS.overdue);
   function firstOf(source: SQL, direction: SQL) {
     const order = sql`${deadline} ${direction}, ${seq} ${direction}`;
     return sql`json((
@@ -63,27 +70,29 @@ const selectNews = compiled<NewsValues, [Json<MorningNews>]>((value) => {
 
   const news = jsonObject<MorningNews>({
     index: sql`morning.key`,
-    today: count(between('at', 'midnight')),
-    afterMidnight: count(between('midnight', 'dueUntil')),
-    overdue: count(between('missedFrom', 'at')),
-    firstDue: firstOf(between('at', 'dueUntil'), sql`asc`),
-    lastMissed: firstOf(between('missedFrom', 'at'), sql`desc`),
+    today: count(morning('at'), morning('midnight')),
+    afterMidnight: count(morning('midnight'), morning('dueUntil')),
+    overdue: sql`${overdueAtFirst} + ${count(value('now'), morning('at'))}`,
+    firstDue: firstOf(remindedBetween('at', 'dueUntil'), sql`asc`),
+    lastMissed: firstOf(remindedBetween('missedFrom', 'at'), sql`desc`),
   });
   return sql`
     select ${news} from (
       select key, value from json_each(${value('mornings')}) as morning
-      where exists (select 1 ${between('missedFrom', 'dueUntil')})
+      where exists (select 1 ${remindedBetween('missedFrom', 'dueUntil')})
       order by key limit ${value('limit')}) as morning
     order by morning.key`;
 });
 
-/** The first `limit` of `mornings` that have anything to tell. */
+/** The first `limit` of `mornings` that cover a project with a reminder. */
 export async function readMorningNews(
   database: Database,
   mornings: Morning[],
   limits: Omit<NewsValues, 'mornings'>,
 ): Promise<MorningNews[]> {
-  const values = { ...limits, mornings: toJson(mornings) };
+  const [now] = mornings.map(({ at }) => at).sort();
+  if (!now) return [];
+  const values = { ...limits, now, mornings: toJson(mornings) };
   const rows = await database.read(({ run }) => selectNews(run, values));
   return rows.map(([row]) => fromJson(row));
 }

@@ -38,10 +38,8 @@ export const projects = sqliteTable(
     priority: text('priority', { enum: PRIORITIES }).notNull(),
     deadline: text('deadline').notNull(),
     reminderOffsetMin: integer('reminder_offset_min'),
-    /** When the reminder rings, in epoch milliseconds: decided when the deadline or offset changes. */
+    /** When the reminder rings, in epoch milliseconds. Null means None, and nothing else. */
     remindAt: integer('remind_at'),
-    /** The last `remindAt` that came while the reminder was set on the device. */
-    remindedAt: integer('reminded_at'),
     notificationId: text('notification_id'),
     completedAt: text('completed_at'),
     deletedAt: text('deleted_at'),
@@ -112,11 +110,6 @@ export const settings = sqliteTable('settings', {
   /** A refusal, not the person, switched reminders off. So permission brings them back. */
   offByRefusal: integer('off_by_refusal', { mode: 'boolean' }).notNull().default(false),
   summaryEnabled: integer('summary_enabled', { mode: 'boolean' }).notNull().default(true),
-  /** When the summary of each local date was set to ring, so that a trip repeats no date. */
-  summaryTimes: text('summary_times', { mode: 'json' })
-    .$type<Record<string, number>>()
-    .notNull()
-    .default({}),
   sort: text('sort', { enum: SORTS }).notNull().default('deadline'),
   /** Text that was deleted forever may still lie in the file. */
   wipePending: integer('wipe_pending', { mode: 'boolean' }).notNull().default(false),
@@ -126,7 +119,8 @@ export const settings = sqliteTable('settings', {
 export const drafts = sqliteTable('drafts', {
   /** In the order that the editors were opened. */
   id: integer('id').primaryKey(),
-  projectId: text('project_id'),
+  /** Null for a new project, of which there can be several drafts. */
+  projectId: text('project_id').unique(),
   changes: text('changes', { mode: 'json' }).notNull(),
 });
 

@@ -17,7 +17,7 @@ CREATE TABLE `__new_categories` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
--- db/search/upgrade.ts fills in the keys, and the searched text of the projects.
+-- db/migrations/search-text.ts fills in the keys, and the searched text of the projects.
 INSERT INTO `__new_categories` SELECT `id`, `name`, char(10) || `id`, '', `created_at` FROM `categories` ORDER BY rowid;--> statement-breakpoint
 DROP TABLE `categories`;--> statement-breakpoint
 ALTER TABLE `__new_categories` RENAME TO `categories`;--> statement-breakpoint

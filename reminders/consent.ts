@@ -2,7 +2,8 @@ import type { Database } from '@/db/connection/database';
 import { followPermission, readSettings, updateSettings } from '@/db/settings';
 import type { Permission } from '@/libs/silence';
 
-import type { Attempt, ReminderDevice } from './types';
+import type { Attempts } from './attempts';
+import type { ReminderDevice } from './devices/types';
 
 /** Keeps the person's switch and the system's permission in line with each other. */
 export class Consent {
@@ -29,11 +30,11 @@ export class Consent {
   }
 
   /** A refusal switches reminders off, and permission takes back only that. */
-  async settle(attempt: Attempt) {
+  async settle(attempts: Attempts) {
     // Settings first: they say "asked" only after the answer, so the permission read is no older.
     const isAsking = this.asking !== undefined;
     let settings = await readSettings(this.database);
-    const reported = await attempt(this.device.readPermission);
+    const reported = await attempts.resultOf(this.device.readPermission);
     if (reported === undefined) {
       // Cancelling everything over one failed call would be worse than trusting the last answer.
       const presumed = settings.permissionAsked ? 'granted' : 'unanswered';

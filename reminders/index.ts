@@ -1,7 +1,7 @@
 import type { Database } from '@/db/connection/database';
 import type { DateStyle } from '@/libs/dates';
 
-import { createReminderDevice } from './device';
+import { createReminderDevice } from './devices/device';
 import { ReminderService } from './service';
 
 export type { ReminderService };

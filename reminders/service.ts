@@ -1,17 +1,19 @@
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/db/connection/database';
-import { hasRemindedDeadline } from '@/db/reminders';
+import { hasRemindedDeadline, storeNotificationIds } from '@/db/reminders';
 import { readSettings } from '@/db/settings';
 import type { DateStyle } from '@/libs/dates';
 import { reportError } from '@/libs/errors';
 import type { Permission } from '@/libs/silence';
 
+import { Attempts } from './attempts';
 import { Consent } from './consent';
+import type { ReminderDevice } from './devices/types';
 import { createListeners } from './listeners';
-import { Reconciler } from './reconciler';
-import { projectIdOf, slotOf } from './slots';
-import type { Attempt, ReminderDevice } from './types';
+import { Planner } from './planning/planner';
+import { Reconciler } from './reconciling/reconciler';
+import { byProjectId, hasCome, OVERFLOW, projectIdOf, slotOf } from './slots';
 
 const WATCH_EVERY_MS = 5000;
 const RETRY_AFTER_MS = 55_000;
@@ -42,27 +44,26 @@ export class ReminderService {
   private readonly consent: Consent;
   private readonly passes = new Mutex();
   private readonly statusChanges = createListeners<[]>();
-  private readonly writes = createListeners<[]>();
+  private readonly switchChanges = createListeners<[]>();
   private nextPass: Promise<void> | undefined;
   private lastPass = readClock();
-  private wasExact = true;
 
   constructor(
     private readonly database: Database,
     private readonly device: ReminderDevice,
     private readonly dateStyle: () => DateStyle,
   ) {
-    this.reconciler = new Reconciler(database, device, this.writes.notify);
-    this.consent = new Consent(database, device, this.writes.notify);
+    this.reconciler = new Reconciler(device);
+    this.consent = new Consent(database, device, this.switchChanges.notify);
   }
 
   /** Called when `status` changes. */
   readonly subscribe = this.statusChanges.add;
 
-  /** Called when the switch, or a reminder's time, has changed in the database. */
-  readonly onWrite = this.writes.add;
+  /** Called when the Reminders switch has changed in the database. */
+  readonly onSwitched = this.switchChanges.add;
 
-  /** The project id is null for a summary, and for the overflow notice. */
+  /** The project id is null for a summary, and for the overflow notification. */
   onTap(listener: (projectId: string | null) => void) {
     return this.device.onTap((id) => listener(projectIdOf(slotOf(id))));
   }
@@ -127,31 +128,26 @@ export class ReminderService {
 
   private async runPass(): Promise<void> {
     this.lastPass = readClock();
-    const found: Partial<ReminderStatus> = { lastPassFailed: false };
-    const attempt: Attempt = async (call) => {
-      try {
-        return await call();
-      } catch (error) {
-        reportError(error);
-        found.lastPassFailed = true;
-        return undefined;
-      }
-    };
-    await attempt(async () => {
-      const { settings, permission } = await this.consent.settle(attempt);
-      const isExact = (await attempt(this.device.hasExactAlarms)) ?? this.wasExact;
-      if (isExact !== this.wasExact) this.reconciler.rearm();
-      this.wasExact = isExact;
-      Object.assign(found, { permission, mayBeLate: !isExact });
-      const isAllowed = permission === 'granted';
-      const style = this.dateStyle();
-      Object.assign(
-        found,
-        await this.reconciler.reconcile({ settings, style, isAllowed, attempt }),
-      );
+    const attempts = new Attempts();
+    const found: Partial<ReminderStatus> = {};
+    await attempts.resultOf(async () => {
+      const { settings, permission } = await this.consent.settle(attempts);
+      const isExact =
+        (await attempts.resultOf(this.device.hasExactAlarms)) ?? !this.status.mayBeLate;
+      found.permission = permission;
+      found.mayBeLate = !isExact;
+      if (found.mayBeLate !== this.status.mayBeLate) this.reconciler.rearm();
+
+      const planner = new Planner(this.database, this.dateStyle(), settings.summaryEnabled);
+      const canRing = permission === 'granted' && settings.remindersEnabled;
+      const { planned, pending } = await this.reconciler.reconcile(planner, canRing, attempts);
+      const overflow = planned.find((one) => one.subject === OVERFLOW && !hasCome(one));
+      found.hasScheduled = planned.length > 0;
+      found.firstWaitingAt = overflow?.fireAt ?? null;
+      await storeNotificationIds(this.database, byProjectId(pending));
     });
     this.lastPass.time = Math.max(this.lastPass.time, Date.now());
-    this.publish(found);
+    this.publish({ ...found, lastPassFailed: attempts.hasFailed });
   }
 
   private publish(found: Partial<ReminderStatus>): void {

@@ -1,9 +1,9 @@
 import hash from '@emotion/hash';
 
-/** The subject of the notice that more reminders are waiting than fit. */
+/** The subject of the notification that more reminders are waiting than fit. */
 export const OVERFLOW = 'overflow';
 const SUMMARY = 'summary-';
-// iOS counts a wait in whole seconds, so it can ring a moment early.
+// iOS is given a wait, to a time cut to whole seconds, so it can ring a moment early.
 const EARLY_MS = 1500;
 
 /** One ring, whatever its wording. Its subject is a project's id, a date's summary or `OVERFLOW`. */
@@ -15,9 +15,14 @@ export type SlotKey = string & { readonly kind: 'slot' };
 /** Names a slot and its text, so comparing ids finds everything that an edit has outdated. */
 export type NotificationId = string & { readonly kind: 'notification' };
 
-export type Notice = Slot & { id: NotificationId; key: SlotKey; title: string; body: string };
+export type LocalNotification = Slot & {
+  id: NotificationId;
+  key: SlotKey;
+  title: string;
+  body: string;
+};
 
-export const hasCome = ({ fireAt }: Pick<Slot, 'fireAt'>) => fireAt <= Date.now() + EARLY_MS;
+export const hasCome = ({ fireAt }: Slot) => fireAt <= Date.now() + EARLY_MS;
 
 export const summarySubject = (date: string) => SUMMARY + date;
 
@@ -43,7 +48,13 @@ export function slotOf(id: NotificationId): Slot {
 
 export const keyOf = (id: NotificationId) => slotKey(slotOf(id));
 
-export function createNotice(slot: Slot, title: string, body: string): Notice {
+/** Those of `ids` that are a project's reminder. */
+export function byProjectId(ids: NotificationId[]): Record<string, NotificationId> {
+  const entries = ids.map((id) => [projectIdOf(slotOf(id)), id]);
+  return Object.fromEntries(entries.filter(([projectId]) => projectId !== null));
+}
+
+export function createNotification(slot: Slot, title: string, body: string): LocalNotification {
   const id = `${slot.subject}_${slot.fireAt}_${hash(`${title}\n${body}`)}` as NotificationId;
   return { ...slot, id, key: slotKey(slot), title, body };
 }

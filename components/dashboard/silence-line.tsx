@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radius, spacing } from '@/constants/theme';
-import { useHasReminderAhead } from '@/hooks/queries/use-has-reminder-ahead';
+import { useHasRemindedDeadline } from '@/hooks/queries/use-has-reminded-deadline';
 import { useServices } from '@/hooks/services';
 import type { Silence } from '@/libs/silence';
 
@@ -16,10 +16,10 @@ const LINES: Record<Silence, string> = {
   unsupported: 'Reminders will not ring: this browser cannot show notifications',
 };
 
-/** Says that a reminder which is still ahead cannot ring, and leads to the cure. */
+/** While a reminded deadline is ahead, says that nothing can ring, and leads to the cure. */
 export function SilenceLine({ silence }: { silence: Silence }) {
   const { reminders } = useServices();
-  if (!useHasReminderAhead()) return null;
+  if (!useHasRemindedDeadline()) return null;
   const cure = () =>
     silence === 'unanswered' ? void reminders.askPermission() : router.navigate('/settings');
 

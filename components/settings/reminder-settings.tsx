@@ -15,8 +15,8 @@ import { useReminderStatus } from '@/hooks/runtime/use-reminders';
 import { useWrites } from '@/hooks/queries/use-writes';
 import { useDates } from '@/hooks/state/use-dates';
 import { atHour } from '@/libs/dates';
+import { SUMMARY_HOUR } from '@/libs/morning-summary';
 import { describeOffset, REMINDER_CHOICES } from '@/libs/reminder-offset';
-import { SUMMARY_HOUR } from '@/reminders/morning-summary';
 
 import { ReminderBanners } from './reminder-banners';
 import { SwitchRow } from './switch-row';
@@ -54,7 +54,7 @@ export function ReminderSettings({ settings }: { settings: Settings }) {
           </View>
         </Touchable>
       </Card>
-      <Message tone="note">{`While reminders are on, the summary comes at ${dates.time(atHour(dates.now, SUMMARY_HOUR))} if anything is due or newly overdue. The default applies to new projects only.`}</Message>
+      <Message tone="note">{`While reminders are on, the summary comes at ${dates.time(atHour(dates.now, SUMMARY_HOUR))} if a project with a reminder is due or newly overdue. The default applies to new projects only.`}</Message>
       {firstWaitingAt !== null && (
         <Message tone="note">
           {`Reminders are set until ${dates.dateTime(firstWaitingAt)}. Later ones are added whenever you open the app.`}

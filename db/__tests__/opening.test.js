@@ -11,7 +11,7 @@ import { readFirstPage } from '@/test/sample/first-page';
 import { findOrCreateCategory, readCategories } from '../categories';
 import { migrate, NewerDatabaseError } from '../connection/migrate';
 import { createSqlRunner } from '../connection/statements';
-import { readDrafts } from '../drafts';
+import { discardDraft, readDrafts } from '../drafts';
 import { MIGRATIONS } from '../migrations';
 import { openDatabase } from '../open';
 import { createProject, readProject } from '../projects';
@@ -20,6 +20,7 @@ import { createSearch } from '../search';
 import { readSettings } from '../settings';
 
 const FORMATS = MIGRATIONS.map((_, index) => index + 1);
+const FIXTURES = join(__dirname, '../../test/fixtures');
 
 const path = () => join(sqliteHost.directory, 'deadlines.db');
 
@@ -36,7 +37,7 @@ test('a fresh install has reminders on, one day before, and nothing asked', asyn
 
 // Never regenerate a fixture: each stands for the databases on people's phones.
 test.each(FORMATS)('a database of format %d opens whole, and its text is found', async (format) => {
-  const fixture = join(__dirname, `../../test/fixtures/format-${format}`);
+  const fixture = join(FIXTURES, `format-${format}`);
   const expected = JSON.parse(readFileSync(`${fixture}.json`));
   copyFileSync(`${fixture}.db`, path());
   const database = await openDatabase();
@@ -54,7 +55,9 @@ test.each(FORMATS)('a database of format %d opens whole, and its text is found',
     }
   }
   expect((await readCategories(database)).map(({ name }) => name)).toEqual(expected.categories);
-  expect(await readSettings(database)).toMatchObject(expected.settings);
+  // Format 2's `summaryTimes` was the app's own record, and none of the person's settings.
+  const { summaryTimes, ...chosen } = expected.settings;
+  expect(await readSettings(database)).toMatchObject(chosen);
   expect(await readDrafts(database)).toEqual(expected.drafts ?? []);
 });
 
@@ -108,6 +111,61 @@ describe('the upgrade from format 1', () => {
         expect(names(stored(`pragma_index_info('${config.name}')`))).toEqual(names(config.columns));
       }
     }
+  });
+});
+
+describe('the upgrade from format 2', () => {
+  async function upgradeWith(drafts) {
+    copyFileSync(join(FIXTURES, 'format-2.db'), path());
+    const run = createSqlRunner(await openDatabaseAsync('deadlines.db'));
+    await run('delete from drafts', []);
+    for (const { id, projectId, changes } of drafts) {
+      await run('insert into drafts values (?, ?, ?)', [id, projectId, JSON.stringify(changes)]);
+    }
+    closeConnections();
+    return openDatabase();
+  }
+
+  const [logo, menu] = require('@/test/fixtures/format-2.json').projects.map(({ id }) => id);
+  // A draft's id is a time in microseconds.
+  const draft = (order, projectId, changes) => ({
+    id: 1799290000000000 + order,
+    projectId,
+    changes,
+  });
+
+  test('merges the drafts of each project, the later winning, and keeps those of new ones', async () => {
+    const database = await upgradeWith([
+      draft(5, logo, { name: 'Third', reminderOffsetMin: null }),
+      draft(1, logo, { name: 'First', notes: 'Kept', reminderOffsetMin: 60 }),
+      draft(3, logo, { name: 'Second', date: '2027-03-08', time: '' }),
+      draft(4, menu, { name: 'Alone' }),
+      draft(2, null, { name: 'New' }),
+      draft(6, null, { notes: 'Also new' }),
+    ]);
+    const merged = {
+      name: 'Third',
+      notes: 'Kept',
+      date: '2027-03-08',
+      time: '',
+      reminderOffsetMin: null,
+    };
+    expect((await readDrafts(database)).sort((a, b) => a.id - b.id)).toEqual([
+      draft(2, null, { name: 'New' }),
+      draft(4, menu, { name: 'Alone' }),
+      draft(5, logo, merged),
+      draft(6, null, { notes: 'Also new' }),
+    ]);
+    const another = ({ run }) => run(`insert into drafts values (7, ?, '{}')`, [logo]);
+    await expect(database.write(another)).rejects.toThrow('UNIQUE');
+  });
+
+  test('leaves in the file no copy of a merged draft that is then discarded', async () => {
+    const long = (word) => ({ notes: `${word} 😀 `.repeat(1500) });
+    const drafts = [draft(1, logo, long('secret')), draft(2, logo, long('private'))];
+    const database = await upgradeWith([...drafts, draft(3, logo, { notes: 'short' })]);
+    await discardDraft(database, draft(3).id);
+    expect(readFileSync(path(), 'latin1').match(/secret|private|short/)?.[0]).toBeUndefined();
   });
 });
 

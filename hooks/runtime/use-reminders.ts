@@ -20,7 +20,7 @@ export function useSilence() {
 /** Keeps reminders in step for as long as the app runs. Call it once. */
 export function useReminderLifecycle(): void {
   const { reminders } = useServices();
-  useEffect(() => reminders.onWrite(() => void refreshStored()), [reminders]);
+  useEffect(() => reminders.onSwitched(() => void refreshStored()), [reminders]);
   useEffect(() => reminders.start(), [reminders]);
   useAppState((isActive) => {
     if (isActive) void reminders.reconcile();

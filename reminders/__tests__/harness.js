@@ -1,7 +1,7 @@
 import { DATE_STYLE } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 
-import { createPhoneDevice } from '../phone';
+import { createPhoneDevice } from '../devices/phone';
 import { ReminderService } from '../service';
 
 export const dateStyle = () => DATE_STYLE;

@@ -3,19 +3,19 @@ import { updateSettings } from '@/db/settings';
 import { inMinutes, NOW, openWith, stored, fixTheClock } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 
-import { createMemoryDevice } from '../memory';
-import { createPhoneDevice } from '../phone';
-import { createScheduler } from '../scheduler';
+import { createMemoryDevice } from '../devices/memory';
+import { createPhoneDevice } from '../devices/phone';
+import { createScheduler } from '../reconciling/scheduler';
 import { ReminderService } from '../service';
-import { createNotice } from '../slots';
+import { createNotification } from '../slots';
 import { dateStyle } from './harness';
 
 fixTheClock();
 
-const NOTICES = new Map(
+const NOTIFICATIONS = new Map(
   [-1, 0, 400, 60_000, 120_000]
-    .map((ms) => createNotice({ subject: 'logo', fireAt: NOW + ms }, 'Logo', 'Due'))
-    .map((notice) => [notice.key, notice]),
+    .map((ms) => createNotification({ subject: 'logo', fireAt: NOW + ms }, 'Logo', 'Due'))
+    .map((notification) => [notification.key, notification]),
 );
 
 describe.each([
@@ -28,7 +28,7 @@ describe.each([
   beforeEach(() => {
     phone.permission = 'granted';
     device = createDevice();
-    scheduler = createScheduler(device, true, NOTICES);
+    scheduler = createScheduler(device, true, NOTIFICATIONS);
   });
 
   test('schedules, cancels one and cancels all', async () => {
@@ -46,7 +46,7 @@ describe.each([
 
   test('returns null for a past time, and without permission', async () => {
     expect([await schedule(-1), await schedule(0)]).toEqual([null, null]);
-    scheduler = createScheduler(device, false, NOTICES);
+    scheduler = createScheduler(device, false, NOTIFICATIONS);
     expect(await schedule(60_000)).toBeNull();
     expect(await device.listPending()).toEqual([]);
   });

@@ -2,10 +2,16 @@
 import assert from 'node:assert/strict';
 
 import { openDatabase } from '@/db/open';
-import { createProject, setCompleted, updateProject } from '@/db/projects';
+import {
+  createProject,
+  postponeProject,
+  setCompleted,
+  undoChange,
+  updateProject,
+} from '@/db/projects';
 import { readSettings, updateSettings } from '@/db/settings';
 import { deleteForever, moveToTrash, takeOutOfTrash } from '@/db/trash';
-import { NOW, projectInput, stored } from '@/test/data';
+import { failSql, NOW, projectInput, stored } from '@/test/data';
 import { phone } from '@/test/fakes/phone';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 import { travelTo } from '@/test/time-zone';
@@ -16,6 +22,7 @@ import { exactTimeOf, MINUTE, ringTime, summariesOf } from './reference';
 
 // Small, so that short sequences run into it.
 const CAPACITY = 6;
+const PLANNING_READS = /"remind_at" is not null/;
 const ZONES = ['America/New_York', 'Europe/Berlin', 'America/Los_Angeles', 'Asia/Tokyo'];
 
 const slotOf = ({ identifier }) => identifier.split('_').slice(0, 2).join('_');
@@ -32,13 +39,18 @@ export class World {
   wantsReminders = true;
   /** Slots that fell due while they were set, and so must ring unless the person calls them off. */
   promised = new Set();
-  /** Slots of which a kill, a reboot or a wrong clock has left the app unable to tell if they rang. */
-  inDoubt = new Set();
   /** What was set when the last step had settled. */
   set = [];
-  summariesSet = [];
   rungSlots = new Set();
-  seen = { reminders: 0, moved: 0, summaries: 0, decidedAgain: 0, rungEarly: 0 };
+  seen = {
+    reminders: 0,
+    moved: 0,
+    summaries: 0,
+    decidedAgain: 0,
+    rungEarly: 0,
+    overflows: 0,
+    late: 0,
+  };
 
   static async begin(version1Steps) {
     closeConnections();
@@ -57,17 +69,21 @@ export class World {
     return world;
   }
 
+  get open() {
+    return this.projects.filter((one) => !one.doneAt && !one.trashedAt);
+  }
+
   get live() {
-    const isLive = (one) => !one.isDone && !one.isTrashed && one.fireAt !== null;
-    return this.isOn ? this.projects.filter(isLive) : [];
+    return this.isOn ? this.open.filter(({ fireAt }) => fireAt !== null) : [];
   }
 
   async perform(step) {
     const { fault } = step;
     const kill = Promise.withResolvers();
+    const mendReads = fault?.kind === 'failedReads' && failSql(PLANNING_READS);
     let calls = 0;
     phone.beforeCall = (_, takeEffect) => {
-      if (calls++ !== fault?.atCall) return undefined;
+      if (mendReads || calls++ !== fault?.atCall) return undefined;
       if (fault.kind === 'failure') throw new Error('The call failed');
       if (fault.kind === 'killAfter') void Promise.resolve(takeEffect()).then(kill.resolve);
       else kill.resolve();
@@ -80,8 +96,8 @@ export class World {
       kill.promise.then(() => true),
     ]);
     phone.beforeCall = () => undefined;
+    if (mendReads) mendReads();
     if (wasKilled) {
-      this.promised.forEach((slot) => this.inDoubt.add(slot));
       // These take a late reminder off the phone before they show it.
       if (['relaunch', 'reboot', 'forceStop', 'exactAlarms', 'rename', 'trip'].includes(step.kind))
         this.promised.clear();
@@ -101,8 +117,8 @@ export class World {
       deadline,
       offset,
       fireAt,
-      isDone: false,
-      isTrashed: false,
+      doneAt: null,
+      trashedAt: null,
     };
   }
 
@@ -114,7 +130,7 @@ export class World {
   }
 
   async change(target, isTrashed, write) {
-    const candidates = this.projects.filter((one) => one.isTrashed === isTrashed);
+    const candidates = this.projects.filter((one) => Boolean(one.trashedAt) === isTrashed);
     if (candidates.length === 0) return;
     await write(candidates[target % candidates.length]);
     await this.reminders.afterWrite();
@@ -134,20 +150,43 @@ export class World {
       return updateProject(this.database, one.id, toInput(one));
     });
 
+  /** With `flag` off, it is undone at once. */
+  postpone = ({ target, flag, isOnlyADate }) =>
+    this.change(target, false, async (one) => {
+      if (one.doneAt) return;
+      const change = await postponeProject(this.database, one.id, isOnlyADate ? 1 : 7);
+      if (!flag) return undoChange(this.database, change);
+      one.deadline = Date.parse(change.after.deadline);
+      one.fireAt = ringTime(one);
+    });
+
+  /** Clears `doneAt` or `trashedAt`, and decides again a time that went by meanwhile. */
+  bringBack(one, closedAt) {
+    const wentBy = one.fireAt > one[closedAt] && one.fireAt <= Date.now();
+    one[closedAt] = null;
+    if (!wentBy || exactTimeOf(one) <= Date.now()) return;
+    one.fireAt = ringTime(one);
+    this.seen.decidedAgain++;
+  }
+
   completeOrReopen = ({ target }) =>
-    this.change(target, false, (one) =>
-      setCompleted(this.database, one.id, (one.isDone = !one.isDone)),
-    );
+    this.change(target, false, (one) => {
+      if (one.doneAt) this.bringBack(one, 'doneAt');
+      else one.doneAt = Date.now();
+      return setCompleted(this.database, one.id, one.doneAt !== null);
+    });
 
   trash = ({ target }) =>
-    this.change(target, false, (one) =>
-      moveToTrash(this.database, Object.assign(one, { isTrashed: true }).id),
-    );
+    this.change(target, false, (one) => {
+      one.trashedAt = Date.now();
+      return moveToTrash(this.database, one.id);
+    });
 
   restore = ({ target }) =>
-    this.change(target, true, (one) =>
-      takeOutOfTrash(this.database, Object.assign(one, { isTrashed: false }).id),
-    );
+    this.change(target, true, (one) => {
+      this.bringBack(one, 'trashedAt');
+      return takeOutOfTrash(this.database, one.id);
+    });
 
   delete = ({ target }) =>
     this.change(target, true, (one) => {
@@ -196,12 +235,15 @@ export class World {
       if (timeOf(slot) <= Date.now()) continue;
       this.seen.rungEarly += this.rungSlots.delete(slot);
       this.promised.delete(slot);
-      this.inDoubt.add(slot);
     }
   }
 
   async trip({ target }) {
+    const before = new Date().getTimezoneOffset();
     travelTo(ZONES[target % ZONES.length]);
+    // A flight west can bring one date's summary twice.
+    if (new Date().getTimezoneOffset() <= before) return;
+    for (const slot of this.rungSlots) if (isSummary(slot)) this.rungSlots.delete(slot);
   }
 
   async relaunch() {
@@ -217,10 +259,7 @@ export class World {
   async reboot({ minutes }) {
     this.passTime(minutes);
     phone.reboot();
-    if (phone.isAndroid) {
-      this.promised.forEach((slot) => this.inDoubt.add(slot));
-      this.promised.clear();
-    }
+    if (phone.isAndroid) this.promised.clear();
     await this.relaunch();
   }
 
@@ -233,16 +272,25 @@ export class World {
     if (phone.permission === 'denied')
       assert(!remindersEnabled, 'A refusal switches reminders off');
     this.isOn = this.wantsReminders && phone.permission === 'granted';
+    const rows = stored();
+    this.checkStoredTimes(rows);
     this.checkWhatRang();
     const late = this.checkWhatIsLate();
-    this.decideLapsed(late);
     this.checkWhatIsAhead(late, summaryEnabled);
-    this.checkRecords();
+    this.checkRecords(rows);
   }
 
   isWanted(slot) {
     if (isSummary(slot)) return this.live.length > 0;
     return this.live.some((one) => slot === ownSlot(one) || slot === `overflow_${one.fireAt}`);
+  }
+
+  checkStoredTimes(rows) {
+    assert.equal(
+      rows.map((row) => row.remind_at).join(),
+      this.projects.map(({ fireAt }) => fireAt).join(),
+      'Only writes decide',
+    );
   }
 
   checkWhatRang() {
@@ -277,25 +325,8 @@ export class World {
     return late;
   }
 
-  decideLapsed(late) {
-    for (const one of this.live) {
-      const slot = ownSlot(one);
-      if (one.fireAt > Date.now() || exactTimeOf(one) <= Date.now()) continue;
-      if (this.rungSlots.has(slot) || late.includes(slot)) continue;
-      const isKept = () => stored().find(({ id }) => id === one.id).remind_at === one.fireAt;
-      if (this.inDoubt.has(slot) && isKept()) continue;
-      one.fireAt = ringTime(one);
-      this.seen.decidedAgain++;
-    }
-  }
-
   checkWhatIsAhead(late, summaryEnabled) {
-    const spent = this.summariesSet.filter(({ at }) => at <= Date.now());
-    const summaries = (summaryEnabled ? summariesOf(this.live) : [])
-      .filter(({ date }) => !spent.some((other) => other.date === date))
-      .slice(0, 10);
-    this.summariesSet = [...spent, ...summaries];
-
+    const summaries = this.isOn && summaryEnabled ? summariesOf(this.open).slice(0, 10) : [];
     const upcoming = this.live
       .filter(({ fireAt }) => fireAt > Date.now())
       .sort((a, b) => a.fireAt - b.fireAt);
@@ -305,6 +336,8 @@ export class World {
       ...this.set.map(({ name, fireAt }) => `${fireAt} ${name}`),
       ...summaries.map(({ at, title }) => `${at} ${title}`),
     ];
+    this.seen.overflows += upcoming.length > room;
+    this.seen.late += late.length;
     if (upcoming[room]) expected.push(`${upcoming[room].fireAt} More reminders are due`);
     const actual = phone.alarms
       .filter(({ at }) => at > Date.now())
@@ -316,12 +349,12 @@ export class World {
     );
   }
 
-  checkRecords() {
-    const recorded = stored().flatMap((row) => row.notification_id ?? []);
+  checkRecords(rows) {
+    const recorded = rows.flatMap((row) => row.notification_id ?? []);
     const pending = [...phone.pending.keys()].filter((id) => !/^(overflow|summary)/.test(id));
     assert.equal(recorded.sort().join(), pending.sort().join(), 'notificationId is true');
 
-    const open = this.projects.filter((one) => !one.isDone && !one.isTrashed);
+    const { open } = this;
     for (const [id, { request }] of phone.tray) {
       const isOpen = isSummary(id)
         ? request.content.body

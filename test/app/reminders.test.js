@@ -86,7 +86,7 @@ describe('permission', () => {
 describe('with permission', () => {
   beforeEach(() => void (phone.permission = 'granted'));
 
-  test('revoking it is noticed on foreground', async () => {
+  test('revoking it is seen on foreground', async () => {
     await app.launch([PITCH], '/settings');
     phone.permission = 'denied';
     await app.setAppState('active');
@@ -106,12 +106,19 @@ describe('with permission', () => {
     expect(stored()[0].reminder_offset_min).toBe(0);
   });
 
-  test('the Dashboard says that reminders are off for as long as one is ahead', async () => {
-    await app.launch([PITCH, { ...PITCH, deadline: inDays(1), completed: true }]);
+  test('the Dashboard says that reminders are off while a reminded deadline is ahead', async () => {
+    await app.launch([
+      { ...PITCH, deadline: inMinutes(61), reminderOffsetMin: 60 },
+      { ...PITCH, deadline: inDays(1), completed: true },
+      { ...PITCH, deadline: inDays(1), reminderOffsetMin: null },
+    ]);
     expect(silenceLine()).toBeNull();
     await openSettings();
     await switchReminders(false);
     await app.press('Back');
+    expect(silenceLine()).toHaveTextContent(/Reminders are off/);
+    jest.setSystemTime(Date.parse(inMinutes(60)));
+    await app.setAppState('active');
     expect(silenceLine()).toHaveTextContent(/Reminders are off/);
     await app.passMinutes(1);
     expect(silenceLine()).toBeNull();
@@ -175,7 +182,7 @@ describe('with permission', () => {
     expect([app.sees('Reminders may be late'), phone.armed[0].isExact]).toEqual([false, true]);
   });
 
-  test('past the cap, Settings says until when, and the notice opens the Dashboard', async () => {
+  test('past the cap, Settings says until when, and the extra notification opens the Dashboard', async () => {
     const cap = (onAndroid ? 200 : 60) - 3; // Three mornings have a summary.
     const projects = numbered(cap + 1, (index) => ({
       deadline: inMinutes(index < cap ? 1 : 2),

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { CHANNEL_ID, openChannel } from './android-channel';
-import { projectIdOf, type Notice, type NotificationId } from './slots';
+import { projectIdOf, type LocalNotification, type NotificationId } from '../slots';
 import type { DevicePermission, ReminderDevice } from './types';
 
 // iOS silently keeps only 64 pending notifications; Android throws past 500 alarms.
@@ -24,9 +24,12 @@ async function readPermission(): Promise<DevicePermission> {
   return canAskAgain ? 'withheld' : 'refused';
 }
 
-async function post(notice: Notice, trigger: Notifications.NotificationTriggerInput) {
-  const { id, title, body } = notice;
-  const projectId = projectIdOf(notice);
+async function post(
+  notification: LocalNotification,
+  trigger: Notifications.NotificationTriggerInput,
+) {
+  const { id, title, body } = notification;
+  const projectId = projectIdOf(notification);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: projectId ? { projectId } : {} },
@@ -62,7 +65,6 @@ export function createPhoneDevice(): ReminderDevice {
 
   return {
     capacity: CAPACITY,
-    ringsWhileClosed: true,
     readPermission,
     async requestPermission() {
       if (channelId) await openChannel(); // Android 13 shows no prompt until a channel exists.
@@ -72,16 +74,16 @@ export function createPhoneDevice(): ReminderDevice {
     async requestExactAlarms() {
       await Notifications.requestExactAlarmPermissionsAsync();
     },
-    arm: (notice) =>
-      post(notice, {
+    arm: (notification) =>
+      post(notification, {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: Math.max(notice.fireAt, Date.now() + SHORTEST_LEAD_MS),
+        date: Math.max(notification.fireAt, Date.now() + SHORTEST_LEAD_MS),
         channelId,
       }),
     cancel: Notifications.cancelScheduledNotificationAsync,
     cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
     listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(idOf),
-    showNow: (notice) => post(notice, channelId ? { channelId } : null),
+    showNow: (notification) => post(notification, channelId ? { channelId } : null),
     listDelivered: async () =>
       (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => idOf(request)),
     dismiss: Notifications.dismissNotificationAsync,

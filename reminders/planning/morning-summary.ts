@@ -3,10 +3,10 @@ import { millisecondsInDay as DAY_MS } from 'date-fns/constants';
 import type { Database } from '@/db/connection/database';
 import { readDeadlineDays, readMorningNews, type Morning, type MorningNews } from '@/db/mornings';
 import { atHour, createDates, isEndOfDay, toLocalDate, type DateStyle } from '@/libs/dates';
+import { SUMMARY_HOUR } from '@/libs/morning-summary';
 
-import { createNotice, summarySubject, type Notice, type Slot } from './slots';
+import { createNotification, summarySubject, type LocalNotification, type Slot } from '../slots';
 
-export const SUMMARY_HOUR = 8;
 const DUE_DAYS = 1;
 const MISSED_DAYS = 3;
 const MOST_SUMMARIES = 10;
@@ -24,7 +24,7 @@ function toMorning({ fireAt }: Slot): Morning {
   };
 }
 
-function toNotice(slot: Slot, news: MorningNews, style: DateStyle): Notice {
+function toNotification(slot: Slot, news: MorningNews, style: DateStyle): LocalNotification {
   const { today, afterMidnight, overdue } = news;
   const dates = createDates(slot.fireAt, style);
   const title = [
@@ -39,31 +39,27 @@ function toNotice(slot: Slot, news: MorningNews, style: DateStyle): Notice {
   });
   const missed = news.lastMissed.map(({ name }) => `${name} (overdue)`);
   // However busy the day, the latest miss is named.
-  const names = [...due.slice(0, MOST_NAMES - Math.min(overdue, 1)), ...missed].slice(
-    0,
-    MOST_NAMES,
-  );
+  const mostDue = missed.length > 0 ? MOST_NAMES - 1 : MOST_NAMES;
+  const names = [...due.slice(0, mostDue), ...missed].slice(0, MOST_NAMES);
   const unnamed = today + afterMidnight + overdue - names.length;
   if (unnamed > 0) names.push(`${unnamed} more`);
-  return createNotice(slot, title.filter(Boolean).join(', '), names.join(' · '));
+  return createNotification(slot, title.filter(Boolean).join(', '), names.join(' · '));
 }
 
 /** What the first of these summaries would say. Those with nothing to say are left out. */
-export async function writeSummaries(database: Database, slots: Slot[], style: DateStyle) {
-  if (slots.length === 0) return [];
+export async function wordSummaries(database: Database, slots: Slot[], style: DateStyle) {
   const limits = { mostNames: MOST_NAMES, limit: MOST_SUMMARIES };
   const found = await readMorningNews(database, slots.map(toMorning), limits);
-  return found.map((news) => toNotice(slots[news.index]!, news, style));
+  return found.map((news) => toNotification(slots[news.index]!, news, style));
 }
 
-/** The soonest summaries after `now`, on dates that have not had theirs. */
+/** The soonest summaries after `now`. */
 export async function planSummaries(
   database: Database,
   now: number,
-  spentDates: string[],
   style: DateStyle,
-): Promise<Notice[]> {
-  // Each of these days has a summary of its own, but the first few may be past or spent.
+): Promise<LocalNotification[]> {
+  // Each of these days has a summary of its own, but the first few may be past.
   const limit = MOST_SUMMARIES + MISSED_DAYS + DUE_DAYS + 1;
   const times = new Set<number>();
   for (const deadline of await readDeadlineDays(database, iso(now - MISSED_DAYS * DAY_MS), limit)) {
@@ -71,11 +67,8 @@ export async function planSummaries(
     for (let day = -DUE_DAYS; day <= MISSED_DAYS + 2; day++)
       times.add(atHour(deadline, SUMMARY_HOUR, day));
   }
-  const slots = [...times].flatMap((fireAt) => {
-    const date = toLocalDate(fireAt);
-    return fireAt > now && !spentDates.includes(date)
-      ? { subject: summarySubject(date), fireAt }
-      : [];
-  });
-  return writeSummaries(database, slots, style);
+  const slots = [...times]
+    .filter((fireAt) => fireAt > now)
+    .map((fireAt) => ({ subject: summarySubject(toLocalDate(fireAt)), fireAt }));
+  return wordSummaries(database, slots, style);
 }

@@ -1,5 +1,8 @@
-import { slotKey, type Notice, type NotificationId, type SlotKey } from './slots';
-import type { ReminderDevice } from './types';
+import type { ReminderDevice } from '../devices/types';
+import { slotKey, type LocalNotification, type NotificationId, type SlotKey } from '../slots';
+
+/** All that should ring, the late ones first and then the soonest. */
+export type Plan = ReadonlyMap<SlotKey, LocalNotification>;
 
 export interface ReminderScheduler {
   /** Null when `fireAt` has passed, notifications are not allowed, or there is nothing to say. */
@@ -12,15 +15,15 @@ export interface ReminderScheduler {
 export function createScheduler(
   device: ReminderDevice,
   isAllowed: boolean,
-  notices: ReadonlyMap<SlotKey, Notice>,
+  plan: Plan,
 ): ReminderScheduler {
   return {
     async schedule(projectId, fireAt) {
-      const notice = notices.get(slotKey({ subject: projectId, fireAt: fireAt.getTime() }));
+      const notification = plan.get(slotKey({ subject: projectId, fireAt: fireAt.getTime() }));
       // A phone accepts a notification that it will never show, without a word.
-      if (!isAllowed || !notice || notice.fireAt <= Date.now()) return null;
-      await device.arm(notice);
-      return notice.id;
+      if (!isAllowed || !notification || notification.fireAt <= Date.now()) return null;
+      await device.arm(notification);
+      return notification.id;
     },
     cancel: device.cancel,
     cancelAll: device.cancelAll,

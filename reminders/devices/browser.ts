@@ -1,7 +1,7 @@
 import { reportError } from '@/libs/errors';
 
-import { createListeners } from './listeners';
-import { isStaleSummary, type Notice, type NotificationId } from './slots';
+import { createListeners } from '../listeners';
+import { isStaleSummary, type LocalNotification, type NotificationId } from '../slots';
 import type { ReminderDevice } from './types';
 
 // Timers stand still while the computer sleeps, and overflow after 24 days. So no wait is long,
@@ -25,7 +25,7 @@ function canMakeNotifications(): boolean {
 
 /** Reminders that ring while the page is open. */
 export function createBrowserDevice(): ReminderDevice {
-  const pending = new Map<NotificationId, Notice>();
+  const pending = new Map<NotificationId, LocalNotification>();
   const delivered = new Map<NotificationId, Notification>();
   const taps = createListeners<[NotificationId]>();
   const changes = createListeners<[]>();
@@ -44,7 +44,7 @@ export function createBrowserDevice(): ReminderDevice {
     delivered.delete(id);
   }
 
-  function show({ id, title, body }: Notice) {
+  function show({ id, title, body }: LocalNotification) {
     try {
       const notification = new Notification(title, { body, tag: id, requireInteraction: true });
       notification.onclick = () => {
@@ -71,9 +71,9 @@ export function createBrowserDevice(): ReminderDevice {
 
   function ringDue() {
     const due = [...pending.values()].filter(({ fireAt }) => fireAt <= Date.now());
-    for (const notice of due.filter((one) => !isStaleSummary(one))) {
-      pending.delete(notice.id);
-      show(notice);
+    for (const notification of due.filter((one) => !isStaleSummary(one))) {
+      pending.delete(notification.id);
+      show(notification);
     }
     waitForNext();
     if (due.length > 0) changes.notify();
@@ -81,7 +81,6 @@ export function createBrowserDevice(): ReminderDevice {
 
   return {
     capacity: 200,
-    ringsWhileClosed: false,
     readPermission: async () =>
       isSupported ? PERMISSIONS[Notification.permission] : 'unsupported',
     async requestPermission() {
@@ -89,14 +88,14 @@ export function createBrowserDevice(): ReminderDevice {
     },
     hasExactAlarms: async () => true,
     requestExactAlarms: async () => undefined,
-    async arm(notice) {
-      pending.set(notice.id, notice);
+    async arm(notification) {
+      pending.set(notification.id, notification);
       waitForNext();
     },
     cancel: async (id) => void pending.delete(id),
     cancelAll: async () => pending.clear(),
     listPending: async () => [...pending.keys()],
-    showNow: async (notice) => show(notice),
+    showNow: async (notification) => show(notification),
     listDelivered: async () => [...delivered.keys()],
     dismiss: async (id) => dismiss(id),
     onTap: taps.add,

@@ -1,11 +1,11 @@
-import { createListeners } from './listeners';
-import type { Notice, NotificationId } from './slots';
+import { createListeners } from '../listeners';
+import type { LocalNotification, NotificationId } from '../slots';
 import type { DevicePermission, ReminderDevice } from './types';
 
 /** The device for tests: a list in memory that records calls and rings only when told to. */
 export function createMemoryDevice() {
-  const scheduled = new Map<NotificationId, Notice>();
-  const delivered = new Map<NotificationId, Notice>();
+  const scheduled = new Map<NotificationId, LocalNotification>();
+  const delivered = new Map<NotificationId, LocalNotification>();
   const calls: string[] = [];
   const taps = createListeners<[NotificationId]>();
   const changes = createListeners<[]>();
@@ -13,14 +13,13 @@ export function createMemoryDevice() {
 
   const device: ReminderDevice = {
     capacity: 200,
-    ringsWhileClosed: true,
     readPermission: async () => permission,
     requestPermission: async () => void calls.push('requestPermission'),
     hasExactAlarms: async () => true,
     requestExactAlarms: async () => undefined,
-    async arm(notice) {
+    async arm(notification) {
       calls.push('schedule');
-      scheduled.set(notice.id, notice);
+      scheduled.set(notification.id, notification);
     },
     async cancel(id) {
       calls.push('cancel');
@@ -31,7 +30,7 @@ export function createMemoryDevice() {
       scheduled.clear();
     },
     listPending: async () => [...scheduled.keys()],
-    showNow: async (notice) => void delivered.set(notice.id, notice),
+    showNow: async (notification) => void delivered.set(notification.id, notification),
     listDelivered: async () => [...delivered.keys()],
     dismiss: async (id) => void delivered.delete(id),
     onTap: taps.add,
@@ -47,10 +46,10 @@ export function createMemoryDevice() {
       permission = 'refused';
     },
     fire(id: NotificationId) {
-      const notice = scheduled.get(id);
-      if (!notice) throw new Error(`Nothing is scheduled as ${id}`);
+      const notification = scheduled.get(id);
+      if (!notification) throw new Error(`Nothing is scheduled as ${id}`);
       scheduled.delete(id);
-      delivered.set(id, notice);
+      delivered.set(id, notification);
       changes.notify();
     },
     tap: taps.notify,

@@ -1,6 +1,6 @@
 import type { Permission } from '@/libs/silence';
 
-import type { Notice, NotificationId } from './slots';
+import type { LocalNotification, NotificationId } from '../slots';
 
 /** Android answers alike before it has asked and after one refusal: that is "withheld". */
 export type DevicePermission = Permission | 'withheld';
@@ -9,19 +9,18 @@ type Unsubscribe = () => void;
 
 /** The notification system: a phone's, a browser's, or a list in memory. */
 export interface ReminderDevice {
-  /** How many reminders and summaries may be pending, leaving room for the overflow notice. */
+  /** How many reminders and summaries may be pending, leaving one place for `OVERFLOW`. */
   readonly capacity: number;
-  readonly ringsWhileClosed: boolean;
   readPermission(): Promise<DevicePermission>;
   requestPermission(): Promise<void>;
   hasExactAlarms(): Promise<boolean>;
   /** Opens the system page, and resolves on return to the app. */
   requestExactAlarms(): Promise<void>;
-  arm(notice: Notice): Promise<void>;
+  arm(notification: LocalNotification): Promise<void>;
   cancel(id: NotificationId): Promise<void>;
   cancelAll(): Promise<void>;
   listPending(): Promise<NotificationId[]>;
-  showNow(notice: Notice): Promise<void>;
+  showNow(notification: LocalNotification): Promise<void>;
   listDelivered(): Promise<NotificationId[]>;
   dismiss(id: NotificationId): Promise<void>;
   /** Reports each tap once, including the one that launched the app. */
@@ -29,6 +28,3 @@ export interface ReminderDevice {
   /** Reports a delivery, or a change of permission that the app saw happen. */
   onChange(listener: () => void): Unsubscribe;
 }
-
-/** Runs one call. A failure is noted by whoever made this, and comes back as undefined. */
-export type Attempt = <Result>(call: () => Promise<Result>) => Promise<Result | undefined>;

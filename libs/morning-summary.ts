@@ -1,0 +1,2 @@
+/** The local hour at which the morning summary comes. */
+export const SUMMARY_HOUR = 8;
