@@ -14,3 +14,14 @@ export async function inBatches<Item>(
     await onProgress?.((start + batch.length) / items.length);
   }
 }
+
+/** For a job of two stages, the first of which is `share` of the whole. */
+export function splitProgress(
+  onProgress: OnProgress | undefined,
+  share: number,
+): [OnProgress, OnProgress] {
+  return [
+    (fraction) => onProgress?.(fraction * share),
+    (fraction) => onProgress?.(1 - (1 - fraction) * (1 - share)),
+  ];
+}

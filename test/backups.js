@@ -2,18 +2,25 @@ import { createBackup } from '@/db/backup/create';
 import { restoreBackup } from '@/db/backup/restore';
 import { decodeBackup } from '@/libs/backup/decode';
 
-// Never regenerate the fixture: it stands for the files that people have kept.
+// Never regenerate the fixtures: they stand for the files that people have kept.
+import WITH_SETTINGS from './fixtures/backup-1-settings.json';
 import FIXTURE from './fixtures/backup-1.json';
 
-export { FIXTURE };
+export { FIXTURE, WITH_SETTINGS };
 export const [LOGO, MENU, BROCHURE] = FIXTURE.projects;
 
 export const toBytes = (content) =>
   new TextEncoder().encode(typeof content === 'string' ? content : JSON.stringify(content));
 export const fromBytes = (bytes) => JSON.parse(new TextDecoder().decode(bytes));
 
-/** The fixture with only these projects. */
-export const fileOf = (...projects) => ({ ...FIXTURE, projects });
+export const DEFAULT_SETTINGS = {
+  defaultReminderOffsetMin: 1440,
+  summaryEnabled: true,
+  sort: 'deadline',
+};
+
+/** The fixture with only these projects, as the app would write it now. */
+export const fileOf = (...projects) => ({ ...FIXTURE, settings: DEFAULT_SETTINGS, projects });
 
 /** `count` copies of one project, each with an id of its own. */
 export const copies = (count, project = LOGO) =>

@@ -27,14 +27,14 @@ function Row({ label, hint, icon, onPress }: RowProps) {
 }
 
 export function BackupSettings() {
-  const { backUp, restore, failure } = useBackup();
+  const { backUp, restore, explanation } = useBackup();
   return (
     <Section title="Backup">
       <Card>
         <Row label="Back up to a file" hint={FOLDER_HINT} icon="upload" onPress={backUp} />
         <Row label="Restore from a file" icon="download" onPress={restore} />
       </Card>
-      {failure && <Message tone="error">{failure}</Message>}
+      {explanation && <Message tone={explanation.tone}>{explanation.text}</Message>}
       <Message tone="note">
         The file holds every project, Trash included. It is not encrypted, so keep it somewhere
         private.

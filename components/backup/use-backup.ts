@@ -3,31 +3,32 @@ import { useRef, useState } from 'react';
 
 import { confirm } from '@/components/ui/confirm';
 import { showSnackbar, withdrawUndos } from '@/components/ui/snackbar';
-import { createBackup } from '@/db/backup/create';
-import { previewRestore, restoreBackup } from '@/db/backup/restore';
-import { useWrite } from '@/hooks/queries/use-writes';
+import { useBackupJobs } from '@/hooks/queries/use-backup-jobs';
 import { openFile, saveFile } from '@/hooks/runtime/files';
-import { useServices } from '@/hooks/services';
 import { useWithProgress } from '@/hooks/runtime/progress';
-import { decodeBackup, refuseIfTooLarge } from '@/libs/backup/decode';
+import { refuseIfTooLarge } from '@/libs/backup/decode';
+import { describeNoChange, describePlan, describeResult } from '@/libs/backup/describe';
 import { backupFileName } from '@/libs/backup/encode';
-import { describeMerge } from '@/libs/backup/merge';
 import { describeFailure } from '@/libs/refusal';
 
-const NOTHING_NEW = 'Nothing to restore: the file holds nothing newer';
+/** Why a job did nothing. It stays under the rows, since it can be too long for a snackbar. */
+type Explanation = { tone: 'error' | 'warning'; text: string };
 
 export function useBackup() {
-  const { database, search } = useServices();
   const navigation = useNavigation();
-  const writeBackup = useWrite(restoreBackup);
+  const jobs = useBackupJobs();
   const withProgress = useWithProgress();
   const isBusy = useRef(false);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [explanation, setExplanation] = useState<Explanation | null>(null);
+
+  function explain(tone: Explanation['tone'], text: string) {
+    // The system's Back can leave Settings while the job runs.
+    if (navigation.isFocused()) setExplanation({ tone, text });
+    else showSnackbar(text);
+  }
 
   async function backUp() {
-    const bytes = await withProgress('Backing up', (onProgress) =>
-      createBackup(database, onProgress),
-    );
+    const bytes = await withProgress('Backing up', jobs.create);
     const outcome = await saveFile(backupFileName(new Date()), bytes);
     if (outcome === 'saved') showSnackbar('Backup saved');
   }
@@ -35,42 +36,34 @@ export function useBackup() {
   async function restore() {
     const bytes = await openFile(refuseIfTooLarge);
     if (!bytes) return;
-    const { backup, plan } = await withProgress('Checking the file', async (onProgress) => {
-      const decoded = await decodeBackup(bytes, onProgress);
-      return {
-        backup: decoded,
-        plan: describeMerge(await previewRestore(database, decoded), 'planned'),
-      };
-    });
-    if (!plan) return showSnackbar(NOTHING_NEW);
+    const { backup, plan } = await withProgress('Checking the file', (onProgress) =>
+      jobs.check(bytes, onProgress),
+    );
+    const message = describePlan(plan);
+    if (!message) return explain('warning', describeNoChange(plan));
 
     const isAccepted = await confirm({
       title: 'Restore this backup?',
-      message: `${plan}. Nothing will be deleted.`,
+      message,
       acceptLabel: 'Restore',
       isDestructive: false,
     });
     if (!isAccepted) return;
     withdrawUndos();
-    const counts = await withProgress('Restoring', (onProgress) => writeBackup(backup, onProgress));
-    showSnackbar(describeMerge(counts, 'done') ?? NOTHING_NEW);
-    void search.prepare();
+    const done = await withProgress('Restoring', (onProgress) => jobs.restore(backup, onProgress));
+    showSnackbar(describeResult(done));
   }
 
   async function attempt(job: () => Promise<void>, apology: string) {
     if (isBusy.current) return;
     isBusy.current = true;
-    setFailure(null);
-    await job().catch((error: unknown) => {
-      // The system's Back can leave Settings while the job runs.
-      const tell = navigation.isFocused() ? setFailure : showSnackbar;
-      tell(describeFailure(error, apology));
-    });
+    setExplanation(null);
+    await job().catch((error: unknown) => explain('error', describeFailure(error, apology)));
     isBusy.current = false;
   }
 
   return {
-    failure,
+    explanation,
     backUp: () =>
       void attempt(backUp, 'Could not back up. Check that there is free space, then try again.'),
     restore: () => void attempt(restore, 'Could not restore, and nothing was changed. Try again.'),

@@ -9,6 +9,7 @@ import { compiled } from '../connection/compiled';
 import type { Database, Session } from '../connection/database';
 import { jsonObject } from '../connection/json';
 import { categories, projects } from '../schema';
+import { categoryRecordFields, projectRecordFields, readSettingsRecord } from './records';
 
 const BATCH_SIZE = 250;
 
@@ -36,37 +37,19 @@ function tableReader(table: SQLiteTable, record: SQL) {
 
 const readCategoryRecords = tableReader(
   categories,
-  jsonObject<CategoryRecord>({
-    id: categories.id,
-    name: categories.name,
-    createdAt: categories.createdAt,
-  }),
+  jsonObject<CategoryRecord>(categoryRecordFields),
 );
-
-const readProjectRecords = tableReader(
-  projects,
-  jsonObject<ProjectRecord>({
-    id: projects.id,
-    name: projects.name,
-    clientName: projects.clientName,
-    categoryId: projects.categoryId,
-    priority: projects.priority,
-    deadline: projects.deadline,
-    notes: projects.notes,
-    reminderOffsetMin: projects.reminderOffsetMin,
-    completedAt: projects.completedAt,
-    deletedAt: projects.deletedAt,
-    createdAt: projects.createdAt,
-    updatedAt: projects.updatedAt,
-  }),
-);
+const readProjectRecords = tableReader(projects, jsonObject<ProjectRecord>(projectRecordFields));
 
 /** The bytes of a backup file. One read, so that no write falls between two batches. */
 export function createBackup(database: Database, onProgress?: OnProgress) {
   return database.read(async (session) =>
     encodeBackup(
-      await readCategoryRecords(session),
-      await readProjectRecords(session, onProgress),
+      {
+        settings: await readSettingsRecord(session),
+        categories: await readCategoryRecords(session),
+        projects: await readProjectRecords(session, onProgress),
+      },
       new Date(),
     ),
   );

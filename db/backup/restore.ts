@@ -1,60 +1,46 @@
 import { getTableColumns, sql } from 'drizzle-orm';
+import { randomUUID } from 'expo-crypto';
 
-import type { Backup } from '@/libs/backup/format';
-import {
-  planMerge,
-  type Holdings,
-  type MergeCounts,
-  type MergedProject,
-} from '@/libs/backup/merge';
-import { inBatches, type OnProgress } from '@/libs/progress';
-import { decideReminderTime } from '@/libs/reminder-time';
+import type { Backup, ProjectRecord } from '@/libs/backup/format';
+import { planMerge, type Holdings, type MergePlan, type StoredProject } from '@/libs/backup/merge';
+import { nameOfCopy } from '@/libs/backup/names';
+import { isEmpty } from '@/libs/difference';
+import { inBatches, splitProgress, type OnProgress } from '@/libs/progress';
+import { reminderTimeAfterWrite } from '@/libs/reminder-time';
 
 import { categoryColumns } from '../categories';
 import { compiled } from '../connection/compiled';
 import type { Database, Session } from '../connection/database';
-import { fromJson, jsonFields, toJson, type Json } from '../connection/json';
-import { categories, projects } from '../schema';
+import { fromJson, jsonFields, jsonObject, toJson, type Json } from '../connection/json';
+import { categories, projects, settings } from '../schema';
 import { withSearchColumns } from '../search/indexing';
+import { categoryRecordFields, projectRecordFields, readSettingsRecord } from './records';
 
 const BATCH_SIZE = 100;
+const PLANNING_SHARE = 0.1;
 
 const COLUMNS = getTableColumns(projects);
 
 type Row = typeof projects.$inferInsert;
 type Key = keyof Row;
+type ProjectWrite = { before: StoredProject | null; after: ProjectRecord };
 
-const selectUpdateTimes = compiled<Record<never, never>, [Json<[id: string, at: string][]>]>(
-  () =>
-    sql`select json_group_array(json_array(${projects.id}, ${projects.updatedAt})) from ${projects}`,
-);
-
-async function readHoldings({ orm, run }: Session): Promise<Holdings> {
-  const [row] = await selectUpdateTimes(run, {});
-  return {
-    updatedAtById: new Map(fromJson(row![0])),
-    categories: await orm.select({ id: categories.id, name: categories.name }).from(categories),
-  };
-}
-
-const column = (key: Key) => sql.identifier(COLUMNS[key].name);
-const fromFile = (key: Key) => sql`excluded.${column(key)}`;
-const isUnchanged = (key: Key) => sql`${column(key)} is ${fromFile(key)}`;
-
-/** What a project that is already here takes from the file's later copy. */
-function mergedValue(key: Key) {
-  if (key !== 'remindAt') return fromFile(key);
-  // Deciding the time afresh could ring again a reminder that has rung.
-  return sql`iif(
-    ${isUnchanged('deadline')} and ${isUnchanged('reminderOffsetMin')},
-    ${column(key)}, ${fromFile(key)})`;
-}
+const selectByIds = compiled<{ ids: Json<string[]> }, [Json<StoredProject[]>]>((value) => {
+  const project = jsonObject<StoredProject>({
+    ...projectRecordFields,
+    remindAt: projects.remindAt,
+  });
+  return sql`
+    select json_group_array(${project}) from ${projects}
+    where ${projects.id} in (select value from json_each(${value('ids')}))`;
+});
 
 const upsertProjects = compiled<{ rows: Json<Row[]> }, [], Key[]>((value, ...keys) => {
   const field = jsonFields<Row>('record');
+  const column = (key: Key) => sql.identifier(COLUMNS[key].name);
   const changes = keys
-    .filter((key) => key !== 'id' && key !== 'deletedAt')
-    .map((key) => sql`${column(key)} = ${mergedValue(key)}`);
+    .filter((key) => key !== 'id')
+    .map((key) => sql`${column(key)} = excluded.${column(key)}`);
   return sql`
     insert into ${projects} (${sql.join(keys.map(column), sql`, `)})
     select ${sql.join(keys.map(field), sql`, `)} from json_each(${value('rows')}) as record
@@ -62,32 +48,69 @@ const upsertProjects = compiled<{ rows: Json<Row[]> }, [], Key[]>((value, ...key
     on conflict (${column('id')}) do update set ${sql.join(changes, sql`, `)}`;
 });
 
-async function writeProjects(session: Session, batch: MergedProject[]): Promise<void> {
-  const now = Date.now();
-  const timed = batch.map((project) => ({
-    ...project,
-    remindAt: decideReminderTime(project, now),
-  }));
-  const rows: Row[] = await withSearchColumns(session, timed);
-  const keys = Object.keys(rows[0]!).filter((key): key is Key => key in COLUMNS);
-  await upsertProjects(session.run, { rows: toJson(rows) }, ...keys);
+const selectCategories = ({ orm }: Session) => orm.select(categoryRecordFields).from(categories);
+
+async function readHoldings(session: Session): Promise<Holdings> {
+  return {
+    categories: await selectCategories(session),
+    settings: await readSettingsRecord(session),
+    hasProjects: (await session.orm.$count(projects)) > 0,
+    async findProjects(ids) {
+      const [row] = await selectByIds(session.run, { ids: toJson(ids) });
+      return fromJson(row![0]);
+    },
+  };
 }
 
-export async function previewRestore(database: Database, backup: Backup): Promise<MergeCounts> {
-  return planMerge(backup, await database.read(readHoldings)).counts;
+function copyToTrash(before: StoredProject): ProjectWrite {
+  const deletedAt = new Date().toISOString();
+  return {
+    before,
+    after: { ...before, id: randomUUID(), name: nameOfCopy(before.name), deletedAt },
+  };
 }
 
+async function writeProjects(session: Session, plan: MergePlan, onProgress?: OnProgress) {
+  const held = await selectCategories(session);
+  const categoryNames = new Map<string | null, string>(held.map(({ id, name }) => [id, name]));
+  const writes: ProjectWrite[] = [
+    ...plan.copiedToTrash.map(copyToTrash),
+    ...plan.replaced,
+    ...plan.added.map((after) => ({ before: null, after })),
+  ];
+
+  await inBatches(writes, BATCH_SIZE, onProgress, async (batch) => {
+    const now = Date.now();
+    const timed = batch.map(({ before, after }) => ({
+      ...after,
+      categoryName: categoryNames.get(after.categoryId) ?? null,
+      remindAt: reminderTimeAfterWrite(before, after, now),
+    }));
+    const rows: Row[] = await withSearchColumns(session, timed);
+    const keys = Object.keys(rows[0]!).filter((key): key is Key => key in COLUMNS);
+    await upsertProjects(session.run, { rows: toJson(rows) }, ...keys);
+  });
+}
+
+export function previewRestore(database: Database, backup: Backup, onProgress?: OnProgress) {
+  return database.read(async (session) =>
+    planMerge(backup, await readHoldings(session), onProgress),
+  );
+}
+
+/** Plans afresh, since projects may have changed after the preview. Returns what it did. */
 export function restoreBackup(database: Database, backup: Backup, onProgress?: OnProgress) {
-  return database.write(async (session): Promise<MergeCounts> => {
-    const plan = planMerge(backup, await readHoldings(session));
-    await inBatches(plan.categories, BATCH_SIZE, undefined, (batch) =>
-      session.orm
+  return database.write(async (session) => {
+    const { orm } = session;
+    const [onPlanning, onWriting] = splitProgress(onProgress, PLANNING_SHARE);
+    const plan = await planMerge(backup, await readHoldings(session), onPlanning);
+    if (!isEmpty(plan.changedSettings)) await orm.update(settings).set(plan.changedSettings);
+    await inBatches(plan.addedCategories, BATCH_SIZE, undefined, (batch) =>
+      orm
         .insert(categories)
         .values(batch.map((category) => ({ ...category, ...categoryColumns(category.name) }))),
     );
-    await inBatches(plan.projects, BATCH_SIZE, onProgress, (batch) =>
-      writeProjects(session, batch.map(plan.rehome)),
-    );
-    return plan.counts;
+    await writeProjects(session, plan, onWriting);
+    return plan;
   });
 }

@@ -9,6 +9,7 @@ import {
   MOST_BYTES,
   MOST_MEGABYTES,
   projectRecord,
+  settingsRecord,
   VERSION,
   type Backup,
   type CategoryRecord,
@@ -18,10 +19,12 @@ import {
 const BATCH_SIZE = 100;
 
 const NOT_A_BACKUP = 'This file is not a Deadlines backup.';
+const DAMAGED = 'This file is cut short or damaged.';
 
-const header = z.object({ format: z.literal(FORMAT), version: z.int().check(z.positive()) });
+const marked = z.object({ format: z.literal(FORMAT) });
+const versioned = z.object({ version: z.int().check(z.positive()) });
 const list = z.custom<unknown[]>(Array.isArray);
-const lists = z.object({ categories: list, projects: list });
+const sections = z.object({ settings: z.optional(z.unknown()), categories: list, projects: list });
 
 /** Call before reading a file, to spare the memory. */
 export function refuseIfTooLarge(bytes: number): void {
@@ -30,7 +33,7 @@ export function refuseIfTooLarge(bytes: number): void {
   }
 }
 
-function toText(bytes: Uint8Array): string {
+function decodeText(bytes: Uint8Array): string {
   try {
     // As a stream, so that a file cut inside a character is found to be cut short.
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
@@ -39,22 +42,23 @@ function toText(bytes: Uint8Array): string {
   }
 }
 
-function toJson(text: string): unknown {
+function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    const startsWell = /^\s*(\{|$)/.test(text);
-    throw new Refusal(startsWell ? 'This file is cut short or damaged.' : NOT_A_BACKUP, { cause });
+    const opensAsJsonObject = /^\s*($|\{\s*("|$))/.test(text);
+    throw new Refusal(opensAsJsonObject ? DAMAGED : NOT_A_BACKUP, { cause });
   }
 }
 
-function toLists(json: unknown) {
-  const version = header.safeParse(json).data?.version;
-  if (version === undefined) throw new Refusal(NOT_A_BACKUP);
+function readSections(json: unknown) {
+  if (!marked.safeParse(json).success) throw new Refusal(NOT_A_BACKUP);
+  const version = versioned.safeParse(json).data?.version;
+  if (version === undefined) throw new Refusal(DAMAGED);
   if (version > VERSION) {
     throw new Refusal('This backup comes from a newer version of the app. Update the app first.');
   }
-  const { data } = lists.safeParse(json);
+  const { data } = sections.safeParse(json);
   if (!data) throw new Refusal('This backup lacks its list of projects or of categories.');
   return data;
 }
@@ -101,10 +105,18 @@ function checkProjects(records: unknown[], categories: CategoryRecord[], onProgr
   return checkRecords('Project', records, projectRecord, findFault, onProgress);
 }
 
+function checkSettings(record: unknown) {
+  const { data, error } = settingsRecord.safeParse(record ?? {});
+  if (data) return data;
+  throw new Refusal(`The settings in this file cannot be restored. ${error.issues[0]?.message}.`);
+}
+
 /** The records of a backup file, cleaned as the editor would; or a refusal that names the cause. */
 export async function decodeBackup(bytes: Uint8Array, onProgress?: OnProgress): Promise<Backup> {
   refuseIfTooLarge(bytes.length);
-  const records = toLists(toJson(toText(bytes)));
+  const records = readSections(parseJson(decodeText(bytes)));
+  const settings = checkSettings(records.settings);
   const categories = await checkCategories(records.categories, () => onProgress?.(0));
-  return { categories, projects: await checkProjects(records.projects, categories, onProgress) };
+  const projects = await checkProjects(records.projects, categories, onProgress);
+  return { settings, categories, projects };
 }

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { Refusal } from '../refusal';
-import { FORMAT, MOST_BYTES, MOST_MEGABYTES, VERSION } from './format';
+import { FORMAT, MOST_BYTES, MOST_MEGABYTES, VERSION, type SettingsRecord } from './format';
 
 const encode = (text: string) => new TextEncoder().encode(text);
 
@@ -19,10 +19,13 @@ function list(key: string, runs: Uint8Array[]): Uint8Array[] {
   return [encode(`,\n"${key}":[`), ...separated, encode('\n]')];
 }
 
+type Contents = { settings: SettingsRecord; categories: Uint8Array[]; projects: Uint8Array[] };
+
 /** The whole file, from the runs of `encodeRecords`. */
-export function encodeBackup(categories: Uint8Array[], projects: Uint8Array[], now: Date) {
+export function encodeBackup({ settings, categories, projects }: Contents, now: Date) {
   const parts = [
     encode(`{"format":"${FORMAT}","version":${VERSION},"createdAt":"${now.toISOString()}"`),
+    encode(`,\n"settings":${JSON.stringify(settings)}`),
     ...list('categories', categories),
     ...list('projects', projects),
     encode('}\n'),

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { SORTS, type Sort } from '../project';
 import {
   categoryNameRules,
   DEADLINE_OUT_OF_RANGE,
@@ -17,13 +18,13 @@ const DAY_MS = 86_400_000;
 
 function instant(field: string) {
   const error = `Its ${field} must be a date and time with a zone, such as 2027-03-06T17:00:00Z`;
-  return z.pipe(
-    z.iso.datetime({ offset: true, error }),
-    z.string().check(
-      // One spelling for every instant, since they are compared as text.
-      z.overwrite((text) => new Date(text).toISOString()),
-      z.regex(/^\d/, error),
-    ),
+  return z.string(error).check(
+    // Databases and scripts often write a space for the T.
+    z.overwrite((text) => text.replace(' ', 'T')),
+    z.iso.datetime({ offset: true, abort: true, error }),
+    // One spelling for every instant, since they are compared as text.
+    z.overwrite((text) => new Date(text).toISOString()),
+    z.regex(/^\d/, error),
   );
 }
 
@@ -59,6 +60,26 @@ export const projectRecord = z.object(
   'It is not a record',
 );
 
+export const settingsRecord = z.partial(
+  z.object(
+    {
+      defaultReminderOffsetMin: projectRules.shape.reminderOffsetMin,
+      summaryEnabled: z.boolean('Their summaryEnabled must be true or false'),
+      sort: z.enum(SORTS, 'Sort must be deadline, priority or updated'),
+    },
+    'They are not a record',
+  ),
+);
+
+export type SettingsRecord = {
+  defaultReminderOffsetMin?: number | null;
+  summaryEnabled?: boolean;
+  sort?: Sort;
+};
 export type CategoryRecord = z.infer<typeof categoryRecord>;
 export type ProjectRecord = z.infer<typeof projectRecord>;
-export type Backup = { categories: CategoryRecord[]; projects: ProjectRecord[] };
+export type Backup = {
+  settings: SettingsRecord;
+  categories: CategoryRecord[];
+  projects: ProjectRecord[];
+};

@@ -1,67 +1,93 @@
 import { categoryKey } from '../category';
-import { pluralize } from '../text';
-import type { Backup, CategoryRecord, ProjectRecord } from './format';
+import { difference } from '../difference';
+import { inBatches, type OnProgress } from '../progress';
+import type { Backup, CategoryRecord, ProjectRecord, SettingsRecord } from './format';
+
+const BATCH_SIZE = 250;
+
+/** What a person would see as a difference between two versions of a project. */
+const CONTENT = [
+  'name',
+  'clientName',
+  'categoryId',
+  'priority',
+  'deadline',
+  'notes',
+  'reminderOffsetMin',
+  'completedAt',
+] as const;
 
 type Category = Pick<CategoryRecord, 'id' | 'name'>;
 
-/** As much of what is on this device as a merge depends on. */
-export type Holdings = { categories: Category[]; updatedAtById: Map<string, string> };
+export type StoredProject = ProjectRecord & { remindAt: number | null };
 
-/** A project from the file, in the category that it has on this device. */
-export type MergedProject = ProjectRecord & { categoryName: string | null };
+/** As much of this device as a merge depends on. */
+export type Holdings = {
+  categories: Category[];
+  settings: Required<SettingsRecord>;
+  /** Trash counts. */
+  hasProjects: boolean;
+  findProjects(ids: string[]): Promise<StoredProject[]>;
+};
 
-export type MergeCounts = { added: number; updated: number; addedCategories: number };
+export type MergePlan = {
+  addedCategories: CategoryRecord[];
+  added: ProjectRecord[];
+  replaced: { before: StoredProject; after: ProjectRecord }[];
+  /** Replaced versions whose notes would otherwise be lost. */
+  copiedToTrash: StoredProject[];
+  changedSettings: SettingsRecord;
+  /** The names of projects that will still differ from the file, by the reason. */
+  leftAlone: Record<'newerHere' | 'inTrashHere' | 'inTrashInFile', string[]>;
+};
 
 /** Finds each of the file's categories a home here: by id, else by name, else as a new one. */
 function joinCategories(fromFile: CategoryRecord[], held: Category[]) {
-  const byId = new Map(held.map((category) => [category.id, category]));
-  const byKey = new Map(held.map((category) => [categoryKey(category.name), category]));
-  const homes = new Map<string | null, Category>();
-  const missing: CategoryRecord[] = [];
-  for (const category of fromFile) {
-    const key = categoryKey(category.name);
-    const home = byId.get(category.id) ?? byKey.get(key);
-    homes.set(category.id, home ?? category);
-    if (home) continue;
-    byKey.set(key, category);
-    missing.push(category);
+  const heldIds = new Set(held.map(({ id }) => id));
+  const heldIdByKey = new Map(held.map(({ id, name }) => [categoryKey(name), id]));
+  const namesakeIds = new Map<string | null, string>();
+  const addedCategories: CategoryRecord[] = [];
+  for (const category of fromFile.filter(({ id }) => !heldIds.has(id))) {
+    const namesakeId = heldIdByKey.get(categoryKey(category.name));
+    if (namesakeId) namesakeIds.set(category.id, namesakeId);
+    else addedCategories.push(category);
   }
-  return { homes, missing };
+
+  function rehome(project: ProjectRecord): ProjectRecord {
+    const categoryId = namesakeIds.get(project.categoryId);
+    return categoryId ? { ...project, categoryId } : project;
+  }
+  return { addedCategories, rehome };
 }
 
-/** What restoring `backup` must write. */
-export function planMerge(backup: Backup, { categories, updatedAtById }: Holdings) {
-  const { homes, missing } = joinCategories(backup.categories, categories);
-  const projects = backup.projects.filter(
-    ({ id, updatedAt }) => updatedAt > (updatedAtById.get(id) ?? ''),
-  );
-  const updated = projects.filter(({ id }) => updatedAtById.has(id)).length;
-  const counts: MergeCounts = {
-    added: projects.length - updated,
-    updated,
-    addedCategories: missing.length,
+function planProject(plan: MergePlan, fromFile: ProjectRecord, here: StoredProject | undefined) {
+  if (!here) return void plan.added.push(fromFile);
+
+  if (fromFile.updatedAt > here.updatedAt) {
+    plan.replaced.push({ before: here, after: { ...fromFile, deletedAt: here.deletedAt } });
+    if (!fromFile.notes.includes(here.notes)) plan.copiedToTrash.push(here);
+  } else if (CONTENT.some((field) => fromFile[field] !== here[field])) {
+    plan.leftAlone.newerHere.push(here.name);
+  }
+  if (here.deletedAt && !fromFile.deletedAt) plan.leftAlone.inTrashHere.push(here.name);
+  if (fromFile.deletedAt && !here.deletedAt) plan.leftAlone.inTrashInFile.push(here.name);
+}
+
+/** What restoring `backup` must write, and what it must leave alone. */
+export async function planMerge(backup: Backup, holdings: Holdings, onProgress?: OnProgress) {
+  const { addedCategories, rehome } = joinCategories(backup.categories, holdings.categories);
+  const plan: MergePlan = {
+    addedCategories,
+    added: [],
+    replaced: [],
+    copiedToTrash: [],
+    changedSettings: holdings.hasProjects ? {} : difference(backup.settings, holdings.settings),
+    leftAlone: { newerHere: [], inTrashHere: [], inTrashInFile: [] },
   };
-
-  function rehome(project: ProjectRecord): MergedProject {
-    const home = homes.get(project.categoryId);
-    return { ...project, categoryId: home?.id ?? null, categoryName: home?.name ?? null };
-  }
-  return { categories: missing, projects, rehome, counts };
-}
-
-const VERBS = {
-  planned: { add: 'add', update: 'update' },
-  done: { add: 'added', update: 'updated' },
-};
-
-/** "Add 40 projects, update 2"; or null if nothing changes. */
-export function describeMerge(counts: MergeCounts, tense: keyof typeof VERBS): string | null {
-  const { added, updated, addedCategories } = counts;
-  const { add, update } = VERBS[tense];
-  const parts: string[] = [];
-  if (added > 0) parts.push(`${add} ${pluralize(added, 'project')}`);
-  if (updated > 0) parts.push(`${update} ${added > 0 ? updated : pluralize(updated, 'project')}`);
-  if (addedCategories > 0)
-    parts.push(`${add} ${pluralize(addedCategories, 'category', 'categories')}`);
-  return parts.join(', ').replace(/^./, (first) => first.toUpperCase()) || null;
+  await inBatches(backup.projects, BATCH_SIZE, onProgress, async (batch) => {
+    const held = await holdings.findProjects(batch.map(({ id }) => id));
+    const heldById = new Map(held.map((project) => [project.id, project]));
+    for (const project of batch) planProject(plan, rehome(project), heldById.get(project.id));
+  });
+  return plan;
 }

@@ -2,7 +2,16 @@ import { File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { fileOf, FIXTURE, fromBytes, LOGO, MENU, toBytes } from '../backups';
+import {
+  BROCHURE,
+  fileOf,
+  FIXTURE,
+  fromBytes,
+  LOGO,
+  MENU,
+  toBytes,
+  WITH_SETTINGS,
+} from '../backups';
 import { failSql, holdSql, inMinutes, stored, watchSql } from '../data';
 import { choice, filesIn, folder, resetFiles } from '../fakes/files';
 import { phone } from '../fakes/phone';
@@ -169,6 +178,48 @@ test('a restore says what it will do, and does it only when told to', async () =
   await app.tap('tab-projects');
   await app.search('muller');
   expect(app.rowNames()).toEqual([MENU.name]);
+});
+
+test('notes typed here outlast a later change of priority elsewhere', async () => {
+  const ids = await app.launch([{ name: 'Logo', notes: 'Brief. Added here.' }], '/settings');
+  await choose({
+    ...fileOf({
+      ...BROCHURE,
+      id: ids.Logo,
+      name: 'Logo',
+      notes: 'Brief.',
+      priority: 'urgent',
+      deletedAt: null,
+      updatedAt: inMinutes(1),
+    }),
+    categories: [],
+  });
+  expect(app.alerts[0].message).toMatch(/replaced: “Logo”.*goes to Trash: “Logo”/s);
+  await app.answer('Restore');
+  expect(app.snackbars()).toEqual(['Replaced 1 project, put 1 copy in Trash']);
+  await app.press('Back');
+  expect(await app.tileCounts()).toMatchObject({ total: 1, urgent: 1 });
+  await app.tap('tab-trash');
+  await app.press(/^Logo \(before restore\)/);
+  expect(app.sees('Brief. Added here.')).toBe(true);
+});
+
+test('a restore after trashing a project says where that project is', async () => {
+  await app.launch([], '/settings');
+  await choose(fileOf(BROCHURE));
+  await app.answer('Restore');
+  await choose(fileOf({ ...BROCHURE, deletedAt: null }));
+  expect(app.sees(/^Nothing to restore. In Trash only here.*“Old brochure”/)).toBe(true);
+});
+
+test('a new phone shows the file’s settings at once', async () => {
+  await app.launch([], '/settings');
+  await choose(WITH_SETTINGS);
+  await app.answer('Restore');
+  expect(app.button(/^Default reminder/)).toHaveTextContent(/None/);
+  await app.press('Back');
+  await app.tap('tab-projects');
+  expect(app.button('Sort: Priority')).toBeVisible();
 });
 
 test('restored reminders ask for permission, and ring once however often they are restored', async () => {

@@ -4,33 +4,37 @@ import { join } from 'node:path';
 import * as fc from 'fast-check';
 
 import { decodeBackup } from '@/libs/backup/decode';
+import { describeNoChange, describePlan, describeResult } from '@/libs/backup/describe';
 import { PRIORITIES } from '@/libs/project';
 import { projectRules } from '@/libs/validation';
 import {
   backUp,
   BROCHURE,
   copies,
+  DEFAULT_SETTINGS,
   fileOf,
   FIXTURE,
   LOGO,
   MENU,
   restore,
   toBytes,
+  WITH_SETTINGS,
 } from '@/test/backups';
 import { fixTheClock, inMinutes, openWith, stored } from '@/test/data';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 import { readFirstPage } from '@/test/sample/first-page';
 
 import { renameCategory } from '../../categories';
+import { keepDraft } from '../../drafts';
 import { openDatabase } from '../../open';
-import { readProject } from '../../projects';
+import { readProject, setCompleted } from '../../projects';
 import { createSearch } from '../../search';
+import { updateSettings } from '../../settings';
 import { createBackup } from '../create';
 import { previewRestore, restoreBackup } from '../restore';
 
 fixTheClock();
 
-const NOTHING = { added: 0, updated: 0, addedCategories: 0 };
 const [DESIGN] = FIXTURE.categories;
 
 const everything = () => ['projects', 'categories', 'settings', 'revisions'].map(stored);
@@ -42,8 +46,11 @@ async function openRestored(content = FIXTURE) {
   return database;
 }
 
+const preview = async (database, content) =>
+  previewRestore(database, await decodeBackup(toBytes(content)));
+
 test('a file of version 1 restores, and is what a backup then writes', async () => {
-  expect(await backUp(await openRestored())).toEqual(FIXTURE);
+  expect(await backUp(await openRestored())).toEqual({ ...FIXTURE, settings: DEFAULT_SETTINGS });
 });
 
 test('more records than fit a batch keep their order, and progress climbs to 1', async () => {
@@ -91,7 +98,10 @@ test('any data that the app stores comes back equal, and a second restore change
     const target = await openDatabase(`${files++}.db`);
     await restoreBackup(target, backup);
     expect(everything()).toEqual(original);
-    expect([await restoreBackup(target, backup), everything()]).toEqual([NOTHING, original]);
+    expect([describePlan(await restoreBackup(target, backup)), everything()]).toEqual([
+      null,
+      original,
+    ]);
     closeConnections();
   });
   await fc.assert(property, { seed: 11, numRuns: 60 });
@@ -116,10 +126,9 @@ test('the later copy wins, a tie keeps this one, and nothing is deleted', async 
     added,
   );
   const before = everything();
-  const counts = { added: 1, updated: 1, addedCategories: 0 };
-  expect(await previewRestore(database, await decodeBackup(toBytes(file)))).toEqual(counts);
+  const plan = await preview(database, file);
   expect(everything()).toEqual(before);
-  expect(await restore(database, file)).toEqual(counts);
+  expect(await restore(database, file)).toEqual(plan);
   expect((await backUp(database)).projects).toEqual([newer, MENU, BROCHURE, untouched, added]);
 });
 
@@ -128,15 +137,139 @@ test('a project that is here never moves into or out of Trash', async () => {
   await restore(
     database,
     fileOf(
-      later(LOGO, { notes: 'New', deletedAt: inMinutes(0) }),
-      later(BROCHURE, { notes: 'New', deletedAt: null }),
+      later(LOGO, { name: 'New', deletedAt: inMinutes(0) }),
+      later(BROCHURE, { name: 'New', deletedAt: null }),
     ),
   );
   expect(stored()).toMatchObject([
-    { notes: 'New', deleted_at: null },
+    { name: 'New', deleted_at: null },
     {},
-    { notes: 'New', deleted_at: BROCHURE.deletedAt },
+    { name: 'New', deleted_at: BROCHURE.deletedAt },
   ]);
+});
+
+describe('notes that a later version lacks', () => {
+  test.each([
+    ['live', LOGO],
+    ['in Trash', BROCHURE],
+  ])('go to Trash in one whole copy of a project that is %s', async (_, project) => {
+    const database = await openRestored(fileOf(project));
+    const newer = later(project, { name: 'Newer', priority: 'urgent', notes: 'Other words' });
+    await restore(database, fileOf(newer));
+    await restore(database, fileOf(newer));
+    const name = `${project.name} (before restore)`;
+    const copy = { ...project, id: expect.any(String), name, deletedAt: inMinutes(0) };
+    expect((await backUp(database)).projects).toEqual([newer, copy]);
+  });
+
+  test.each([
+    ['', 'Anything', 0],
+    [' \n', '', 0],
+    ['Call Ann', 'First: Call Ann\nThen Bo', 0],
+    ['One\nTwo', 'One\r\nTwo \r\n', 0],
+    ['Call Ann', '', 1],
+    ['Call Ann\nThen Bo', 'Call Ann', 1],
+    ['Call Ann', 'call ann', 1],
+    ['Steps\n  indented', 'Steps\nindented', 1],
+  ])('%j here and %j in the file make %d copies', async (here, inFile, count) => {
+    const database = await openRestored(fileOf({ ...LOGO, notes: here }));
+    await restore(database, fileOf(later(LOGO, { notes: inFile })));
+    expect(stored()).toHaveLength(1 + count);
+  });
+
+  test.each([
+    ['that just fits', 'x'.repeat(83), 'x'.repeat(83)],
+    ['at its limit', 'x'.repeat(100), `${'x'.repeat(82)}…`],
+    ['of emoji', '😀'.repeat(100), `${'😀'.repeat(82)}…`],
+    ['of families', '👩‍👩‍👧'.repeat(20), `${'👩‍👩‍👧'.repeat(16)}…`],
+    ['of flags', `x${'🇫🇷'.repeat(49)}`, `x${'🇫🇷'.repeat(40)}…`],
+    ['of separate accents', 'e\u0301'.repeat(100), `${'e\u0301'.repeat(82)}…`],
+  ])(
+    'the copy of a name %s is within the limit, and splits no character',
+    async (_, name, kept) => {
+      const database = await openRestored(fileOf({ ...LOGO, name }));
+      await restore(database, fileOf(later(LOGO, { notes: '' })));
+      const { projects } = await decodeBackup(await createBackup(database));
+      expect(projects[1].name).toBe(`${kept} (before restore)`);
+    },
+  );
+
+  test('a draft stays with its project', async () => {
+    const database = await openRestored(fileOf(LOGO));
+    await keepDraft(database, { id: 1, projectId: LOGO.id, changes: { notes: 'Half a thought' } });
+    await restore(database, fileOf(later(LOGO, { notes: 'Other words' })));
+    expect(stored('drafts')).toMatchObject([
+      { project_id: LOGO.id, changes: '{"notes":"Half a thought"}' },
+    ]);
+  });
+});
+
+test('the question names what is replaced, copied and left alone', async () => {
+  const [a, b, c, d, e, newer, same, live] = copies(8).map((one, index) => ({
+    ...one,
+    name: ['A', 'B'.repeat(60), 'C', 'D', 'E', 'Newer', 'Same', 'Live'][index],
+  }));
+  const database = await openRestored(
+    fileOf(a, b, c, d, e, later(newer), later(same), live, BROCHURE),
+  );
+  const file = fileOf(
+    MENU,
+    ...[a, b, c, d].map((one) => later(one, { name: 'Renamed' })),
+    later(e, { notes: '' }),
+    { ...newer, priority: 'normal' },
+    same,
+    { ...live, deletedAt: inMinutes(0) },
+    { ...BROCHURE, deletedAt: null },
+  );
+  const leftAlone = [
+    'Newer here, so left alone: “Newer”.',
+    'In Trash only here, and staying there: “Old brochure”.',
+    'In Trash only in the file, and not moved there: “Live”.',
+  ];
+  expect(describePlan(await preview(database, file)).split('\n\n')).toEqual([
+    'Add 1 project, replace 5 projects.',
+    `Newer in the file, so replaced: “A”, “${'B'.repeat(40)}…”, “C” and 2 more.`,
+    'To keep notes that the file lacks, a copy marked “(before restore)” goes to Trash: “E”.',
+    ...leftAlone,
+  ]);
+  expect(describeResult(await restore(database, file))).toBe(
+    'Added 1 project, replaced 5 projects, put 1 copy in Trash',
+  );
+  expect(describeNoChange(await preview(database, file))).toBe(
+    `Nothing to restore. ${leftAlone.join(' ')}`,
+  );
+});
+
+describe('the file’s settings', () => {
+  test('are taken by a device with no projects, as the question says', async () => {
+    const database = await openDatabase();
+    expect(describePlan(await restore(database, WITH_SETTINGS))).toMatch(
+      /no projects, so it takes the file’s settings: default reminder, morning summary and sort.$/,
+    );
+    expect(await backUp(database)).toEqual(WITH_SETTINGS);
+  });
+
+  test('are not taken by a device with a project, even one in Trash', async () => {
+    const database = await openRestored(fileOf(BROCHURE));
+    expect(describePlan(await restore(database, WITH_SETTINGS))).toBe(
+      'Add 1 project. Nothing will be deleted.',
+    );
+    expect((await backUp(database)).settings).toEqual(DEFAULT_SETTINGS);
+  });
+
+  test('may be any few, and alone in the file', async () => {
+    const database = await openDatabase();
+    await updateSettings(database, { defaultReminderOffsetMin: 60 });
+    const file = {
+      ...WITH_SETTINGS,
+      projects: [],
+      settings: { sort: 'updated', remindersEnabled: false },
+    };
+    const [before] = stored('settings');
+    expect(describeResult(await restore(database, file))).toBe('Took 1 setting');
+    expect(stored('settings')).toEqual([{ ...before, sort: 'updated' }]);
+    expect(describePlan(await preview(database, file))).toBeNull();
+  });
 });
 
 test('categories join by id, then by name, and keep the name that they have here', async () => {
@@ -145,7 +278,10 @@ test('categories join by id, then by name, and keep the name that they have here
   await renameCategory(database, DESIGN.id, 'Art');
   await restore(database, { ...fileOf(), categories: [{ ...DESIGN, id: 'namesake' }] });
 
-  expect(await restore(database, FIXTURE)).toEqual({ added: 3, updated: 0, addedCategories: 1 });
+  expect(describeResult(await restore(database, FIXTURE))).toBe(
+    'Added 3 projects, added 1 category',
+  );
+  expect((await preview(database, FIXTURE)).leftAlone.newerHere).toEqual([]);
   expect(stored('categories').map(({ name }) => name)).toEqual([
     'ÉDITION',
     'Art',
@@ -192,6 +328,14 @@ test('a reminder’s time is decided again only when its deadline or offset chan
   expect(remindAt()).toBe(LOGO.deadline);
   await update(3, { reminderOffsetMin: 0, deadline: BROCHURE.deadline });
   expect(remindAt()).toBe(BROCHURE.deadline);
+});
+
+test('a project that the file reopens rings, if its moved time went by while it was completed', async () => {
+  const database = await openRestored(fileOf(LOGO));
+  await setCompleted(database, LOGO.id, true);
+  jest.setSystemTime(Date.parse('2027-03-05T10:00-05:00'));
+  await restore(database, fileOf({ ...LOGO, updatedAt: inMinutes(1) }));
+  expect(stored()[0].remind_at).toBe(Date.parse('2027-03-05T18:00-05:00'));
 });
 
 test('a failure at any statement of a restore leaves all of it or none', async () => {
