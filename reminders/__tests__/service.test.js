@@ -22,6 +22,7 @@ beforeEach(() => void (phone.permission = 'granted'));
 // Deadlines of today are in three summaries, which take places too.
 const CAP = (Platform.OS === 'ios' ? 60 : 200) - 3;
 const OVERFLOW = 'More reminders are due';
+const CANCEL_ALL = 'cancelAllScheduledNotificationsAsync';
 const onAndroid = Platform.OS === 'android';
 
 const at = (minutes, name = 'Logo') => ({
@@ -158,8 +159,7 @@ describe('a reminder that is due but not yet delivered', () => {
   test('is not shown again if it arrives just as the launch pass cancels', async () => {
     const { database } = await launchWith([at(1)]);
     setClock(2);
-    phone.beforeCall = (name) =>
-      name === 'cancelAllScheduledNotificationsAsync' && phone.deliverDue();
+    phone.beforeCall = (name) => name === CANCEL_ALL && phone.deliverDue();
     await launch(database);
     expect(phone.rungTitles).toEqual(['Logo']);
   });
@@ -191,10 +191,7 @@ test('a read that fails in the launch pass leaves all set, and the retry re-arms
   expect([changes(), phone.alarms, reminders.status.lastPassFailed]).toEqual([[], before, true]);
   mend();
   await jest.advanceTimersByTimeAsync(60_000);
-  expect([changes()[0], phone.armedTitles]).toEqual([
-    'cancelAllScheduledNotificationsAsync',
-    ['Logo'],
-  ]);
+  expect([changes()[0], phone.armedTitles]).toEqual([CANCEL_ALL, ['Logo']]);
 });
 
 describe('a failed call', () => {
@@ -213,6 +210,46 @@ describe('a failed call', () => {
     phone.failOnce('cancelScheduledNotificationAsync');
     await edit('Logo', at(5, 'Renamed'));
     expect(phone.armed).toHaveLength(1);
+  });
+
+  test('to schedule is retried even if the phone lists the reminder, as Android does', async () => {
+    const { edit, reminders } = await launchWith([at(50)]);
+    phone.beforeCall = (name, takeEffect) => {
+      if (name !== 'scheduleNotificationAsync') return;
+      phone.beforeCall = () => undefined;
+      phone.pending.get(takeEffect()).isArmed = false;
+      throw new Error('Too many alarms');
+    };
+    await edit('Logo', at(5));
+    expect(phone.armedTitles).toEqual([]);
+    await reminders.reconcile();
+    expect(phone.armedTitles).toEqual(['Logo']);
+  });
+
+  test('to cancel all at launch is retried, so that a force-stop is still mended', async () => {
+    const { database } = await launchWith([at(5)]);
+    phone.forceStop();
+    phone.failOnce(CANCEL_ALL);
+    await launch(database);
+    changes();
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect([changes()[0], phone.armedTitles]).toEqual([CANCEL_ALL, ['Logo']]);
+  });
+
+  test.each([
+    ['arrived just before', () => phone.deliverDue()],
+    ['never arrived', () => undefined],
+  ])('to read the tray at launch rings once a late reminder that %s', async (_, deliver) => {
+    const { database } = await launchWith([at(1)]);
+    setClock(2);
+    phone.beforeCall = (name) => {
+      if (name !== CANCEL_ALL) return;
+      phone.failOnce('getPresentedNotificationsAsync');
+      return deliver();
+    };
+    await launch(database);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(phone.rungTitles).toEqual(['Logo']);
   });
 
   test('to schedule is made up for if the reminder falls due before the retry', async () => {

@@ -61,7 +61,11 @@ export class World {
     if (version1Steps) {
       world.projects = version1Steps.map((step) => world.invent(step));
       const ids = installVersion1(world.projects.map(toInput));
-      world.projects.forEach((project, index) => (project.id = ids[index]));
+      for (const [index, one] of world.projects.entries()) {
+        one.id = ids[index];
+        // Version 1.0 has rung these, so the upgrade leaves them alone.
+        if (one.offset !== null && exactTimeOf(one) <= NOW) one.fireAt = exactTimeOf(one);
+      }
     }
     world.database = await openDatabase(version1Steps ? undefined : ':memory:');
     sqliteHost.connections.forEach((connection) => connection.exec('pragma synchronous = off'));

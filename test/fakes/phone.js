@@ -164,7 +164,7 @@ class Phone {
     }
   }
 
-  /** Android disarms the alarms and still lists them. */
+  /** Android disarms the alarms and still lists them. From version 15, it is more like a reboot. */
   forceStop() {
     this.endProcess();
     if (this.isAndroid) this.disarm();
