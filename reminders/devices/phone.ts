@@ -74,6 +74,8 @@ export function createPhoneDevice(): ReminderDevice {
     async requestExactAlarms() {
       await Notifications.requestExactAlarmPermissionsAsync();
     },
+    // Not Android's `alarmClock` delivery, which shows the alarm icon for as long as one is set,
+    // nor iOS's time-sensitive alerts, whose entitlement every build would have to be signed with.
     arm: (notification) =>
       post(notification, {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
