@@ -27,6 +27,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/New_York',
     permissions: ['notifications'],
+    serviceWorkers: 'block', // Each test would copy the whole build, and hide requests from its routes.
     actionTimeout: 15_000,
     launchOptions: { executablePath, args: ['--disable-quic'] },
   },

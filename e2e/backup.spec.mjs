@@ -50,6 +50,20 @@ test('a backup moves to another browser profile, offline', async ({ app, page, b
   await other.close();
 });
 
+test('notes that a later version lacks can be read in Trash', async ({ app, page }) => {
+  await app.open('/settings', [{ name: 'Logo', notes: 'Brief. Added here.' }]);
+  const file = await backUp(page);
+  const backup = JSON.parse(file.buffer);
+  Object.assign(backup.projects[0], { notes: 'Brief.', updatedAt: '2999-01-01T00:00:00Z' });
+  await choose(page, { ...file, buffer: Buffer.from(JSON.stringify(backup)) });
+  await expect(page.getByText('goes to Trash: “Logo”')).toBeVisible();
+  await page.getByTestId('confirm-accept').press('Enter');
+  await expect(app.snackbar).toHaveText('Replaced 1 project, put 1 copy in Trash');
+  await page.goto('/trash');
+  await app.text('Logo (before restore)').click();
+  await expect(app.text('Brief. Added here.')).toBeVisible();
+});
+
 test('a file that is cut short is refused, and one with a byte-order mark restores', async ({
   app,
   page,

@@ -8,11 +8,13 @@ import { createReminderService } from '@/reminders';
 import type { Services } from '../services';
 import { readDateStyle } from '../state/date-style';
 import { removeSharedCopies } from './files';
+import { registerServiceWorker } from './service-worker';
 
 async function openServices(): Promise<Services> {
   const database = await openDatabase();
   void wipeIfPending(database);
   removeSharedCopies();
+  registerServiceWorker(); // Only now, so that its files take no room that the database needs to open.
   return {
     database,
     search: createSearch(database),
