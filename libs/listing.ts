@@ -1,4 +1,5 @@
 import type { Counts, Filter, Order, ProjectBasics } from './project';
+import type { Fact } from './search/facts';
 import type { Term } from './search/term';
 
 /** Every category, the projects that have none, or one category. */
@@ -12,11 +13,18 @@ export type ResultGroup = 'match' | 'close' | 'guess';
 export type ListedProject = ProjectBasics & {
   /** Without a search, every row is a match. */
   group: ResultGroup;
-  /** What this row was found by. */
+  /** The text that this row was found by. */
   terms: readonly Term[];
+  /** The facts that it was found by. */
+  facts?: readonly Fact['field'][];
+  /** The typed word that it lacks, if it is a guess that leaves one out. */
+  leftOut?: string;
   /** The notes, and a term that was found only there. */
   matchedNotes: { text: string; term: Term } | null;
 };
+
+/** How a guess understands the phrase. */
+export type Reading = { text: string; leftOut?: string };
 
 /** One page of the list: matches, then close matches, then guesses. */
 export type ListPage = {
@@ -26,5 +34,5 @@ export type ListPage = {
   /** How many rows All would list with no category chosen. */
   countInAll: number;
   /** How the first guess in the list reads the phrase, or null if the list has no guess. */
-  reading: string | null;
+  reading: Reading | null;
 };

@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Highlighted } from '@/components/search/highlighted';
+import { Highlighted, Marked } from '@/components/search/highlighted';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useDates } from '@/hooks/state/use-dates';
 import type { ListedProject } from '@/libs/listing';
+import { FILTER_LABELS } from '@/libs/project';
 import { excerpt } from '@/libs/search/highlight';
 
 import { PriorityLabel } from './priority-label';
@@ -15,10 +16,12 @@ const NAME_COLORS = { active: 'text', overdue: 'danger', completed: 'secondary' 
 type Props = { project: ListedProject };
 
 export const ProjectRowText = memo(function ProjectRowText({ project }: Props) {
-  const { name, clientName, categoryName, matchedNotes, status, terms } = project;
+  const { name, clientName, categoryName, matchedNotes, status, terms, facts } = project;
   const deadline = useDates().deadline(project.deadline);
   // During a search nothing is cut short, since the match could be in the part that is cut.
   const lines = terms.length > 0 ? undefined : 2;
+  const isFoundByStatus = facts?.includes('status');
+  const showsStatus = status === 'overdue' || (status === 'completed' && isFoundByStatus);
 
   return (
     <>
@@ -43,9 +46,15 @@ export const ProjectRowText = memo(function ProjectRowText({ project }: Props) {
           color={status === 'overdue' ? 'danger' : 'secondary'}
           style={styles.deadline}
         >
-          {status === 'overdue' ? `Overdue · ${deadline}` : deadline}
+          {showsStatus && <Marked text={FILTER_LABELS[status]} isFound={isFoundByStatus} />}
+          {showsStatus && ' · '}
+          <Marked text={deadline} isFound={facts?.includes('deadline')} />
         </Text>
-        <PriorityLabel priority={project.priority} isDimmed={status === 'completed'} />
+        <PriorityLabel
+          priority={project.priority}
+          isDimmed={status === 'completed'}
+          isFound={facts?.includes('priority')}
+        />
       </View>
     </>
   );

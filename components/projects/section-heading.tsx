@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { Heading } from '@/components/ui/text';
 import { colors, fonts, spacing } from '@/constants/theme';
 import type { Section } from '@/libs/list-sections';
+import type { Reading } from '@/libs/listing';
 
 const TITLES: Record<Exclude<Section, 'guess'>, string> = {
   overdue: 'Overdue',
@@ -13,11 +14,14 @@ const TITLES: Record<Exclude<Section, 'guess'>, string> = {
   close: 'Close matches',
 };
 
-export function SectionHeading({ section, reading }: { section: Section; reading: string | null }) {
+type Props = { section: Section; reading: Reading | null };
+
+export function SectionHeading({ section, reading }: Props) {
   if (section === 'guess') {
     return (
       <Heading level={2} color="secondary" style={styles.heading}>
-        Showing results for <Text style={styles.reading}>“{reading}”</Text>
+        Showing results for <Text style={styles.reading}>“{reading?.text}”</Text>
+        {reading?.leftOut && `, without “${reading.leftOut}”`}
       </Heading>
     );
   }

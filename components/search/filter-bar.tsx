@@ -4,12 +4,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, chipStyles } from '@/components/ui/chip';
 import { spacing } from '@/constants/theme';
 import { filterAtom } from '@/hooks/state/list';
-import { FILTER_LABELS, FILTERS, type Counts } from '@/libs/project';
+import { FILTER_LABELS, FILTERS, type Counts, type Filter } from '@/libs/project';
 
 import { CategoryFilter } from './category-filter';
+import { ClearFilters } from './clear-filters';
+import { useLongWait } from './use-long-wait';
 
-export function FilterBar({ counts }: { counts: Counts | undefined; isWaiting: boolean }) {
+type Props = { counts: Counts | undefined; isWaiting: boolean };
+
+export function FilterBar({ counts, isWaiting }: Props) {
   const [selected, select] = useAtom(filterAtom);
+  const areCountsOld = useLongWait(isWaiting);
+  const labelOf = (filter: Filter) =>
+    counts
+      ? `${FILTER_LABELS[filter]} ${areCountsOld ? '…' : counts[filter]}`
+      : FILTER_LABELS[filter];
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -23,13 +33,16 @@ export function FilterBar({ counts }: { counts: Counts | undefined; isWaiting: b
           <Chip
             key={filter}
             testID={`filter-${filter}`}
-            label={counts ? `${FILTER_LABELS[filter]} ${counts[filter]}` : FILTER_LABELS[filter]}
+            label={labelOf(filter)}
             isSelected={filter === selected}
             onPress={() => select(filter)}
           />
         ))}
       </View>
-      <CategoryFilter />
+      <View style={styles.end}>
+        <CategoryFilter />
+        <ClearFilters />
+      </View>
     </ScrollView>
   );
 }
@@ -40,4 +53,6 @@ const styles = StyleSheet.create({
   chips: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   // The category shares a line with the last chip.
   group: { display: 'contents' },
+  // Takes what is left of a line, whatever it holds, so no chip moves when Reset appears.
+  end: { width: '50%', flexGrow: 1, flexDirection: 'row' },
 });

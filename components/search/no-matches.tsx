@@ -1,4 +1,4 @@
-import { useSetAtom } from 'jotai';
+import { useAtom, useSetAtom } from 'jotai';
 
 import { Button, TextButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -6,8 +6,10 @@ import { categoryAtom, filterAtom, showFilterAtom } from '@/hooks/state/list';
 
 export function NoMatches({ countInAll }: { countInAll: number }) {
   const showFilter = useSetAtom(showFilterAtom);
-  const setFilter = useSetAtom(filterAtom);
-  const setCategory = useSetAtom(categoryAtom);
+  const [filter, setFilter] = useAtom(filterAtom);
+  const [category, setCategory] = useAtom(categoryAtom);
+  const where =
+    category === 'all' ? 'in All' : filter === 'all' ? 'in all categories' : 'without filters';
 
   function widen() {
     setFilter('all');
@@ -17,7 +19,7 @@ export function NoMatches({ countInAll }: { countInAll: number }) {
   return (
     <EmptyState title="No matches">
       <Button label="Clear" tone="neutral" onPress={() => showFilter('all')} />
-      {countInAll > 0 && <TextButton label={`Show ${countInAll} in All`} onPress={widen} />}
+      {countInAll > 0 && <TextButton label={`Show ${countInAll} ${where}`} onPress={widen} />}
     </EmptyState>
   );
 }

@@ -6,8 +6,9 @@ import type { LoadedList } from '@/hooks/queries/use-project-list';
 import { pluralize } from '@/libs/text';
 
 function describe({ view, rows, total, reading }: LoadedList): string {
-  const subject = rows[0]?.group === 'guess' ? reading : view.phrase;
-  return `${pluralize(total, 'result')} for ${subject}`;
+  const guess = rows[0]?.group === 'guess' ? reading : null;
+  const found = `${pluralize(total, 'result')} for ${guess?.text ?? view.phrase}`;
+  return guess?.leftOut ? `${found}, without ${guess.leftOut}` : found;
 }
 
 /** Tells screen readers what the chips show to the eye. */

@@ -16,7 +16,7 @@ export function SearchField() {
     <View style={styles.container}>
       <Input
         label="Search projects"
-        placeholder="Search projects"
+        placeholder="Search, or try “due friday”"
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => searchNow()}

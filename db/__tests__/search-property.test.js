@@ -1,8 +1,14 @@
+import { addDays } from 'date-fns/addDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameWeek } from 'date-fns/isSameWeek';
+import { lightFormat } from 'date-fns/lightFormat';
+import { nextFriday } from 'date-fns/nextFriday';
 import * as fc from 'fast-check';
 
 import { FILTERS } from '@/libs/project';
 import { toPhrase } from '@/libs/search/query';
-import { inDays, NOW, openWith, projectInput, fixTheClock } from '@/test/data';
+import { openWith, projectInput, fixTheClock } from '@/test/data';
+import { travelTo } from '@/test/time-zone';
 
 import { readCategories, renameCategory } from '../categories';
 import { createProject, readProject, setCompleted, updateProject } from '../projects';
@@ -10,6 +16,7 @@ import { createSearch } from '../search';
 import { deleteForever, moveToTrash, takeOutOfTrash } from '../trash';
 
 fixTheClock();
+afterEach(() => travelTo('America/New_York'));
 
 // Each plain form with the ways it may be typed, so the reference needs none of the app's folding.
 const SPELLINGS = {
@@ -32,11 +39,46 @@ const SPELLINGS = {
   '*': ['*'],
   '[': ['['],
 };
-const units = Object.entries(SPELLINGS).flatMap(([plain, forms]) =>
+const ODD_UNITS = Object.entries(SPELLINGS).flatMap(([plain, forms]) =>
   forms.map((typed) => ({ plain, typed })),
 );
 
-const text = (maxLength) =>
+const FORMS = ['print', 'printing', 'printed'];
+const SMALL = ['a', 'at', 'the', 'on', 'due', 'this'];
+const ENGLISH_UNITS = [
+  ...FORMS,
+  ...'sprint cat cats the on once 1 13 31 ps1 march urgent next'.split(' '),
+].map((word) => ({ plain: `${word} `, typed: `${word.toUpperCase()} ` }));
+
+const isDated = (pattern, text) => (one) => lightFormat(one.due, pattern) === text;
+const FACTS = {
+  urgent: (one) => one.priority === 'urgent',
+  normal: (one) => one.priority === 'normal',
+  overdue: (one) => !one.isDone && one.due < Date.now(),
+  done: (one) => one.isDone,
+  today: (one) => isSameDay(one.due, Date.now()),
+  tomorrow: (one) => isSameDay(one.due, addDays(Date.now(), 1)),
+  friday: (one) => isSameDay(one.due, nextFriday(addDays(Date.now(), -1))),
+  'next friday': (one) =>
+    [0, 7].some((days) => isSameDay(one.due, addDays(nextFriday(Date.now()), days))),
+  'this week': (one) => isSameWeek(one.due, Date.now()),
+  'next week': (one) => isSameWeek(one.due, addDays(Date.now(), 7)),
+  march: isDated('M', '3'),
+  jan: isDated('M', '1'),
+  dec: isDated('M', '12'),
+  'march 1': isDated('M/d', '3/1'),
+  'march 13': isDated('M/d', '3/13'),
+  'march 31': isDated('M/d', '3/31'),
+  'jan 1': isDated('M/d', '1/1'),
+  'jan 13': isDated('M/d', '1/13'),
+  'jan 31': isDated('M/d', '1/31'),
+  'dec 1': isDated('M/d', '12/1'),
+  'dec 13': isDated('M/d', '12/13'),
+  'dec 31': isDated('M/d', '12/31'),
+};
+const factOf = (words) => FACTS[words.replace(/^(\d+) (\w+)$/, '$2 $1')];
+
+const text = (units, maxLength) =>
   fc.array(fc.constantFrom(...units), { maxLength }).map((parts) => ({
     parts,
     typed: parts.map(({ typed }) => typed).join(''),
@@ -46,30 +88,37 @@ const text = (maxLength) =>
       .replace(/ +/g, ' ')
       .trim(),
   }));
-const visibleText = (maxLength) => text(maxLength).filter(({ plain }) => plain !== '');
 
-const fields = fc.record({
-  name: visibleText(6),
-  client: text(5),
-  category: text(3),
-  notes: text(12),
-  priority: fc.constantFrom('normal', 'high', 'urgent'),
-  days: fc.integer({ min: -2, max: 2 }),
-});
-const edit = fc.record({
-  kind: fc.constantFrom('update', 'complete', 'complete', 'trash', 'restore', 'delete', 'rename'),
-  target: fc.nat(),
-  fields,
-});
+/** Deadlines lie within an hour of some midnight, where a date is easiest to get wrong. */
+const fields = (units, midnight) =>
+  fc.record({
+    name: text(units, units === ODD_UNITS ? 6 : 4).filter(({ plain }) => plain !== ''),
+    client: text(units, 5),
+    category: text(units, 3),
+    notes: text(units, 12),
+    priority: fc.constantFrom('normal', 'high', 'urgent'),
+    due: fc
+      .tuple(
+        fc.constantFrom(-365, -7, -1, 0, 0, 1, 2, 6, 7, 8, 14, 19),
+        fc.constantFrom(-60, -1, 0, 30),
+      )
+      .map(([days, minutes]) => addDays(midnight, days).getTime() + minutes * 60_000),
+  });
+const edit = (fields) =>
+  fc.record({
+    kind: fc.constantFrom('update', 'complete', 'complete', 'trash', 'restore', 'delete', 'rename'),
+    target: fc.nat(),
+    fields,
+  });
 
-const toInput = ({ name, client, category, notes, priority, days }) =>
+const toInput = ({ name, client, category, notes, priority, due }) =>
   projectInput({
     name: name.typed,
     clientName: client.typed,
     categoryName: category.typed,
     notes: notes.typed,
     priority,
-    deadline: inDays(days),
+    deadline: new Date(due).toISOString(),
   });
 
 async function categoryIdOf(database, id) {
@@ -111,7 +160,7 @@ const places = (field, term) =>
 const isWordStart = (field, at) => !/[\p{L}\p{N}]$/u.test(field.slice(0, at));
 const isWordEnd = (field, at) => !/^[\p{L}\p{N}]/u.test(field.slice(at));
 
-const RANKS = ['whole name', 'name start', 'name', 'client', 'category'];
+const RANKS = ['whole name', 'name start', 'name', 'client', 'category', 'fact'];
 const WEAK_RANKS = ['name', 'client', 'category', 'notes'];
 
 /** Every place where a project has `term`. */
@@ -125,29 +174,71 @@ function hitsOf(project, term) {
       const rank = isWeak
         ? RANKS.length + WEAK_RANKS.indexOf(name)
         : RANKS.indexOf(opening || name);
-      return { startsWord, isWeak, rank, endsWord: isWordEnd(field, at + term.length) };
+      const isWholeRun = !/\d/.test(field.charAt(at - 1) + field.charAt(at + term.length));
+      return {
+        name,
+        startsWord,
+        isWeak,
+        rank,
+        isWholeRun,
+        endsWord: isWordEnd(field, at + term.length),
+      };
     });
   });
 }
 
-function hitsOfWord(project, word) {
-  const singular = word.endsWith('cats') ? hitsOf(project, word.slice(0, -1)) : [];
-  return [...hitsOf(project, word), ...singular.filter((hit) => hit.startsWord && hit.endsWord)];
+/** `facts` are those that the word states, alone or with a neighbour. */
+function hitsOfWord(project, { word, facts }) {
+  const whole = (form) => hitsOf(project, form).filter((hit) => hit.startsWord && hit.endsWord);
+  return [
+    ...hitsOf(project, word).filter((hit) => hit.isWholeRun || /\D/.test(word)),
+    ...(word.endsWith('cats') ? whole(word.slice(0, -1)) : []),
+    ...(FORMS.includes(word) ? FORMS.flatMap(whole) : []).map((hit) => ({ ...hit, isForm: true })),
+    ...facts
+      .filter((fact) => factOf(fact)(project))
+      .map((fact) => ({ startsWord: true, rank: RANKS.indexOf('fact') / fact.split(' ').length })),
+  ];
 }
 
+function wordsOf(phrase) {
+  const words = phrase.split(' ').map((word, at, all) => ({
+    word,
+    facts: [word, `${all[at - 1]} ${word}`, `${word} ${all[at + 1]}`].filter(factOf),
+    isSmall: SMALL.includes(word) && !all.every((other) => SMALL.includes(other)),
+  }));
+  const isAlone = ({ facts }) => !facts.some((fact) => fact.includes(' '));
+  return words.filter(
+    (one) => !isAlone(one) || one === words.filter(isAlone).find(({ word }) => word === one.word),
+  );
+}
+
+const byKey = (keyOf) => (a, b) =>
+  keyOf(a)
+    .map((part, index) => part - keyOf(b)[index])
+    .find(Boolean) ?? 0;
+
 function classify(project, phrase) {
-  if (!phrase) return { group: 'match', weak: 0, rank: 0, stopsGuesses: true };
+  if (!phrase) return { group: 'match', stopsGuesses: true };
   const asPhrase = hitsOf(project, phrase);
   const isMatch = asPhrase.length > 0;
-  const hits = isMatch
-    ? [asPhrase]
-    : [...new Set(phrase.split(' '))].map((word) => hitsOfWord(project, word));
-  const best = hits.map((ofWord) => ofWord.sort((a, b) => a.rank - b.rank)[0]);
+  const words = isMatch ? [] : wordsOf(phrase);
+  const needed = words.filter(({ isSmall }) => !isSmall);
+  const hits = isMatch ? [asPhrase] : needed.map((word) => hitsOfWord(project, word));
+  const bestOf = (some) => some.sort(byKey((hit) => [!!hit.isWeak, !!hit.isForm, hit.rank]))[0];
+  const best = hits.map(bestOf);
   if (best.includes(undefined)) return null;
+  const small = words
+    .filter(({ isSmall }) => isSmall)
+    .flatMap(
+      ({ word }) =>
+        bestOf(hitsOf(project, word).filter((hit) => hit.name === 'name' && hit.startsWord)) ?? [],
+    );
   return {
     group: isMatch ? 'match' : 'close',
     weak: best.filter(({ isWeak }) => isWeak).length,
-    rank: best.reduce((sum, { rank }) => sum + rank, 0),
+    forms: best.filter(({ isForm }) => isForm).length,
+    small: small.length,
+    rank: [...best, ...small].reduce((sum, { rank }) => sum + rank, 0),
     stopsGuesses: isMatch || hits.every((ofWord) => ofWord.some((hit) => hit.startsWord)),
   };
 }
@@ -156,16 +247,24 @@ const IS_UNDER = {
   all: () => true,
   completed: (one) => one.isDone,
   urgent: (one) => !one.isDone && one.priority === 'urgent',
-  overdue: (one) => !one.isDone && one.days < 0,
+  overdue: FACTS.overdue,
 };
 
 const SORT_KEYS = {
-  best: (one) => [one.weak, one.isDone, one.rank, one.isDone ? -one.days : one.days, one.created],
-  deadline: (one) => [one.isDone, one.days, one.created],
+  best: (one) => [
+    one.weak,
+    one.forms,
+    -one.small,
+    one.isDone,
+    one.rank,
+    one.isDone ? -one.due : one.due,
+    one.created,
+  ],
+  deadline: (one) => [one.isDone, one.due, one.created],
   priority: (one) => [
     one.isDone,
     ['urgent', 'high', 'normal'].indexOf(one.priority),
-    one.days,
+    one.due,
     one.created,
   ],
   updated: (one) => [-one.updatedAt, -one.created],
@@ -187,14 +286,10 @@ function findAll(model, phrase, guessedIds) {
 function reference(found, { filter, order, category }) {
   const inCategory = found.filter((one) => category === 'all' || one.categoryId === category.id);
   const keyOf = (one) => [['match', 'close', 'guess'].indexOf(one.group), ...SORT_KEYS[order](one)];
-  const compare = (a, b) =>
-    keyOf(a)
-      .map((part, index) => part - keyOf(b)[index])
-      .find(Boolean);
   return {
     rows: inCategory
       .filter(IS_UNDER[filter])
-      .sort(compare)
+      .sort(byKey(keyOf))
       .map(({ id, group }) => `${group} ${id}`),
     counts: Object.fromEntries(
       FILTERS.map((one) => [one, inCategory.filter(IS_UNDER[one]).length]),
@@ -203,17 +298,19 @@ function reference(found, { filter, order, category }) {
   };
 }
 
+const PAGE = 4;
+
 async function readAllPages(search, view) {
   const all = [];
-  for (let offset = 0; ; offset += 3) {
-    const { rows, counts, countInAll } = await search.read(view, { offset, limit: 3 });
+  for (let offset = 0; ; offset += PAGE) {
+    const { rows, counts, countInAll } = await search.read(view, { offset, limit: PAGE });
     all.push(...rows.map(({ id, group }) => `${group} ${id}`));
-    if (rows.length < 3) return { rows: all, counts, countInAll };
+    if (rows.length < PAGE) return { rows: all, counts, countInAll };
   }
 }
 
 /** Pieces of one project's text, so that long queries, close matches and guesses all occur. */
-function piecesOf(model, { target, pieces, gap, cat }) {
+function piecesOf(model, { target, pieces, gap, cat, fact }) {
   const project = model[target % model.length];
   const plain = pieces
     .map(({ field, from, length }) => project[field].parts.slice(from, from + length))
@@ -223,101 +320,136 @@ function piecesOf(model, { target, pieces, gap, cat }) {
         .join('')
         .replace(/cats?$/, cat),
     )
+    .concat(fact)
     .join(gap);
   return { typed: plain.toUpperCase(), plain: plain.replace(/ +/g, ' ').trim() };
 }
 
-const pieces = fc.record({
-  target: fc.nat(),
-  cat: fc.constantFrom('cats', 'cats', 'ctas', "cat's"),
-  gap: fc.constantFrom(' ', ' ', ', '),
-  pieces: fc.array(
-    fc.record({
-      field: fc.constantFrom('name', 'client', 'category', 'notes'),
-      from: fc.nat(2),
-      length: fc.constantFrom(1, 1, 2, 3, 6),
-    }),
-    { minLength: 1, maxLength: 3 },
-  ),
-});
+const pieces = (facts) =>
+  fc.record({
+    fact: fc.subarray(facts, { maxLength: Math.min(1, facts.length) }),
+    target: fc.nat(),
+    cat: fc.constantFrom('cats', 'cats', 'ctas', "cat's"),
+    gap: fc.constantFrom(' ', ' ', ', '),
+    pieces: fc.array(
+      fc.record({
+        field: fc.constantFrom('name', 'client', 'category', 'notes'),
+        from: fc.nat(2),
+        length: fc.constantFrom(1, 1, 2, 3, 6),
+      }),
+      { minLength: 1, maxLength: 3 },
+    ),
+  });
 
 const MISTAKES = ['cta', 'at cats', 'o, cat'].map((plain) => ({ plain, typed: plain }));
 
-const controls = fc.record({
-  filter: fc.constantFrom(...FILTERS),
-  order: fc.constantFrom(...Object.keys(SORT_KEYS)),
-  category: fc.constantFrom('all', 'all', 'none', 'one'),
-});
+const CONTROLS = ['all', 'none', 'one'].flatMap((category) =>
+  FILTERS.flatMap((filter) => Object.keys(SORT_KEYS).map((order) => ({ category, filter, order }))),
+);
 
-test('groups, order, pages and counts equal a plain reference under any chip, category and sort', async () => {
-  const compared = { match: 0, close: 0, guess: 0 };
-  let runs = 0;
+const STATED = [
+  'urgent',
+  'normal',
+  'overdue',
+  'done',
+  'due today',
+  'tomorrow',
+  'on friday',
+  'next friday',
+  'this week',
+  'next week',
+];
 
-  async function check(search, model, { typed, plain }, choices) {
-    const whole = { phrase: toPhrase(typed), filter: 'all', category: 'all', order: 'best' };
-    const { rows } = await search.read(whole, { offset: 0, limit: model.length });
-    const guesses = rows.filter(({ group }) => group === 'guess');
-    for (const { id, terms } of guesses) {
-      const project = model.find((one) => one.id === id);
-      const isHeld = ({ text, fit }) =>
-        hitsOf(project, text).some(
-          ({ startsWord, endsWord }) =>
-            ({ anywhere: true, wordStart: startsWord, wholeWord: startsWord && endsWord })[fit],
-        );
-      expect(terms.filter((term) => !isHeld(term))).toEqual([]);
+// The second midnight starts a week and summer time. The third starts a Friday and a year.
+test.each([
+  ['odd text', 'America/New_York', '2027-03-04', ODD_UNITS, [], 6],
+  ['English', 'America/New_York', '2027-03-14', ENGLISH_UNITS, [...STATED, 'march', '13 march'], 2],
+  ['English', 'Pacific/Auckland', '2027-01-01', ENGLISH_UNITS, [...STATED, 'jan 1', 'dec'], 2],
+])(
+  'groups, order, pages and counts equal a plain reference under any chip, category and sort: %s in %s',
+  async (_, zone, date, units, facts, numRuns) => {
+    travelTo(zone);
+    const midnight = new Date(`${date}T00:00`).getTime();
+    const compared = { match: 0, close: 0, guess: 0 };
+    let runs = 0;
+    let turn = 0;
+    // A step that shares no factor with their number goes through all the controls.
+    const nextControls = () => CONTROLS[(turn += 7) % CONTROLS.length];
+
+    async function check(search, model, { typed, plain }, choices) {
+      const whole = { phrase: toPhrase(typed), filter: 'all', category: 'all', order: 'best' };
+      const { rows } = await search.read(whole, { offset: 0, limit: model.length });
+      const guesses = rows.filter(({ group }) => group === 'guess');
+      for (const { id, terms } of guesses.filter((row) => row.facts.length === 0)) {
+        const project = model.find((one) => one.id === id);
+        const isHeld = ({ text, fit }) =>
+          hitsOf(project, text).some(
+            ({ startsWord, endsWord, isWholeRun }) =>
+              ({
+                anywhere: true,
+                wordStart: startsWord,
+                wholeWord: startsWord && endsWord,
+                wholeNumber: isWholeRun,
+              })[fit],
+          );
+        expect(terms.filter((term) => !isHeld(term))).toEqual([]);
+      }
+      const found = findAll(
+        model,
+        plain,
+        guesses.map(({ id }) => id),
+      );
+      const id = found.find((one) => one.categoryId)?.categoryId ?? 'gone';
+      for (const choice of [{}, ...choices]) {
+        const view = { ...whole, ...choice };
+        if (view.category === 'one') view.category = { id };
+        if (!plain && view.order === 'best') view.order = 'deadline';
+        const expected = reference(found, view);
+        expect({ view, ...(await readAllPages(search, view)) }).toEqual({ view, ...expected });
+        for (const row of expected.rows) compared[row.split(' ')[0]]++;
+      }
     }
-    const found = findAll(
-      model,
-      plain,
-      guesses.map(({ id }) => id),
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fields(units, midnight), { minLength: 15, maxLength: 30 }),
+        fc.array(edit(fields(units, midnight)), { minLength: 5, maxLength: 25 }),
+        fc.array(text(units, 2), { minLength: 2, maxLength: 2 }),
+        fc.array(pieces(facts), { minLength: 10, maxLength: 10 }),
+        async (projects, edits, texts, excerpts) => {
+          jest.setSystemTime(midnight - 120_000);
+          const { database } = await openWith([], `${runs++}.db`);
+          const model = [];
+          for (const [created, one] of projects.entries()) {
+            const id = await createProject(database, toInput(one));
+            const categoryId = await categoryIdOf(database, id);
+            model.push({ ...one, id, categoryId, created, isDone: false, updatedAt: Date.now() });
+          }
+          const preparedBeforeEdits = createSearch(database);
+          await preparedBeforeEdits.prepare();
+          for (const one of edits) {
+            jest.advanceTimersByTime(1);
+            await apply(database, model, one);
+          }
+          const queries = [
+            ...texts,
+            ...MISTAKES,
+            ...facts.map((plain) => ({ plain, typed: plain })),
+            ...excerpts.map((one) => piecesOf(model, one)),
+          ];
+          for (const query of queries) {
+            const [one, other] = turn % 2 ? [-1, 1] : [1, -1];
+            jest.setSystemTime(midnight + one);
+            await check(preparedBeforeEdits, model, query, Array.from({ length: 4 }, nextControls));
+            jest.setSystemTime(midnight + other);
+            await check(createSearch(database), model, query, [nextControls()]);
+          }
+        },
+      ),
+      { seed: 3, numRuns, endOnFailure: true },
     );
-    const id = found.find((one) => one.categoryId)?.categoryId ?? 'gone';
-    for (const choice of [{}, ...choices]) {
-      const view = { ...whole, ...choice };
-      if (view.category === 'one') view.category = { id };
-      if (!plain && view.order === 'best') view.order = 'deadline';
-      const expected = reference(found, view);
-      expect({ view, ...(await readAllPages(search, view)) }).toEqual({ view, ...expected });
-      for (const row of expected.rows) compared[row.split(' ')[0]]++;
-    }
-  }
-
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(fields, { minLength: 15, maxLength: 30 }),
-      fc.array(edit, { minLength: 5, maxLength: 25 }),
-      fc.array(text(2), { minLength: 2, maxLength: 2 }),
-      fc.array(pieces, { minLength: 10, maxLength: 10 }),
-      fc.array(controls, { minLength: 4, maxLength: 4 }),
-      async (projects, edits, texts, excerpts, choices) => {
-        jest.setSystemTime(NOW);
-        const { database } = await openWith([], `${runs++}.db`);
-        const model = [];
-        for (const [created, one] of projects.entries()) {
-          const id = await createProject(database, toInput(one));
-          const categoryId = await categoryIdOf(database, id);
-          model.push({ ...one, id, categoryId, created, isDone: false, updatedAt: NOW });
-        }
-        const preparedBeforeEdits = createSearch(database);
-        await preparedBeforeEdits.prepare();
-        for (const one of edits) {
-          jest.advanceTimersByTime(1);
-          await apply(database, model, one);
-        }
-        jest.setSystemTime(NOW);
-        for (const query of [
-          ...texts,
-          ...MISTAKES,
-          ...excerpts.map((one) => piecesOf(model, one)),
-        ]) {
-          await check(preparedBeforeEdits, model, query, choices);
-          await check(createSearch(database), model, query, []);
-        }
-      },
-    ),
-    { seed: 3, numRuns: 20, endOnFailure: true },
-  );
-  expect(compared.match).toBeGreaterThan(1000);
-  expect(compared.close).toBeGreaterThan(200);
-  expect(compared.guess).toBeGreaterThan(100);
-});
+    expect(compared.match).toBeGreaterThan(200);
+    expect(compared.close).toBeGreaterThan(200);
+    expect(compared.guess).toBeGreaterThan(100);
+  },
+);

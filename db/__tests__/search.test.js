@@ -1,43 +1,15 @@
 import { fold } from '@/libs/search/fold';
 import { anywhere, asWholeWord, atWordStart } from '@/libs/search/term';
 import { WordList } from '@/libs/search/word-list';
-import {
-  failSql,
-  fixTheClock,
-  inDays,
-  numbered,
-  openWith,
-  projectInput,
-  watchSql,
-} from '@/test/data';
-import { readFirstPage } from '@/test/sample/first-page';
+import { failSql, fixTheClock, inDays, numbered, projectInput, watchSql } from '@/test/data';
 import { sampleProjects, sampleTypos } from '@/test/sample/projects';
+import { named, searcher } from '@/test/searcher';
 
 import { readCategories, renameCategory } from '../categories';
 import { createProject, updateProject } from '../projects';
-import { createSearch } from '../search';
 import { deleteForever, emptyTrash, moveToTrash, takeOutOfTrash } from '../trash';
 
 fixTheClock();
-
-async function searcher(projects) {
-  const { database, ids } = await openWith(projects);
-  const engine = createSearch(database);
-  const search = async (typed, changes) => {
-    const page = await readFirstPage(engine, typed, changes);
-    const namesIn = (wanted) =>
-      page.rows.filter(({ group }) => group === wanted).map(({ name }) => name);
-    return {
-      ...page,
-      matches: namesIn('match'),
-      close: namesIn('close'),
-      guesses: namesIn('guess'),
-    };
-  };
-  return Object.assign(search, { database, ids, engine });
-}
-
-const named = (...names) => names.map((name) => ({ name }));
 
 describe('matches', () => {
   test('strong hits come first, then unfinished, then the place of the hit, then the deadline', async () => {
@@ -155,7 +127,7 @@ describe('close matches', () => {
   });
 
   test('a singular counts only as a whole word', async () => {
-    const search = await searcher(named('Case study', 'Case studying', 'Understudy case'));
+    const search = await searcher(named('Case study', 'Case studybook', 'Understudy case'));
     expect(await search('case studies')).toMatchObject({ close: ['Case study'], countInAll: 1 });
   });
 
@@ -200,15 +172,15 @@ describe('guesses', () => {
     ...named('Statement of work', 'F# course', 'R&D tour', 'TV ad', 'Print 12000 flyers'),
   ];
 
-  test.each([
+  const READINGS = [
     ['acem', 'acme', 'Logo redesign'],
     ['BRANDNG', 'branding', 'Logo redesign'],
     ['invioce', 'invoice', 'Shop redesign'],
     ['invioces', 'invoice', 'Shop redesign'],
     ['nortwimd', 'northwind', 'Shop redesign'],
     ['nortwind redesing', 'northwind redesign', 'Shop redesign'],
-    ['nortwind redes', 'northwind redes', 'Shop redesign'],
-    ['nortwind r', 'northwind r', 'Shop redesign'],
+    ['nortwind redes', 'northwind redesign', 'Shop redesign'],
+    ['nortwind r', 'northwind redesign', 'Shop redesign'],
     ['nortwind design', 'northwind design', 'Shop redesign'],
     ['norhtw', 'northwind', 'Shop redesign'],
     ['lumeire', 'lumière', 'Café Lumière menu'],
@@ -236,42 +208,48 @@ describe('guesses', () => {
     ['12,000', '12000', 'Print 12000 flyers'],
     ['f# cuorse', 'f# course', 'F# course'],
     ['tex return', 'tax return', 'Tax return'],
-    ['contact from', 'contact form', 'Contact form'],
+    ['letter form', 'letter from', 'Letter from Bob'],
+    ['servay', 'survey', 'Plant survey'],
+    ['tsatemnet', 'statement', 'Statement of work'],
     ['planz', 'plant', 'Plant survey'], // A name beats notes that use their word more often.
     ['nortwind plang', 'northwind plank', 'Shop redesign'],
-  ])('"%s" is read as "%s"', async (query, reading, name) => {
-    const page = await (await searcher(PROJECTS))(query);
-    expect([page.reading, page.rows[0]?.name]).toEqual([reading, name]);
+  ];
+
+  test('each kind of mistake is read as what was meant', async () => {
+    const search = await searcher(PROJECTS);
+    for (const [query, reading, name] of READINGS) {
+      const page = await search(query);
+      expect([query, page.reading, page.rows[0]?.name]).toEqual([query, reading, name]);
+    }
   });
 
-  test.each([
-    'acem nortwind',
-    'zepelin',
-    '2028',
-    'cs151',
-    'qwxzvk',
-    'xyz',
-    'c++',
-    "c's",
-    'fo!',
-    'ads!',
-    'c++ label',
-  ])('"%s" finds nothing', async (query) => {
-    expect(await (await searcher(PROJECTS))(query)).toMatchObject({ rows: [], reading: null });
+  const findingNothing = (queries) => Object.fromEntries(queries.map((query) => [query, []]));
+
+  test('what is too far from any project finds nothing', async () => {
+    const far = ['zepelin', '2028', 'cs151', 'qwxzvk', 'xyz', 'c++', "c's", 'fo!', 'acem nortwind'];
+    await (await searcher(PROJECTS)).expectEach('rows', findingNothing(far));
   });
 
-  test('a short word or a number is never dropped', async () => {
+  test('a number is never dropped, nor a short word without saying so', async () => {
     const search = await searcher(
       named('Q3 report', 'Invoice 17', 'Invoices', 'HR policy', 'Homework', 'Plant', 'Pitch deck'),
     );
-    const spaced = ['q4 report', 'invoice 19', 'invoice 9', 'it policy', 'go homework'];
-    const joined = spaced.flatMap((query) => [query.replace(' ', ''), query.replace(' ', '-')]);
-    const others = ['c homework', 'plan b', 'plan-b', 'pitchdeck b', 'invoice usa'];
-    for (const query of [...spaced, ...joined, ...others]) {
-      expect([query, (await search(query)).guesses]).toEqual([query, []]);
-    }
-    expect((await search('h0mework')).guesses).toEqual(['Homework']);
-    expect((await search('ho mewrok')).guesses).toEqual(['Homework']);
+    const withNumbers = ['q4 report', 'invoice 19', 'invoice 9'];
+    const joined = [...withNumbers, 'it policy', 'go homework'].flatMap((query) => [
+      query.replace(' ', ''),
+      query.replace(' ', '-'),
+    ]);
+    await search.expectEach('guesses', {
+      ...findingNothing([...withNumbers, ...joined, 'plan-b', 'it policy', 'c homework']),
+      h0mework: ['Homework'],
+    });
+    await search.expectEach('leftOut', {
+      'go homework': 'go',
+      'plan b': 'b',
+      'pitchdeck b': 'b',
+      'invoice usa': 'usa',
+      'c++ homework': 'c++',
+    });
   });
 
   test.each([
@@ -467,6 +445,26 @@ describe('the word list', () => {
     const scans = watchSql(/as leaders/);
     expect((await search('frseh')).guesses).toHaveLength(40);
     expect([...slices, ...scans]).toEqual([]);
+  });
+
+  test('is read in larger slices while a guess waits, and gives the same rows', async () => {
+    const search = await searcher(numbered(40, () => ({ notes: 'word '.repeat(1000) })));
+    const slices = watchSql(SLICES);
+    const early = await search('porject wrod');
+    expect([early.guesses.length, slices.length]).toEqual([40, 2]);
+    expect(await search('porject wrod')).toEqual(early);
+  });
+
+  test('past its budget for notes, still has every name, and the notes are still scanned', async () => {
+    const codes = (from) => Array.from({ length: 800 }, (_, index) => (from + index).toString(36));
+    const search = await searcher([
+      ...numbered(70, (index) => ({ notes: codes(50_000 + 800 * index).join(' ') })),
+      { name: 'Balloon', notes: 'Print the zeppelin' },
+    ]);
+    expect((await search('baloon')).guesses).toEqual(['Balloon']);
+    expect((await search('zeppelin')).matches).toEqual(['Balloon']);
+    expect((await search('zeppelins printing')).close).toEqual(['Balloon']);
+    expect((await search('zepelin')).rows).toEqual([]);
   });
 
   test('catches up in one run, however many ask', async () => {

@@ -1,36 +1,49 @@
+import type { Day } from 'date-fns';
+
 import type { ListPage, ListView } from '@/libs/listing';
 import { byFilter, type Sort } from '@/libs/project';
+import type { WordList } from '@/libs/search/word-list';
+import { readWords } from '@/libs/search/words';
 
-import type { Database } from '../connection/database';
+import type { Database, Session } from '../connection/database';
 import { readPlainList, readPosition } from '../lists';
 import type { Page } from '../rows';
+import { factReader } from './facts';
 import { readGuesses } from './guesses';
 import { readMatches } from './matches';
 import { keepWordList } from './word-list-keeper';
 
-/** The one way to list or search projects. */
-export function createSearch(database: Database) {
+/** The one way to list or search projects. `weekStartsOn` counts from 0 for Sunday. */
+export function createSearch(database: Database, weekStartsOn: Day = 0) {
   const wordList = keepWordList(database);
 
-  async function search(view: ListView, page: Page): Promise<ListPage> {
-    const { doubtful, ...matches } = await database.read(async (session) =>
-      readMatches(session, await wordList.ifReady(session), view, page),
-    );
-    if (!doubtful) return { ...matches, reading: null };
+  /** Null if guesses are due, and there is no word list to make them from. */
+  async function answer(session: Session, list: WordList | null, view: ListView, page: Page) {
+    const withFactHolders = factReader(session, weekStartsOn);
+    const query = { session, view, words: readWords(view.phrase), withFactHolders };
+    const { listedAboveGuesses, ...matches } = await readMatches(query, list, page);
+    if (!listedAboveGuesses) return { ...matches, reading: null };
+    if (!list) return null;
 
     const restOfPage = {
       offset: Math.max(0, page.offset - matches.counts[view.filter]),
       limit: page.limit - matches.rows.length,
     };
-    const guesses = await wordList.whenReady((session, list) =>
-      readGuesses(session, list, view, restOfPage, doubtful),
-    );
+    const guesses = await readGuesses(query, list, restOfPage, listedAboveGuesses);
     return {
       rows: [...matches.rows, ...guesses.rows],
       counts: byFilter((filter) => matches.counts[filter] + guesses.counts[filter]),
       countInAll: matches.countInAll + guesses.countInAll,
       reading: guesses.reading,
     };
+  }
+
+  async function search(view: ListView, page: Page): Promise<ListPage> {
+    const answered =
+      (await database.read(async (session) =>
+        answer(session, await wordList.ifReady(session), view, page),
+      )) ?? (await wordList.whenReady((session, list) => answer(session, list, view, page)));
+    return answered!;
   }
 
   return {

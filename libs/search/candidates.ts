@@ -1,46 +1,55 @@
-import { singularsOf } from './singular';
+import { inAny, inEvery, type Holders } from './holders';
 import { wordsOf } from './spacing';
-import { inAny, inEvery, type Holders, type WordList } from './word-list';
+import type { Term } from './term';
+import type { WordList } from './word-list';
+import type { Word } from './words';
 
 // Past either limit, gathering a piece's holders costs more than the reading that it saves.
 const MOST_WORDS = 500;
-const LARGEST_SHARE = 0.25;
+const LARGEST_SHARE = 1 / 3;
 const ALWAYS_FEW = 50;
 
-/** Null stands for any project. */
-type Candidates = Holders | null;
+/** Undefined stands for any project. */
+type Candidates = Holders | undefined;
 
 const isTooMany = (list: WordList, holders: number) =>
   holders > Math.max(ALWAYS_FEW, list.size * LARGEST_SHARE);
 
 function holdersOfPiece(list: WordList, piece: string): Candidates {
-  if (piece.length === 1) return null;
+  if (piece.length === 1) return undefined;
   const words = list.wordsWith(piece);
-  if (words.length > MOST_WORDS) return null;
+  if (words.length > MOST_WORDS) return undefined;
   const lists = words.map((word) => list.holdersOf(word));
   const total = lists.reduce((sum, { length }) => sum + length, 0);
-  return isTooMany(list, total) ? null : inAny(lists);
+  return isTooMany(list, total) ? undefined : inAny(lists);
 }
 
 function meetingAll(conditions: Candidates[]): Candidates {
-  const known = conditions.filter((one) => one !== null);
-  return known.length > 0 ? inEvery(known) : null;
+  const known = conditions.filter((one) => one !== undefined);
+  return known.length > 0 ? inEvery(known) : undefined;
 }
 
-function holdersOfWord(list: WordList, word: string): Candidates {
-  const forms = [
-    meetingAll(wordsOf(word).map((piece) => holdersOfPiece(list, piece))),
-    ...singularsOf(word).map((one) => inEvery(wordsOf(one).map((whole) => list.holdersOf(whole)))),
-  ];
-  return forms.every((one) => one !== null) ? inAny(forms) : null;
+function holdersOfTerm(list: WordList, { text, fit }: Term): Candidates {
+  const pieces = wordsOf(text);
+  if (fit === 'wholeWord') return list.holdersOf(pieces[0]!);
+  return meetingAll(pieces.map((piece) => holdersOfPiece(list, piece)));
 }
 
 /**
- * Revisions among which lies every match and close match for `words`, so that a search need read
- * no others. Null if the word list cannot narrow them down.
+ * Revisions among which lies every match and close match, so that a search need read no others,
+ * and `words` without the meanings that no project holds.
  */
-export function findCandidates(list: WordList, words: string[]): Candidates {
-  const listed = meetingAll(words.map((word) => holdersOfWord(list, word)));
-  if (!listed || isTooMany(list, list.partlyListed.length)) return null;
-  return inAny([listed, list.partlyListed]);
+export function narrow(list: WordList, words: Word[]): { words: Word[]; candidates?: Holders } {
+  const { partlyListed } = list;
+  const conditions: Candidates[] = [];
+  const narrowed = words.map((word) => {
+    if (word.isSmall) return word;
+    const held = word.meanings.map((one) => one.holders ?? holdersOfTerm(list, one.terms[0]!));
+    if (held.every((one) => one !== undefined)) conditions.push(inAny(held));
+    if (partlyListed.length > 0) return word;
+    return { ...word, meanings: word.meanings.filter((_, index) => held[index]?.length !== 0) };
+  });
+  const listed = meetingAll(conditions);
+  const areFew = listed && !isTooMany(list, listed.length + partlyListed.length);
+  return { words: narrowed, candidates: areFew ? inAny([listed, partlyListed]) : undefined };
 }

@@ -6,7 +6,3 @@ export const MAX_QUERY_LENGTH = 200;
 export function toPhrase(typed: string): string {
   return fold(typed.slice(0, MAX_QUERY_LENGTH));
 }
-
-export function splitPhrase(phrase: string): string[] {
-  return [...new Set(phrase.split(' '))];
-}

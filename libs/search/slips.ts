@@ -4,9 +4,10 @@ import type { WordList } from './word-list';
 
 // A slip is a letter dropped, added, changed or swapped with the next.
 
+/** Fewer letters than this say too little to be mended, sought inside a word or left on their own. */
+export const FEWEST_LETTERS = 3;
 export const SHORTEST_BEGINNING = 4;
-const SHORTEST_WORD = 3;
-const SHORTEST_WITH_TWO_SLIPS = 8;
+const SHORTEST_WITH_TWO_SLIPS = 6;
 // With a space at each end, this is the longest pattern that Fuse matches in one piece.
 const LONGEST_TYPED = 30;
 
@@ -46,9 +47,9 @@ function wordsSharingPiece(list: WordList, typed: string, slips: number, isWhole
   let words = list.wordsStarting(typed.slice(0, cut(1) - 1));
   for (let index = 1; index <= slips; index++) {
     const piece = typed.slice(cut(index), cut(index + 1) - 1);
-    words = words.concat(
-      isWhole && index === slips ? list.wordsEnding(piece) : list.wordsWith(piece),
-    );
+    // Each slip before a piece may shift it by a letter.
+    const [first, last] = [cut(index) - slips, cut(index) + slips];
+    words = words.concat(list.wordsWithAt(piece, first, last, isWhole && index === slips));
   }
   return words;
 }
@@ -56,7 +57,7 @@ function wordsSharingPiece(list: WordList, typed: string, slips: number, isWhole
 /** Fuse is slow per word, so it sees only those whose length and letters could be in reach. */
 function mayBeInReach(candidates: string[], typed: string, slips: number): string[] {
   const letters = letterBits(typed);
-  const shortest = Math.max(typed.length - slips, SHORTEST_WORD);
+  const shortest = Math.max(typed.length - slips, FEWEST_LETTERS);
   const longest = typed.length + slips;
   const numbers = STRAY_DIGIT.test(typed) ? [numberIn(typed), ''] : [numberIn(typed)];
   const sized = candidates.filter(({ length }) => length >= shortest && length <= longest);
@@ -72,7 +73,8 @@ function mayBeInReach(candidates: string[], typed: string, slips: number): strin
   });
 }
 
-function inReach(candidates: string[], typed: string, slips: number): string[] {
+/** The `candidates` that so many slips can turn into `typed`. */
+export function inReach(candidates: string[], typed: string, slips: number): string[] {
   const nearby = mayBeInReach(candidates, typed, slips);
   if (nearby.length === 0) return [];
   // The spaces anchor both ends, which makes Fuse compare whole words.
@@ -90,7 +92,8 @@ function inReach(candidates: string[], typed: string, slips: number): string[] {
   const matched = new Set(fuse.search(pattern).map(({ refIndex }) => refIndex));
   // Fuse counts two swapped letters as two edits; to a typist they are one slip.
   const swaps = adjacentSwaps(typed);
-  return nearby.filter((word, index) => matched.has(index) || swaps.includes(word));
+  const swapped = slips === 1 ? swaps : swaps.flatMap((one) => inReach(nearby, one, slips - 1));
+  return nearby.filter((word, index) => matched.has(index) || swapped.includes(word));
 }
 
 /** Whether `typed` has a letter that `word` lacks, which is rarer than one dropped or swapped. */
@@ -100,7 +103,7 @@ export function hasStrayLetter(typed: string, word: string): boolean {
 
 export function wordsOneSlipAway(list: WordList, typed: string): string[] {
   // Any two letters are one change away from some word, so they may only be swapped.
-  if (typed.length < SHORTEST_WORD) return isNumber(typed) ? [] : adjacentSwaps(typed);
+  if (typed.length < FEWEST_LETTERS) return isNumber(typed) ? [] : adjacentSwaps(typed);
   return inReach(wordsSharingPiece(list, typed, 1, true), typed, 1);
 }
 

@@ -26,20 +26,11 @@ export const POINT = '.';
 
 // Three digits after a sign are thousands, as are the pairs in "1,00,000".
 const SIGN_IN_NUMBER = /(?<=\d)[-.,/:](?=\d\d?(?!\d|,\d\d))/;
-const POINTS_AND_SIGNS = new RegExp(`(${SIGN_IN_NUMBER.source})|${SIGNS.source}`, 'gu');
 const PHONE_NUMBER = /\d\d([-.])\d{2,}\1\d\d/;
 
 /** As `wordsOf`, but a number stays in one piece, with a `POINT` for the sign in it. */
 export function piecesOf(word: string): string[] {
-  const toGap = (_: string, point?: string) => (point && !PHONE_NUMBER.test(word) ? POINT : ' ');
-  return word.replace(POINTS_AND_SIGNS, toGap).split(' ').filter(Boolean);
-}
-
-/** `term` with the rest of the word that it begins in `searchText`. */
-export function completeAsIn(searchText: string, term: string): string {
-  const start = ` ${spaceOut(term)}`;
-  const at = searchText.indexOf(start);
-  if (at < 0 || searchText.includes(`${start} `)) return term;
-  const end = at + start.length;
-  return term + searchText.slice(end, searchText.indexOf(' ', end));
+  const parts = PHONE_NUMBER.test(word) ? [word] : word.split(SIGN_IN_NUMBER);
+  const spaced = parts.map((part) => part.replace(SIGNS, ' ')).join(POINT);
+  return spaced.split(' ').filter(Boolean);
 }

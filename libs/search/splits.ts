@@ -1,13 +1,15 @@
-import { asBeginning, asWord, DOUBT, FEWEST_LETTERS, type Meaning, type Pause } from './meanings';
+import { inEvery } from './holders';
 import { singularsOf } from './singular';
-import { wordsOneSlipAway } from './slips';
-import { inEvery, LONGEST_WORD, type WordList } from './word-list';
+import { FEWEST_LETTERS, wordsOneSlipAway } from './slips';
+import { asBeginning, asWord, type HeldMeaning } from './spellings';
+import { LONGEST_WORD, type WordList } from './word-list';
+import { DOUBT } from './words';
 
 const MOST_PARTS = 4;
 const MOST_SPLITS = 6;
 
 /** Each head with each tail that shares a project with it. */
-function pairUp(heads: Meaning[], tails: Meaning[]): Meaning[] {
+function pairUp(heads: HeldMeaning[], tails: HeldMeaning[]): HeldMeaning[] {
   const pairs = heads.flatMap((head) =>
     tails.map((tail) => ({
       terms: [...head.terms, ...tail.terms],
@@ -19,38 +21,34 @@ function pairUp(heads: Meaning[], tails: Meaning[]): Meaning[] {
 }
 
 /** The ways to cut `letters` into words that one project has. The last may be only begun. */
-export async function splits(list: WordList, letters: string, pause: Pause): Promise<Meaning[]> {
-  const found: Meaning[] = [];
+export function splits(list: WordList, letters: string): HeldMeaning[] {
+  const found: HeldMeaning[] = [];
   // From the front, so that an ending, which has many holders, is sought only after words that meet.
-  async function cutUp(text: string, before: Meaning[] | null, mostParts: number) {
+  function cutUp(text: string, before: HeldMeaning[] | null, mostParts: number) {
     const lastCut = Math.min(text.length - 1, LONGEST_WORD);
-    for (let cut = lastCut; cut > 0 && found.length < MOST_SPLITS; cut--) {
-      const [first, rest] = [text.slice(0, cut), text.slice(cut)];
-      if (list.spellingsOf(first).length === 0) continue;
-      const words = asWord(list, first, DOUBT.asTyped);
+    // Nearly every letter is a word somewhere, so a lone one may only come first of two, or last.
+    for (let cut = lastCut; cut > (before ? 1 : 0) && found.length < MOST_SPLITS; cut--) {
+      const words = asWord(list, text.slice(0, cut), DOUBT.asTyped);
       const heads = before ? pairUp(before, words) : words;
       if (heads.length === 0) continue;
-      await pause();
+      const rest = text.slice(cut);
+      const mayBeBegun = rest.length > 1 && text.length > FEWEST_LETTERS + 1;
       const endings = [
-        ...(rest.length > 1 ? asBeginning : asWord)(list, rest, DOUBT.asTyped),
+        ...(mayBeBegun ? asBeginning : asWord)(list, rest, DOUBT.asTyped),
         ...singularsOf(rest).flatMap((word) => asWord(list, word, DOUBT.singular)),
       ];
       found.push(...pairUp(heads, endings));
-      if (mostParts > 2) await cutUp(rest, heads.slice(0, MOST_SPLITS), mostParts - 1);
+      if (mostParts > 2 && cut > 1) cutUp(rest, heads.slice(0, MOST_SPLITS), mostParts - 1);
     }
   }
-  await cutUp(letters, null, MOST_PARTS);
+  cutUp(letters, null, MOST_PARTS);
   return found.slice(0, MOST_SPLITS);
 }
 
 /** The ways to cut `letters` into two words, one of which has a slip. */
-export async function splitsWithSlip(
-  list: WordList,
-  letters: string,
-  pause: Pause,
-): Promise<Meaning[]> {
+export function splitsWithSlip(list: WordList, letters: string): HeldMeaning[] {
   if (letters.length > LONGEST_WORD) return [];
-  const found: Meaning[] = [];
+  const found: HeldMeaning[] = [];
   const mended = (part: string) =>
     wordsOneSlipAway(list, part).flatMap((word) => asWord(list, word, DOUBT.slip));
   for (let cut = FEWEST_LETTERS; cut <= letters.length - FEWEST_LETTERS; cut++) {
@@ -58,7 +56,6 @@ export async function splitsWithSlip(
     const [heads, tails] = [asWord(list, first, DOUBT.asTyped), asWord(list, rest, DOUBT.asTyped)];
     if (heads.length > 0) found.push(...pairUp(heads, mended(rest)));
     if (tails.length > 0) found.push(...pairUp(mended(first), tails));
-    await pause();
   }
   return found.slice(0, MOST_SPLITS);
 }

@@ -1,121 +1,138 @@
+import type { Holders } from './holders';
 import { piecesOf } from './spacing';
-
-/** Distinct revisions of projects. One that has since been edited or deleted leads to no row. */
-export type Holders = readonly number[];
 
 /** Anything longer is a code, or a sentence in a script without spaces. */
 export const LONGEST_WORD = 40;
 
-const CAPACITY = { words: 200_000, holders: 4_000_000 };
+/** In bytes. Notes have their own, so they never crowd out a name. 5,000 ordinary ones take 6 MB. */
+const BUDGETS = { prominent: 10_000_000, notes: 8_000_000 };
+
+/** What each thing takes at most. Text counts since a word may keep the text it was cut from alive. */
+const BYTES = { textLetter: 2, holder: 12, word: 160, wordLetter: 22 };
+
+/** A project's text as stored for search. Notes that are not given count as left out. */
+export type ListedText = { prominent: string; notes: string | null };
 
 /** Words tied by single signs, as spaced out: "o ' brien", "5 , 000", "e - mail". */
 const COMPOUNDS = / [^ ]+(?: [-'.,/_&:@] [^ ]+)+/g;
+
+// Pairs of letters share a fixed set of slots, so that no script makes the index large.
+const SLOTS = 8191;
+const ANYWHERE = -2;
+
+/** The slot of the pair at index `at` of `text`, for words that have it at `place`. */
+const slotOf = (text: string, at: number, place: number) =>
+  ((text.charCodeAt(at) * 97 + text.charCodeAt(at + 1)) * 13 + place) % SLOTS;
 
 /** The distinct words of all projects, each with the revisions that hold it. */
 export class WordList {
   /** How many revisions were added, whether or not a project still has them. */
   size = 0;
-  /** The revisions with a word that is too long for the list, or that came when it was full. */
+  /** The revisions with a word that is too long for the list, or with text past its budget. */
   readonly partlyListed: number[] = [];
 
+  private readonly bytesLeft: typeof BUDGETS;
   private readonly holders = new Map<string, number[]>();
-  private holderCount = 0;
-  /** "email" and "e-mail", under the word "email". */
-  private readonly spellings = new Map<string, string[]>();
-  /** "tax" under " t", "ta", "ax" and "x ". */
-  private readonly wordsByPair = new Map<string, string[]>();
+  /** "e-mail", under the word "email". */
+  private readonly compounds = new Map<string, string[]>();
+  private readonly words: string[] = [];
+  /** "tax", in the slots of " t", "ta", "ax" and "x ", both at their places and anywhere. */
+  private readonly wordsBySlot = new Array<string[] | undefined>(SLOTS);
 
-  constructor(private readonly capacity = CAPACITY) {}
-
-  add(revision: number, searchText: string): void {
-    this.size++;
-    const hasRoom =
-      this.holders.size < this.capacity.words && this.holderCount < this.capacity.holders;
-    const isWhole = hasRoom && this.addSpellings(revision, searchText.split(' '));
-    if (!isWhole) this.partlyListed.push(revision);
-    const compounds = hasRoom ? searchText.match(COMPOUNDS) : null;
-    this.addSpellings(revision, compounds?.map((one) => one.replaceAll(' ', '')) ?? []);
+  constructor(budgets = BUDGETS) {
+    this.bytesLeft = { ...budgets };
   }
 
-  /** Returns whether every spelling was short enough to be listed. */
-  private addSpellings(revision: number, spellings: string[]): boolean {
+  get takesNotes(): boolean {
+    return this.bytesLeft.notes > 0;
+  }
+
+  add(revision: number, { prominent, notes }: ListedText): void {
+    const hasProminent = this.addText(revision, prominent, 'prominent');
+    const hasNotes = notes !== null && this.addText(revision, notes, 'notes');
+    if (!hasProminent || !hasNotes) this.partlyListed.push(revision);
+    this.size++;
+  }
+
+  /** Returns whether all of `text` was listed. */
+  private addText(revision: number, text: string, budget: keyof typeof BUDGETS): boolean {
+    if (this.bytesLeft[budget] <= 0) return false;
+    let bytes = text.length * BYTES.textLetter;
     let isWhole = true;
-    for (const spelling of spellings) {
+    const spellings = text.split(' ');
+    const firstCompound = spellings.length;
+    text.match(COMPOUNDS)?.forEach((spaced) => spellings.push(spaced.replaceAll(' ', '')));
+    spellings.forEach((spelling, index) => {
       const holders = this.holders.get(spelling);
       if (holders) {
-        if (holders[holders.length - 1] === revision) continue;
+        if (holders[holders.length - 1] === revision) return;
         holders.push(revision);
-      } else if (spelling.length > LONGEST_WORD) isWhole = false;
-      else this.addFirstHolder(revision, spelling);
-      this.holderCount++;
-    }
+        bytes += BYTES.holder;
+      } else if (spelling.length <= LONGEST_WORD) {
+        this.addWord(index < firstCompound ? spelling : piecesOf(spelling).join(''), spelling);
+        this.holders.set(spelling, [revision]);
+        bytes +=
+          (BYTES.word + spelling.length * BYTES.wordLetter) * (index < firstCompound ? 1 : 2);
+      } else if (index < firstCompound) isWhole = false;
+    });
+    this.bytesLeft[budget] -= bytes;
     return isWhole;
   }
 
-  private addFirstHolder(revision: number, spelling: string): void {
-    this.holders.set(spelling, [revision]);
-    const word = piecesOf(spelling).join('');
-    const others = this.spellings.get(word);
-    if (others) others.push(spelling);
-    else if (word) {
-      this.spellings.set(word, [spelling]);
-      this.addPairs(word);
-    }
-  }
-
-  private addPairs(word: string): void {
+  private addWord(word: string, spelling: string): void {
+    const isKnown = this.has(word);
+    if (spelling !== word)
+      this.compounds.set(word, [...(this.compounds.get(word) ?? []), spelling]);
+    if (isKnown) return;
+    this.words.push(word);
     const edged = ` ${word} `;
     for (let at = 0; at <= word.length; at++) {
-      const pair = edged.slice(at, at + 2);
-      const words = this.wordsByPair.get(pair);
-      if (!words) this.wordsByPair.set(pair, [word]);
-      else if (words[words.length - 1] !== word) words.push(word);
+      for (const place of [at - 1, ANYWHERE]) {
+        const words = (this.wordsBySlot[slotOf(edged, at, place)] ??= []);
+        if (words[words.length - 1] !== word) words.push(word);
+      }
     }
   }
 
-  /** The words that have the rarest pair of `edged`, in which a space stands for a word's edge. */
-  private withRarestPair(edged: string): string[] {
-    let fewest: string[] | undefined;
-    for (let at = 0; at < edged.length - 1; at++) {
-      const words = this.wordsByPair.get(edged.slice(at, at + 2));
+  /** Few words, among which are all with `piece` at `place`. A space stands for a word's edge. */
+  private mayHave(piece: string, place: number): string[] {
+    let fewest = this.words;
+    for (let at = 0; at < piece.length - 1; at++) {
+      const words = this.wordsBySlot[slotOf(piece, at, place === ANYWHERE ? place : place + at)];
       if (!words) return [];
-      if (!fewest || words.length < fewest.length) fewest = words;
+      if (words.length < fewest.length) fewest = words;
     }
-    return fewest ?? [];
+    return fewest;
   }
 
-  /** `piece` must have two letters or more. */
   wordsWith(piece: string): string[] {
-    return this.withRarestPair(piece).filter((word) => word.includes(piece));
+    return this.mayHave(piece, ANYWHERE).filter((word) => word.includes(piece));
   }
 
   wordsStarting(piece: string): string[] {
-    return this.withRarestPair(` ${piece}`).filter((word) => word.startsWith(piece));
+    return this.mayHave(` ${piece}`, -1).filter((word) => word.startsWith(piece));
   }
 
-  wordsEnding(piece: string): string[] {
-    return this.withRarestPair(`${piece} `).filter((word) => word.endsWith(piece));
+  /** Few words, among which are all where `piece` starts at an index from `first` to `last`. */
+  wordsWithAt(piece: string, first: number, last: number, isEnding: boolean): string[] {
+    if (piece.length === 1 && !isEnding) return this.wordsWith(piece);
+    return Array.from({ length: last - first + 1 }, (_, step) => first + step).flatMap((place) =>
+      this.mayHave(isEnding ? `${piece} ` : piece, place).filter((word) =>
+        word.startsWith(piece, place),
+      ),
+    );
   }
 
-  /** The ways in which `word` is written, with and without signs inside it. */
-  spellingsOf(word: string): readonly string[] {
-    return this.spellings.get(word) ?? [];
+  has(word: string): boolean {
+    return this.holders.has(word) || this.compounds.has(word);
+  }
+
+  /** The ways in which `word` is written with signs inside it. */
+  compoundsOf(word: string): readonly string[] {
+    return this.compounds.get(word) ?? [];
   }
 
   holdersOf(spelling: string): Holders {
     return this.holders.get(spelling) ?? [];
   }
-}
-
-export function inAny(lists: Holders[]): Holders {
-  const [first = [], ...others] = lists.filter(({ length }) => length > 0);
-  return others.length > 0 ? [...new Set(first.concat(...others))] : first;
-}
-
-export function inEvery(lists: Holders[]): Holders {
-  const [shortest = [], ...others] = [...lists].sort((a, b) => a.length - b.length);
-  return others.reduce((common, list) => {
-    const isCommon = new Set(common);
-    return common.length > 0 ? list.filter((revision) => isCommon.has(revision)) : common;
-  }, shortest);
 }

@@ -40,12 +40,21 @@ describe('with a category chosen', () => {
     expect(app.rowNames()).toHaveLength(5);
   });
 
-  test('"Show N in All" resets it and the chip, and keeps the text', async () => {
-    await app.tap('filter-completed');
-    await app.search('acme');
-    await app.press('Show 3 in All');
-    expect([app.rowNames().length, app.field('Search projects').props.value]).toEqual([3, 'acme']);
-  });
+  test.each([
+    ['all', 'Show 1 in all categories'],
+    ['completed', 'Show 1 without filters'],
+  ])(
+    'under the chip %s, "%s" resets what hides the rows, and keeps the text',
+    async (chip, label) => {
+      await app.tap(`filter-${chip}`);
+      await app.search('logo');
+      await app.press(label);
+      expect([app.rowNames(), app.field('Search projects').props.value]).toEqual([
+        ['Acme logo'],
+        'logo',
+      ]);
+    },
+  );
 
   async function inSettings(change) {
     await app.tap('tab-dashboard');
@@ -67,6 +76,7 @@ describe('with a category chosen', () => {
 
   test.each([
     ['Clear', () => app.search('taxes').then(() => app.press('Clear'))],
+    ['Reset', () => app.tap('clear-filters')],
     ['a Dashboard tile', () => app.tap('tab-dashboard').then(() => app.tap('tile-total'))],
     ['creating a project', () => app.create({ name: 'Fresh', date: inDays(1) })],
     [

@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import * as rowText from '@/components/projects/priority-label';
 
-import { inDays, inMinutes, watchSql } from '../data';
+import { holdSql, inDays, inMinutes, watchSql } from '../data';
 import { sqliteHost } from '../node/sqlite';
 import * as app from './driver';
 import { chips, lines, sortBy, watchSearch } from './list-driver';
@@ -95,6 +95,57 @@ describe('debounce', () => {
   });
 });
 
+test('after half a second of waiting, "Searching…" replaces the old rows and counts', async () => {
+  const release = holdSql(/./);
+  await app.type('Search projects', 'shop');
+  await app.wait(200);
+  await app.wait(499);
+  expect([app.rowNames().length, app.sees('Searching…')]).toEqual([5, false]);
+  await app.wait(1);
+  expect([app.rowNames(), app.sees('Searching…'), chips()[0]]).toEqual([[], true, 'All …']);
+  release();
+  await app.settle();
+  expect([app.rowNames(), app.sees('Searching…'), chips()[0]]).toEqual([['Shop'], false, 'All 1']);
+});
+
+test('one control clears the search and the chip, and is there only while one narrows the list', async () => {
+  const isOffered = () => app.screen.queryByTestId('clear-filters') !== null;
+  expect(isOffered()).toBe(false);
+  await app.search('acme');
+  expect(isOffered()).toBe(true);
+  await app.tap('filter-urgent');
+  await app.tap('clear-filters');
+  expect([app.rowNames().length, app.field('Search projects').props.value, isOffered()]).toEqual([
+    5,
+    '',
+    false,
+  ]);
+  await app.tap('filter-urgent');
+  expect(isOffered()).toBe(true);
+});
+
+test('a row marks the fact that found it, and results follow the clock and the date', async () => {
+  await app.search('urgent acme monday');
+  expect(highlights('Acme newsletter')).toEqual([
+    'Acme',
+    expect.stringContaining('Mar 8'),
+    'Urgent',
+  ]);
+  await app.search('done');
+  expect(highlights('Cards')).toEqual(['Completed']);
+
+  await app.search('overdue');
+  expect(app.rowNames()).toEqual([]);
+  await app.passMinutes(3);
+  expect(highlights('Portfolio')).toEqual(['Overdue']);
+
+  await app.search('today');
+  expect(app.rowNames()).toEqual(['Portfolio']);
+  jest.setSystemTime(new Date('2027-03-03T23:59:30'));
+  await app.passMinutes(1);
+  expect(app.rowNames()).toEqual(['Logo redesign']);
+});
+
 test('a sort picked during a search lasts for that search only', async () => {
   const sortMenu = () => app.screen.getByTestId('sort-menu');
   await app.search('acme');
@@ -138,6 +189,17 @@ describe('a guess', () => {
     expect([lines(), chips()[0], highlights('Shop')]).toEqual([GUESSED, 'All 1', ['Northwind']]);
     expect(app.field('Search projects')).toHaveDisplayValue('nortwind');
     expect(app.screen.getByTestId('result-count')).toHaveTextContent('1 result for northwind');
+  });
+
+  test('names the word that it leaves out', async () => {
+    await app.search('acme logo sketch');
+    expect(lines()).toEqual([
+      '# Showing results for “acme logo”, without “sketch”',
+      'Logo redesign',
+    ]);
+    expect(app.screen.getByTestId('result-count')).toHaveTextContent(
+      '1 result for acme logo, without sketch',
+    );
   });
 
   test('is one tap away when the chip hides it', async () => {

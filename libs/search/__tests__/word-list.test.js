@@ -1,34 +1,42 @@
 import * as fc from 'fast-check';
 
-import { findCandidates } from '../candidates';
+import { narrow } from '../candidates';
 import { beginningsOneSlipAway, wordsOneSlipAway } from '../slips';
 import { toSearchText } from '../spacing';
 import { WordList } from '../word-list';
+import { readWords } from '../words';
 
-function listOf(texts, capacity) {
-  const list = new WordList(capacity);
-  texts.forEach((text, revision) => list.add(revision, toSearchText(text)));
+/** Each text is a name, and after a colon its notes. */
+function listOf(texts, budgets) {
+  const list = new WordList(budgets);
+  texts.forEach((text, revision) => {
+    const [prominent, notes = ''] = text.split(':').map(toSearchText);
+    list.add(revision, { prominent, notes });
+  });
   return list;
 }
 
-test('candidates are the revisions that hold every word or its singular', () => {
+const candidatesFor = (list, phrase) => narrow(list, readWords(phrase)).candidates?.toSorted();
+
+test('candidates are the revisions that hold some meaning of every word', () => {
   const list = listOf(['Case study', 'Showcase studies', 'Case notes', 'Study, study']);
-  expect(findCandidates(list, ['case', 'studies']).toSorted()).toEqual([0, 1]);
-  expect(findCandidates(list, ['study'])).toEqual([0, 3]);
-  expect(findCandidates(list, ['s', '%'])).toBeNull();
+  expect(candidatesFor(list, 'the case studies')).toEqual([0, 1]);
+  expect(candidatesFor(list, 'study')).toEqual([0, 3]);
+  expect(candidatesFor(list, 's %')).toBeUndefined();
 });
 
-test.each([
-  { words: 3, holders: Infinity },
-  { words: Infinity, holders: 3 },
-])(
-  'a list that is full at %o stops growing, and rules out nothing that it left out',
-  (capacity) => {
-    const list = listOf(['Annual tax return', 'Tax invoice'], capacity);
-    expect([list.holdersOf('tax'), list.wordsWith('invoice')]).toEqual([[0], []]);
-    expect(findCandidates(list, ['invoice'])).toEqual([1]);
-  },
-);
+test('notes past their budget crowd out no name, and are not ruled out', () => {
+  const texts = ['Tax: annual return', 'Menu: invoice', 'Invoice'];
+  const list = listOf(texts, { prominent: Infinity, notes: 1 });
+  expect([list.holdersOf('annual'), list.holdersOf('invoice')]).toEqual([[0], [2]]);
+  expect(candidatesFor(list, 'invoice')).toEqual([1, 2]);
+});
+
+test('names have a budget too', () => {
+  const list = listOf(['Annual tax return', 'Tax invoice'], { prominent: 1, notes: Infinity });
+  expect([list.holdersOf('tax'), list.wordsWith('invoice')]).toEqual([[0], []]);
+  expect(candidatesFor(list, 'invoice')).toEqual([1]);
+});
 
 const LETTERS = [...'abcd'];
 

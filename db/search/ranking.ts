@@ -1,0 +1,127 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import type { ListedProject, ListView } from '@/libs/listing';
+import { byFilter, type ProjectBasics } from '@/libs/project';
+import type { Holders } from '@/libs/search/holders';
+import { anywhere } from '@/libs/search/term';
+import type { Word } from '@/libs/search/words';
+
+import { compiled } from '../connection/compiled';
+import type { Session } from '../connection/database';
+import { fromJson, jsonArray, jsonObject, toJson, type Json } from '../connection/json';
+import { unfinished, untrashed } from '../filters';
+import { onPage, SORT_COLUMNS } from '../lists';
+import { basicFields, type Page } from '../rows';
+import { projects } from '../schema';
+import { findingOf, type Finding } from './findings';
+import { literal, scoreAt, scoreOfTerm, WEIGHT } from './scores';
+import { projectsAt } from './source';
+import { prominentText } from './terms';
+import { isListed, phrase, shapeOf, totalsOf, viewValues } from './view';
+import type { Totals, ViewShape, ViewValues } from './view';
+import {
+  hasNoWordOnlyInside,
+  meaningsIn,
+  scoreOfWords,
+  wordTables,
+  wordValues,
+} from './word-scores';
+import type { HeldMeanings, WordGroup, WordValues } from './word-scores';
+
+export type Ranked = Totals & {
+  rows: ListedProject[];
+  /** The revisions of the hits, if each has some word only inside another. Else no guess is due. */
+  listedAboveGuesses: Holders | null;
+};
+
+export const NO_HITS: Ranked = {
+  rows: [],
+  counts: byFilter(() => 0),
+  countInAll: 0,
+  listedAboveGuesses: [],
+};
+
+/** What is sought, and the group of the rows that hold its words but not its phrase. */
+export type Sought = { view: ListView; words: Word[]; group: WordGroup };
+
+const SCORES: Record<WordGroup, SQL> = {
+  close: scoreOfTerm(phrase, literal(WEIGHT.weakHit), scoreOfWords('close')),
+  guess: scoreOfWords('guess'),
+};
+const isByWords = sql`score >= ${literal(WEIGHT.notAMatch)}`;
+const mayBeInNotes = sql`score % ${literal(WEIGHT.doubt)} >= ${literal(WEIGHT.weakHit)}
+  and score % ${literal(WEIGHT.completed)} >= ${literal(scoreAt('only in notes'))}`;
+
+const BEST_MATCH = sql`score,
+  case when ${unfinished} then ${projects.deadline} end, ${projects.deadline} desc, ${projects.seq}`;
+
+type Row = { project: ProjectBasics; held: Json<HeldMeanings> | null; notes: string | null };
+
+const selectRanked = compiled<
+  ViewValues & WordValues & { candidates: Json<Holders> },
+  [Json<Totals>, Json<Row[]>, listedAboveGuesses: Json<Holders> | null],
+  [WordGroup, ...ViewShape]
+>((value, group, filter, order, hasCategory) => {
+  const columns = [
+    ...[projects.seq, projects.revision, projects.done, projects.deadline, projects.priority],
+    ...(order === 'priority' ? [projects.priorityOrder] : []),
+    ...(order === 'updated' ? [projects.updatedAt] : []),
+    ...(hasCategory ? [projects.categoryId] : []),
+  ];
+  // Under this name, the plain list's filters and sorts apply.
+  const hits = sql`scored as ${projects} where score < ${literal(WEIGHT.wordMissing)}`;
+  const withProjects = (someHits: SQL) =>
+    sql`(select seq, key, score from ${someHits}) as hit cross join ${projects} using (seq)`;
+  const sortKeys = order === 'best' ? BEST_MATCH : sql`${isByWords}, ${SORT_COLUMNS[order]}`;
+  const paged = sql`${hits} and ${isListed(filter, hasCategory)}
+    order by ${sortKeys} ${onPage}`;
+  const row = jsonObject<Row>({
+    project: jsonObject<ProjectBasics>(basicFields),
+    held: sql`case when ${isByWords} then ${meaningsIn(sql`iif(${mayBeInNotes}, ${projects.searchText}, ${prominentText})`)} || '' end`,
+    notes: sql`case when ${mayBeInNotes} then ${projects.notes} end`,
+  });
+  return sql`
+    with ${wordTables},
+    scored as materialized (
+      select ${SCORES[group]} + ${projects.done} * ${literal(WEIGHT.completed)} as score,
+        key, ${sql.join(columns, sql`, `)}
+      from ${projectsAt(value('candidates'))} where ${untrashed})
+    select (select ${totalsOf(hasCategory)} from ${hits}) as totals,
+      (select ${jsonArray(row, sortKeys)} from ${withProjects(paged)}) as page,
+      case when not exists (
+          select 1 from ${withProjects(hits)} where not ${isByWords} or ${hasNoWordOnlyInside})
+        then (select json_group_array(${projects.revision}) from ${hits}) end as above_guesses`;
+});
+
+/** Scores, counts and pages the projects at `candidates`, which need not all be hits. */
+export async function rank(
+  { run }: Session,
+  sought: Sought,
+  candidates: Holders,
+  page: Page,
+): Promise<Ranked> {
+  if (candidates.length === 0) return NO_HITS;
+  const { view, words, group } = sought;
+  const values = Object.assign(viewValues(view, page), wordValues(words, group, candidates), {
+    candidates: toJson(candidates),
+  });
+  const [totals, rows, listedAboveGuesses] = (
+    await selectRanked(run, values, group, ...shapeOf(view))
+  )[0]!;
+
+  // Most rows of a page hold the same meanings.
+  const term = anywhere(view.phrase);
+  const findings = new Map<Row['held'], Finding>();
+  findings.set(null, { marks: { group: 'match', terms: [term] }, inNotes: term });
+  function toListed({ project, held, notes }: Row): ListedProject {
+    if (!findings.has(held)) findings.set(held, findingOf(group, words, fromJson(held!)));
+    const { marks, inNotes } = findings.get(held)!;
+    const matchedNotes = notes && inNotes ? { text: notes, term: inNotes } : null;
+    return Object.assign(project, marks, { matchedNotes });
+  }
+  return {
+    ...fromJson(totals),
+    rows: fromJson(rows).map(toListed),
+    listedAboveGuesses: listedAboveGuesses && fromJson(listedAboveGuesses),
+  };
+}
