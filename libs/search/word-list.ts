@@ -4,8 +4,10 @@ import { piecesOf } from './spacing';
 /** Anything longer is a code, or a sentence in a script without spaces. */
 export const LONGEST_WORD = 40;
 
-/** In bytes. Notes have their own, so they never crowd out a name. 5,000 ordinary ones take 6 MB. */
-const BUDGETS = { prominent: 10_000_000, notes: 8_000_000 };
+/** In bytes. Notes have their own, so they never crowd out a name. 5,000 ordinary ones take 7 MB. */
+const BUDGETS = { prominent: 9_000_000, notes: 9_000_000 };
+/** Past this many projects, each adds its share to the budget for names. */
+const BUDGETED_PROJECTS = 5000;
 
 /** What each thing takes at most. Text counts since a word may keep the text it was cut from alive. */
 const BYTES = { textLetter: 2, holder: 12, word: 160, wordLetter: 22 };
@@ -39,7 +41,7 @@ export class WordList {
   /** "tax", in the slots of " t", "ta", "ax" and "x ", both at their places and anywhere. */
   private readonly wordsBySlot = new Array<string[] | undefined>(SLOTS);
 
-  constructor(budgets = BUDGETS) {
+  constructor(private readonly budgets = BUDGETS) {
     this.bytesLeft = { ...budgets };
   }
 
@@ -51,7 +53,9 @@ export class WordList {
     const hasProminent = this.addText(revision, prominent, 'prominent');
     const hasNotes = notes !== null && this.addText(revision, notes, 'notes');
     if (!hasProminent || !hasNotes) this.partlyListed.push(revision);
-    this.size++;
+    if (++this.size > BUDGETED_PROJECTS) {
+      this.bytesLeft.prominent += this.budgets.prominent / BUDGETED_PROJECTS;
+    }
   }
 
   /** Returns whether all of `text` was listed. */
