@@ -7,7 +7,7 @@ import { Frame } from '@/components/shell/frame';
 import { LaunchGate } from '@/components/shell/launch-gate';
 import { RootStack } from '@/components/shell/root-stack';
 import { QuestionHost } from '@/components/ui/question';
-import { SnackbarHost } from '@/components/ui/snackbar';
+import { SnackbarHost } from '@/components/ui/snackbar-host';
 import { queryClient } from '@/hooks/queries/query-client';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';

@@ -40,6 +40,9 @@ export const sizes = {
 /** The strip above the tab bar that the "+" button takes up. */
 export const ADD_BUTTON_CLEARANCE = sizes.addButton + spacing.lg + spacing.md;
 
+/** What a list on a tab ends with, so that its last row can rise above a snackbar of three lines. */
+export const SNACKBAR_CLEARANCE = ADD_BUTTON_CLEARANCE + sizes.snackbar * 2;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
@@ -49,6 +52,7 @@ export const fonts = {
 export const typography = {
   pageTitle: { fontFamily: fonts.bold, fontSize: 34 },
   headline: { fontFamily: fonts.bold, fontSize: 28 },
+  count: { fontFamily: fonts.bold, fontSize: 24 },
   section: { fontFamily: fonts.bold, fontSize: 20 },
   title: { fontFamily: fonts.semibold, fontSize: 16 },
   body: { fontFamily: fonts.regular, fontSize: 16 },

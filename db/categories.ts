@@ -13,7 +13,8 @@ import { fromJson, jsonArray, jsonObject, type Json } from './connection/json';
 import { categories, projects } from './schema';
 import { reindexCategory } from './search/indexing';
 
-export type Category = Pick<typeof categories.$inferSelect, 'id' | 'name' | 'foldedName'>;
+type StoredCategory = typeof categories.$inferSelect;
+export type Category = Pick<StoredCategory, 'id' | 'name' | 'foldedName'>;
 
 const categoryFields = {
   id: categories.id,
@@ -75,7 +76,11 @@ export function renameCategory(database: Database, id: string, typedName: string
   });
 }
 
-export function deleteCategory(database: Database, id: string): Promise<void> {
+/** Returns what `putCategoryBack` takes, unless the category was gone already. */
+export function deleteCategory(
+  database: Database,
+  id: string,
+): Promise<StoredCategory | undefined> {
   return database.write(async ({ orm }) => {
     const use = await orm
       .select({ total: count(), trashed: count(projects.deletedAt) })
@@ -87,6 +92,14 @@ export function deleteCategory(database: Database, id: string): Promise<void> {
       const users = pluralize(use.total, 'project uses', 'projects use');
       throw new Refusal(`Can't delete: ${users} it${inTrash}`);
     }
-    await orm.delete(categories).where(eq(categories.id, id));
+    const [deleted] = await orm.delete(categories).where(eq(categories.id, id)).returning();
+    return deleted;
+  });
+}
+
+/** A category that has been given the same name since stands in for it. */
+export function putCategoryBack(database: Database, deleted: StoredCategory): Promise<void> {
+  return database.write(async ({ orm }) => {
+    await orm.insert(categories).values(deleted).onConflictDoNothing();
   });
 }

@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { endOfNext7Days } from '@/libs/dates';
+import { endOfDate, endOfNext7Days } from '@/libs/dates';
 import type { Counts, ProjectBasics } from '@/libs/project';
 
 import { compiled } from './connection/compiled';
@@ -25,7 +25,8 @@ export type Dashboard = {
   /** The most recently missed first. */
   overdue: ProjectBasics[];
   dueSoon: ProjectBasics[];
-  moreThisWeek: number;
+  /** The rest of what is due in the next 7 days, and how many of those are due today. */
+  moreDue: { count: number; today: number; firstId: string | null };
 };
 
 function firstRows(condition: SQL, direction: SQL, limit: number): SQL {
@@ -37,22 +38,33 @@ function firstRows(condition: SQL, direction: SQL, limit: number): SQL {
       order by ${order} limit ${limit})))`;
 }
 
-const selectDashboard = compiled<Now & { weekEnd: string }, [Json<Dashboard>]>((value) => {
+type Values = Now & { dayEnd: string; weekEnd: string };
+
+const selectDashboard = compiled<Values, [Json<Dashboard>]>((value) => {
+  const dueBy = (end: keyof Values) => sql`
+    from ${projects} where ${untrashed} and ${upcoming} and ${projects.deadline} < ${value(end)}`;
+  const countMore = (end: keyof Values) =>
+    sql`(select max(0, count(*) - ${DUE_SOON_ROWS}) ${dueBy(end)})`;
+
   const dashboard = jsonObject<Dashboard>({
     counts: sql`json((select ${countsColumn} from ${projects} where ${untrashed}))`,
     overdue: firstRows(FILTER_CONDITIONS.overdue, sql`desc`, OVERDUE_ROWS),
     dueSoon: firstRows(upcoming, sql`asc`, DUE_SOON_ROWS),
-    moreThisWeek: sql`(
-      select max(0, count(*) - ${DUE_SOON_ROWS}) from ${projects}
-      where ${untrashed} and ${upcoming} and ${projects.deadline} < ${value('weekEnd')})`,
+    moreDue: jsonObject<Dashboard['moreDue']>({
+      count: countMore('weekEnd'),
+      today: countMore('dayEnd'),
+      firstId: sql`(
+        select ${projects.id} ${dueBy('weekEnd')}
+        order by ${projects.deadline}, ${projects.seq} limit 1 offset ${DUE_SOON_ROWS})`,
+    }),
   });
   return sql`select ${dashboard} as dashboard`;
 });
 
 export async function readDashboard(database: Database): Promise<Dashboard> {
-  const weekEnd = endOfNext7Days(Date.now());
+  const ends = { dayEnd: endOfDate(Date.now()), weekEnd: endOfNext7Days(Date.now()) };
   const [row] = await database.read(({ run }) =>
-    selectDashboard(run, { ...currentTime(), weekEnd }),
+    selectDashboard(run, { ...currentTime(), ...ends }),
   );
   return fromJson(row![0]);
 }

@@ -1,16 +1,16 @@
 import { eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 
-import type { DraftChanges } from '@/libs/draft';
+import type { FormChanges } from '@/libs/form';
 
 import type { Database, Session } from './connection/database';
 import { untrashed } from './filters';
 import { drafts, projects } from './schema';
 
-/** What one editor has changed. `projectId` is null for a new project. */
-export type KeptDraft = { id: number; projectId: string | null; changes: DraftChanges };
+/** A project's unsaved changes. `projectId` is null for a new project. */
+export type Draft = { id: number; projectId: string | null; changes: FormChanges };
 
 /** The drafts that an editor can open, in the order that their editors stack. */
-export async function readDrafts(database: Database): Promise<KeptDraft[]> {
+export async function readDrafts(database: Database): Promise<Draft[]> {
   const { id, projectId, changes } = drafts;
   const rows = await database.read(({ orm }) =>
     orm
@@ -20,10 +20,10 @@ export async function readDrafts(database: Database): Promise<KeptDraft[]> {
       .where(or(isNull(projectId), sql`${projects.id} is not null and ${untrashed}`))
       .orderBy(isNotNull(projectId), id),
   );
-  return rows as KeptDraft[];
+  return rows as Draft[];
 }
 
-export function keepDraft(database: Database, draft: KeptDraft): Promise<void> {
+export function keepDraft(database: Database, draft: Draft): Promise<void> {
   return database.write(async ({ orm }) => {
     // An editor can outlive its project, whose text must then stay out of the file.
     if (draft.projectId && !(await orm.$count(projects, eq(projects.id, draft.projectId)))) return;

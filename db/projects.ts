@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { postponed } from '@/libs/deadline';
 import { difference, isEmpty } from '@/libs/difference';
 import type { Project, ProjectInput } from '@/libs/project';
-import { Refusal } from '@/libs/refusal';
+import { IN_TRASH, Refusal } from '@/libs/refusal';
 import { reminderTimeAfterWrite } from '@/libs/reminder-time';
 import { SEARCHED_FIELDS } from '@/libs/search/fields';
 import { enforce, projectRules } from '@/libs/validation';
@@ -50,7 +50,7 @@ export async function requireProject(session: Session, id: string): Promise<Proj
 
 async function requireEditable(session: Session, id: string): Promise<Project> {
   const project = await requireProject(session, id);
-  if (project.deletedAt) throw new Refusal('This project is in Trash; restore it first');
+  if (project.deletedAt) throw new Refusal(IN_TRASH);
   return project;
 }
 

@@ -19,3 +19,9 @@ export function categoryKey(name: string): string {
     .replace(TWICE_DOTTED_I, 'i');
   return collapseSpaces(caseless).trim().normalize('NFC');
 }
+
+/** As that language sorts, with numbers by value: "Unit 2" before "Unit 10". */
+export function sortByName<Named extends { name: string }>(list: Named[], locale: string): Named[] {
+  const collator = new Intl.Collator(locale, { numeric: true });
+  return [...list].sort((a, b) => collator.compare(a.name, b.name));
+}

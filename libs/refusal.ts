@@ -5,6 +5,8 @@ export class Refusal extends PrivateError {
   override name = 'Refusal';
 }
 
+export const IN_TRASH = 'This project is in Trash; restore it first';
+
 /** A refusal explains itself. Anything else is a fault: it is reported, and `apology` is shown. */
 export function describeFailure(error: unknown, apology: string): string {
   if (!(error instanceof Refusal)) {

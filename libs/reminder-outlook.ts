@@ -1,6 +1,6 @@
 import type { Dates } from './dates';
 import type { Project } from './project';
-import { exactTime, isNight } from './reminder-time';
+import { decideReminderTime, exactTime, isNight, isRetimed } from './reminder-time';
 import type { Silence } from './silence';
 
 const PASSED = 'Reminder time has passed';
@@ -18,6 +18,19 @@ export type Reminded = Pick<Project, 'reminderOffsetMin' | 'remindAt'> &
     /** The time is being chosen now, so the person is told where it is not the chip's own. */
     isUnsaved?: boolean;
   };
+
+/** The reminder that `project`, or a new one, would have if the editor saved at `now`. */
+export function reminderIfSaved(
+  project: Project | undefined,
+  deadline: string | null,
+  reminderOffsetMin: number | null,
+  now: number,
+): Reminded {
+  if (deadline === null) return { ...project, deadline, reminderOffsetMin, remindAt: null };
+  const timing = { deadline, reminderOffsetMin };
+  if (project && !isRetimed(project, timing)) return project;
+  return { ...project, ...timing, remindAt: decideReminderTime(timing, now), isUnsaved: true };
+}
 
 type Line = { tone: 'note' | 'warning'; text: string };
 type Outlook = { willRing: boolean; lines: Line[] };

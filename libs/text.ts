@@ -46,3 +46,11 @@ export function isFarLongerThan(text: string, characters: number): boolean {
 export function pluralize(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
+
+const BRIEF_CHARACTERS = 40;
+
+/** A name in quotes, cut short so that the sentence around it stays in view. */
+export function quoteBriefly(name: string): string {
+  const start = Array.from(name).slice(0, BRIEF_CHARACTERS).join('');
+  return start === name ? `“${name}”` : `“${start.trimEnd()}…”`;
+}

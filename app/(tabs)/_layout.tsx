@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { screenLayout } from '@/components/shell/screen-layout';
+import { isStrayPress } from '@/components/ui/double-tap';
 import { Icon } from '@/components/ui/icon';
 import { colors, sizes, typography } from '@/constants/theme';
 import { useSearchWarmUp } from '@/hooks/runtime/use-search-warm-up';
@@ -22,6 +23,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       screenLayout={screenLayout}
+      screenListeners={{ tabPress: (event) => isStrayPress() && event.preventDefault() }}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

@@ -8,7 +8,7 @@ import { AddButton } from '@/components/projects/add-button';
 import { NoProjects } from '@/components/projects/no-projects';
 import { IconButton } from '@/components/ui/button';
 import { screenStyles, TabScreen } from '@/components/ui/screen';
-import { ADD_BUTTON_CLEARANCE } from '@/constants/theme';
+import { SNACKBAR_CLEARANCE } from '@/constants/theme';
 import { useDashboard } from '@/hooks/queries/use-dashboard';
 import { useSilence } from '@/hooks/runtime/use-reminders';
 
@@ -44,5 +44,5 @@ export default function DashboardScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0, paddingBottom: ADD_BUTTON_CLEARANCE },
+  content: { paddingTop: 0, paddingBottom: SNACKBAR_CLEARANCE },
 });

@@ -1,63 +1,63 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import type { Counts } from '@/libs/project';
 
-import { useOpenFilter } from './use-open-filter';
+import { useOpenList } from './use-open-list';
 
-const TILES = [
-  { filter: 'all', label: 'Total', icon: 'layers', color: 'text' },
-  { filter: 'urgent', label: 'Urgent', icon: 'zap', color: 'warning' },
-  { filter: 'completed', label: 'Completed', icon: 'check-circle', color: 'success' },
-  { filter: 'overdue', label: 'Overdue', icon: 'alert-circle', color: 'danger' },
+// In pairs, so that a narrow screen or large text makes two rows of two.
+const TILE_PAIRS = [
+  [
+    { filter: 'all', label: 'Total', color: 'text' },
+    { filter: 'urgent', label: 'Urgent', color: 'warning' },
+  ],
+  [
+    { filter: 'completed', label: 'Completed', color: 'success' },
+    { filter: 'overdue', label: 'Overdue', color: 'danger' },
+  ],
 ] as const;
 
-export function CountTiles({ counts }: { counts: Counts }) {
-  const openFilter = useOpenFilter();
+export const CountTiles = memo(function CountTiles({ counts }: { counts: Counts }) {
+  const { openFilter } = useOpenList();
   return (
-    <View style={styles.grid}>
-      {TILES.map(({ filter, label, icon, ...tile }) => {
-        const color = counts[filter] === 0 ? 'secondary' : tile.color;
-        return (
-          <View key={filter} style={styles.cell}>
+    <View style={styles.row}>
+      {TILE_PAIRS.map((pair) => (
+        <View key={pair[0].filter} style={[styles.row, styles.pair]}>
+          {pair.map(({ filter, label, color }) => (
             <Touchable
+              key={filter}
               testID={`tile-${label.toLowerCase()}`}
               aria-label={`${label} ${counts[filter]}`}
               style={[cardStyles.surface, styles.tile]}
               onPress={() => openFilter(filter)}
             >
-              <View style={styles.heading}>
-                <Text variant="caption" color="secondary">
-                  {label}
-                </Text>
-                <Icon name={icon} color={color} size={18} />
-              </View>
-              <Text variant="pageTitle" color={color}>
+              <Text variant="count" color={counts[filter] === 0 ? 'secondary' : color}>
                 {counts[filter]}
               </Text>
+              <Text variant="caption" color="secondary" style={styles.label}>
+                {label}
+              </Text>
             </Touchable>
-          </View>
-        );
-      })}
+          ))}
+        </View>
+      ))}
     </View>
   );
-}
-
-const HALF_GAP = 5;
+});
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
-  // Two to a row; a tile whose large text needs more than half takes a row to itself.
-  cell: { flexGrow: 1, minWidth: '50%', padding: HALF_GAP },
-  tile: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.md },
-  heading: {
-    flexDirection: 'row',
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
+  pair: { flexGrow: 1, maxWidth: '100%' },
+  tile: {
+    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    paddingHorizontal: spacing.xs - 1,
+    paddingVertical: spacing.sm + 2,
   },
+  // As wide as the longest, so that the tiles are equal.
+  label: { minWidth: 74, textAlign: 'center' },
 });

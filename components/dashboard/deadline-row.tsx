@@ -1,7 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openProject } from '@/components/projects/navigation';
 import { PriorityLabel } from '@/components/projects/priority-label';
+import { Tick } from '@/components/projects/tick';
+import type { ProjectActions } from '@/components/projects/use-project-actions';
 import { cardStyles } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -9,7 +12,9 @@ import { colors, spacing } from '@/constants/theme';
 import { useDates } from '@/hooks/state/use-dates';
 import type { ProjectBasics } from '@/libs/project';
 
-export function DeadlineRow({ project }: { project: ProjectBasics }) {
+type Props = { project: ProjectBasics; actions: ProjectActions };
+
+export const DeadlineRow = memo(function DeadlineRow({ project, actions }: Props) {
   const { id, name, deadline, priority } = project;
   const dates = useDates();
   const isOverdue = project.status === 'overdue';
@@ -17,42 +22,33 @@ export function DeadlineRow({ project }: { project: ProjectBasics }) {
   const owner = project.clientName ?? project.categoryName;
 
   return (
-    <Touchable
+    <View
       testID={isOverdue ? 'overdue-row' : 'due-soon-row'}
       style={[cardStyles.surface, styles.row, isOverdue && styles.overdue]}
-      onPress={() => openProject(id)}
     >
-      <View style={styles.subject}>
+      <Tick project={project} onPress={() => void actions.toggleCompleted(project)} />
+      <Touchable style={styles.body} onPress={() => openProject(id)}>
         <Text variant="title" color={color} numberOfLines={2}>
           {name}
         </Text>
-        {owner !== null && (
-          <Text variant="detail" color="secondary" numberOfLines={1}>
-            {owner}
+        <View style={styles.details}>
+          <Text variant="caption" color={color}>
+            {dates.relativeDeadline(deadline)}
           </Text>
-        )}
-      </View>
-      <View style={styles.timing}>
-        <Text variant="callout" color={color}>
-          {dates.relativeDeadline(deadline)}
-        </Text>
-        <PriorityLabel priority={priority} />
-      </View>
-    </Touchable>
+          <Text variant="detail" color="secondary" numberOfLines={1} style={styles.owner}>
+            {owner && `· ${owner}`}
+          </Text>
+          <PriorityLabel priority={priority} />
+        </View>
+      </Touchable>
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { flexDirection: 'row' },
   overdue: { backgroundColor: colors.dangerSurface },
-  subject: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: spacing.xs },
-  timing: { flexShrink: 1, alignItems: 'flex-end', gap: spacing.xs },
+  body: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md, paddingEnd: spacing.lg },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  owner: { flex: 1, marginEnd: spacing.xs },
 });

@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useProjectActions } from '@/components/projects/use-project-actions';
 import { Button } from '@/components/ui/button';
 import { goBack } from '@/components/ui/screen';
-import { showWriteFailure } from '@/components/ui/snackbar';
 import { spacing } from '@/constants/theme';
-import { useWrites } from '@/hooks/queries/use-writes';
 import type { Project } from '@/libs/project';
+
+import { PostponeButton } from './postpone-button';
 
 export function DetailActions({ project }: { project: Project }) {
   const navigation = useNavigation();
-  const { setCompleted } = useWrites();
-  const { moveToTrash, restore } = useProjectActions();
+  const { toggleCompleted, moveToTrash, takeOutOfTrash } = useProjectActions();
   const isMoving = useRef(false);
   const isCompleted = project.status === 'completed';
 
@@ -25,25 +24,38 @@ export function DetailActions({ project }: { project: Project }) {
     isMoving.current = false;
   }
 
-  if (project.deletedAt) return <Button label="Restore" onPress={() => void restore(project)} />;
+  if (project.deletedAt) {
+    return <Button label="Restore" isGuarded onPress={() => void takeOutOfTrash(project)} />;
+  }
   return (
-    <View style={styles.actions}>
-      <View style={styles.action}>
-        <Button
-          label={isCompleted ? 'Reopen' : 'Mark complete'}
-          tone={isCompleted ? 'neutral' : 'primary'}
-          onPress={() => void setCompleted(project.id, !isCompleted).catch(showWriteFailure)}
-        />
+    <>
+      <Button
+        label={isCompleted ? 'Reopen' : 'Mark complete'}
+        tone={isCompleted ? 'neutral' : 'primary'}
+        isGuarded
+        onPress={() => void toggleCompleted(project)}
+      />
+      <View style={styles.row}>
+        {!isCompleted && (
+          <View style={styles.action}>
+            <PostponeButton project={project} />
+          </View>
+        )}
+        <View style={styles.action}>
+          <Button
+            label="Move to Trash"
+            tone="destructive"
+            isGuarded
+            onPress={() => void trashAndLeave()}
+          />
+        </View>
       </View>
-      <View style={styles.action}>
-        <Button label="Move to Trash" tone="destructive" onPress={() => void trashAndLeave()} />
-      </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm + 2 },
-  // Side by side while they fit, and in the same places whichever label the first one has.
-  action: { flexGrow: 1, flexShrink: 1, minWidth: 166 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Equal halves, until large text needs a line for each.
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
 });

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
 import { useDates } from '@/hooks/state/use-dates';
 import { toLocalDate } from '@/libs/dates';
-import { deadlineOf, END_OF_DAY } from '@/libs/draft';
+import { deadlineOf, END_OF_DAY } from '@/libs/form';
 
 import type { DeadlineInputsProps } from './deadline-inputs.types';
 

@@ -1,6 +1,6 @@
-import type { Draft } from '@/libs/draft';
+import type { FormFields } from '@/libs/form';
 
-export type DeadlineInputsProps = Pick<Draft, 'date' | 'time'> & {
+export type DeadlineInputsProps = Pick<FormFields, 'date' | 'time'> & {
   isInvalid: boolean;
-  onChange: (change: Partial<Pick<Draft, 'date' | 'time'>>) => void;
+  onChange: (change: Partial<Pick<FormFields, 'date' | 'time'>>) => void;
 };

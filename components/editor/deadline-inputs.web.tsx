@@ -1,18 +1,29 @@
 import type { CSSProperties, SyntheticEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { forgetLastTap } from '@/components/ui/double-tap';
 import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
-import { HALF_TYPED } from '@/libs/draft';
+import { HALF_TYPED } from '@/libs/form';
 import { DEADLINE_YEARS } from '@/libs/validation';
 
 import type { DeadlineInputsProps } from './deadline-inputs.types';
 
 export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInputsProps) {
-  function bind(field: 'date' | 'time', value: string) {
+  const faulty = time === HALF_TYPED && date !== HALF_TYPED ? 'time' : 'date';
+
+  function bind(field: 'date' | 'time', value: string, style: CSSProperties) {
     const report = ({ currentTarget }: SyntheticEvent<HTMLInputElement>) =>
       onChange({ [field]: currentTarget.validity.badInput ? HALF_TYPED : currentTarget.value });
-    // Going from empty to half typed, or back, fires no change event.
-    return { value: value === HALF_TYPED ? '' : value, onChange: report, onBlur: report };
+    const isFaulty = isInvalid && field === faulty;
+    return {
+      value: value === HALF_TYPED ? '' : value,
+      onChange: report,
+      // Going from empty to half typed, or back, fires no change event.
+      onBlur: report,
+      onInput: forgetLastTap,
+      'aria-invalid': isFaulty,
+      style: { ...style, borderColor: isFaulty ? colors.danger : colors.input },
+    };
   }
 
   return (
@@ -20,13 +31,11 @@ export function DeadlineInputs({ date, time, isInvalid, onChange }: DeadlineInpu
       <input
         type="date"
         aria-label="Deadline date"
-        aria-invalid={isInvalid}
         min={`${DEADLINE_YEARS.first}-01-01`}
         max={`${DEADLINE_YEARS.last}-12-31`}
-        {...bind('date', date)}
-        style={{ ...input, flexGrow: 1, borderColor: isInvalid ? colors.danger : colors.input }}
+        {...bind('date', date, { ...input, flexGrow: 1 })}
       />
-      <input type="time" aria-label="Deadline time" {...bind('time', time)} style={input} />
+      <input type="time" aria-label="Deadline time" {...bind('time', time, input)} />
     </View>
   );
 }
@@ -37,7 +46,6 @@ const input: CSSProperties = {
   minHeight: sizes.touch,
   maxWidth: '100%',
   backgroundColor: colors.input,
-  borderColor: colors.input,
   borderRadius: radius.input,
   borderStyle: 'solid',
   borderWidth: 1,

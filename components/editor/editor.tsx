@@ -8,10 +8,17 @@ import { useSettings } from '@/hooks/queries/use-settings';
 import { useDraftKeeper } from '@/hooks/runtime/use-draft-keeper';
 import type { Project } from '@/libs/project';
 
+import { useIsTheEditor } from './one-editor';
 import { ProjectForm } from './project-form';
 
+type Props = { id: string | undefined };
+
+export function Editor({ id }: Props) {
+  return useIsTheEditor(id) && <FormOnceRead id={id} />;
+}
+
 /** Shows the form once all that it holds is read, so that no field moves under a finger. */
-export function Editor({ id }: { id: string | undefined }) {
+function FormOnceRead({ id }: Props) {
   const settings = useSettings();
   const clients = useClients();
   const categories = useCategories();

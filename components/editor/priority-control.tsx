@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radius, spacing } from '@/constants/theme';
-import { PRIORITIES, PRIORITY_LABELS, type Priority } from '@/libs/project';
+import { PRIORITIES, PRIORITY_LABELS } from '@/libs/project';
 
-type Props = { value: Priority; onChange: (priority: Priority) => void };
+import { useFormValue, type Form } from './use-project-form';
 
-export function PriorityControl({ value, onChange }: Props) {
+export function PriorityControl({ form }: { form: Form }) {
+  const value = useFormValue(form, ({ priority }) => priority);
   return (
     <View role="radiogroup" aria-label="Priority" style={styles.track}>
       {PRIORITIES.map((priority) => (
@@ -17,7 +18,7 @@ export function PriorityControl({ value, onChange }: Props) {
           role="radio"
           aria-checked={priority === value}
           style={[styles.segment, priority === value && styles.selected]}
-          onPress={() => onChange(priority)}
+          onPress={() => form.change({ priority })}
         >
           <Text variant="title" color={priority === value ? 'onAccent' : 'text'}>
             {PRIORITY_LABELS[priority]}

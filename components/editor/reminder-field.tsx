@@ -1,19 +1,25 @@
+import { useAtomValue } from 'jotai';
 import { Platform } from 'react-native';
 
 import { ReminderOutlook } from '@/components/projects/reminder-outlook';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Message } from '@/components/ui/message';
-import type { Reminded } from '@/libs/reminder-outlook';
+import { nowAtom } from '@/hooks/state/now';
+import type { Project } from '@/libs/project';
 import { REMINDER_CHOICES } from '@/libs/reminder-offset';
+import { reminderIfSaved } from '@/libs/reminder-outlook';
+
+import { useFormValue, type Form } from './use-project-form';
 
 const BROWSER_LIMIT = Platform.OS === 'web' && (
   <Message tone="note">In a browser, reminders ring only while this page is open.</Message>
 );
 
-type Props = { reminder: Reminded; onChange: (offsetMin: number | null) => void };
-
-export function ReminderField({ reminder, onChange }: Props) {
+export function ReminderField({ form, project }: { form: Form; project: Project | undefined }) {
+  const deadline = useFormValue(form, (state) => state.deadline);
+  const offsetMin = useFormValue(form, (state) => state.reminderOffsetMin);
+  const reminder = reminderIfSaved(project, deadline, offsetMin, useAtomValue(nowAtom));
   return (
     <Field label="Reminder">
       <ChipGroup label="Reminder">
@@ -22,8 +28,8 @@ export function ReminderField({ reminder, onChange }: Props) {
             key={label}
             testID={`reminder-${value ?? 'none'}`}
             label={label}
-            isSelected={value === reminder.reminderOffsetMin}
-            onPress={() => onChange(value)}
+            isSelected={value === offsetMin}
+            onPress={() => form.change({ reminderOffsetMin: value })}
           />
         ))}
       </ChipGroup>

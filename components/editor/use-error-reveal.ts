@@ -3,9 +3,9 @@ import { Keyboard, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
-import type { DraftErrors } from '@/libs/draft';
+import type { FormErrors } from '@/libs/form';
 
-const TOP_TO_BOTTOM = ['name', 'clientName', 'categoryName', 'deadline', 'notes'] as const;
+const TOP_TO_BOTTOM = ['name', 'deadline', 'clientName', 'categoryName', 'notes'] as const;
 
 type FieldName = (typeof TOP_TO_BOTTOM)[number];
 type ViewRef = ComponentRef<typeof View> | null;
@@ -16,7 +16,7 @@ export function useErrorReveal() {
   const contentRef = useRef<ViewRef>(null);
   const fields = useRef<Partial<Record<FieldName, ViewRef>>>({});
 
-  function reveal(errors: DraftErrors) {
+  function reveal(errors: FormErrors) {
     const first = TOP_TO_BOTTOM.find((name) => errors[name]);
     Keyboard.dismiss();
     // The error's line is laid out by the next frame; until then the form is too short to show it.

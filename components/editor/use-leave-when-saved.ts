@@ -1,52 +1,35 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useSetAtom } from 'jotai';
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 
-import { showSnackbar } from '@/components/ui/snackbar';
-import { readProject } from '@/db/projects';
-import { readSettings } from '@/db/settings';
-import { useServices, type Services } from '@/hooks/services';
+import { clearSaved, showSaved } from '@/components/ui/snackbar';
+import { useReminderNews } from '@/hooks/runtime/use-reminder-news';
 import { revealProjectAtom } from '@/hooks/state/list';
-import { useDates } from '@/hooks/state/use-dates';
-import type { Dates } from '@/libs/dates';
-import { reportError } from '@/libs/errors';
-import { describeReminder } from '@/libs/reminder-outlook';
-import { silenceOf } from '@/libs/silence';
-
-async function tellWhenItRings({ database, reminders }: Services, id: string, dates: Dates) {
-  async function tell() {
-    const project = await readProject(database, id);
-    const { remindersEnabled } = await readSettings(database);
-    const silence = silenceOf(reminders.status.permission, remindersEnabled);
-    if (!project) return null;
-    const [line] = describeReminder(project, silence, Date.now(), dates).lines;
-    showSnackbar(line ? `Saved. ${line.text}` : 'Saved with no reminder', undefined, 'saved');
-    return silence;
-  }
-  if ((await tell()) !== 'unanswered') return;
-  // This save may have opened the system's prompt, whose answer is news.
-  await reminders.afterWrite();
-  if (reminders.status.permission !== 'unanswered') await tell();
-}
 
 /** Returns to Detail after an edit, or to the list after a create, and says when the reminder rings. */
 export function useLeaveWhenSaved(savedId: string | null, isNew: boolean): void {
-  const services = useServices();
-  const dates = useDates();
+  const navigation = useNavigation();
   const revealProject = useSetAtom(revealProjectAtom);
+  const tellNews = useReminderNews();
+
   // A reminder that was tapped during the write has a screen above this one, which must stay.
-  const isFocused = useIsFocused();
+  useFocusEffect(
+    useCallback(() => {
+      if (savedId === null) return clearSaved();
+      if (isNew) {
+        revealProject(savedId);
+        return router.dismissTo('/projects');
+      }
+      // A draft that reopened at launch has no Detail beneath it, and may have another editor.
+      const beneath = navigation.getState()?.routes.at(-2);
+      const way = beneath?.name === 'project/[id]' ? 'dismissTo' : 'replace';
+      router[way]({ pathname: '/project/[id]', params: { id: savedId } });
+    }, [savedId, isNew, navigation, revealProject]),
+  );
 
-  const leave = useEffectEvent((id: string) => {
-    if (isNew) revealProject(id);
-    router.dismissTo(isNew ? '/projects' : { pathname: '/project/[id]', params: { id } });
-  });
-  const tell = useEffectEvent((id: string) => tellWhenItRings(services, id, dates));
-
-  useEffect(() => {
-    if (savedId === null || !isFocused) return undefined;
-    leave(savedId);
-    // Once the editor has gone: any sooner, drawing the snackbar would hold up the next screen.
-    return () => void tell(savedId).catch(reportError);
-  }, [savedId, isFocused]);
+  const tell = useEffectEvent((id: string) =>
+    tellNews(id, (news) => showSaved(id, news ? `Saved. ${news}` : 'Saved with no reminder')),
+  );
+  // Once the editor has gone: any sooner, drawing the snackbar would hold up the next screen.
+  useEffect(() => (savedId === null ? undefined : () => tell(savedId)), [savedId]);
 }

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { SwipeRow } from '@/components/ui/swipe-row';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
@@ -10,6 +9,7 @@ import type { ListedProject } from '@/libs/listing';
 
 import { openProject } from './navigation';
 import { ProjectRowText } from './project-row-text';
+import { Tick } from './tick';
 import type { ProjectActions } from './use-project-actions';
 
 type Props = { project: ListedProject; actions: ProjectActions };
@@ -36,15 +36,7 @@ export const ProjectRow = memo(function ProjectRow({ project, actions }: Props) 
           testID="project-row"
           style={[cardStyles.surface, styles.row, project.status === 'overdue' && styles.overdue]}
         >
-          <Touchable
-            role="checkbox"
-            aria-label={`Complete ${project.name}`}
-            aria-checked={isCompleted}
-            style={styles.tick}
-            onPress={toggle}
-          >
-            <Icon {...TICKS[project.status]} size={24} />
-          </Touchable>
+          <Tick project={project} onPress={toggle} />
           <Touchable
             style={styles.body}
             onPress={() => openProject(project.id)}
@@ -65,16 +57,9 @@ export const ProjectRow = memo(function ProjectRow({ project, actions }: Props) 
   );
 });
 
-const TICKS = {
-  active: { name: 'circle', color: 'secondary' },
-  overdue: { name: 'circle', color: 'danger' },
-  completed: { name: 'check-circle', color: 'success' },
-} as const;
-
 const styles = StyleSheet.create({
   spacer: { paddingBottom: spacing.sm + 2 },
   row: { flexDirection: 'row' },
   overdue: { backgroundColor: colors.dangerSurface },
-  tick: { alignItems: 'center', paddingStart: spacing.lg, paddingEnd: spacing.md },
   body: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md + 2, paddingEnd: spacing.lg },
 });

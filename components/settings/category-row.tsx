@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, TextButton } from '@/components/ui/button';
-import { guardLastTap } from '@/components/ui/double-tap';
 import { Input } from '@/components/ui/field';
 import { Message } from '@/components/ui/message';
+import { showUndo } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { Category } from '@/db/categories';
@@ -19,7 +19,7 @@ type Props = {
 };
 
 export function CategoryRow({ category: { id, name }, newName, onNewName }: Props) {
-  const { renameCategory, deleteCategory } = useWrites();
+  const { renameCategory, deleteCategory, putCategoryBack } = useWrites();
   // A row that scrolls back into view half renamed must not take the focus.
   const [takesFocus, setTakesFocus] = useState(false);
   const [error, setError] = useState<string | null>(null);
@@ -32,8 +32,9 @@ export function CategoryRow({ category: { id, name }, newName, onNewName }: Prop
   }
   const save = () => void renameCategory(id, newName ?? name).then(() => edit(null), fail);
   function remove() {
-    guardLastTap(); // The next category slides under the finger.
-    deleteCategory(id).catch(fail);
+    deleteCategory(id).then((deleted) => {
+      if (deleted) showUndo(id, `Deleted “${name}”`, () => putCategoryBack(deleted));
+    }, fail);
   }
 
   return (
@@ -47,6 +48,7 @@ export function CategoryRow({ category: { id, name }, newName, onNewName }: Prop
             icon="trash-2"
             color="danger"
             size={18}
+            isGuarded
             onPress={remove}
           />
         </View>
@@ -69,8 +71,8 @@ export function CategoryRow({ category: { id, name }, newName, onNewName }: Prop
       )}
       {newName !== null && (
         <View style={styles.actions}>
-          <TextButton label="Cancel" onPress={() => edit(null)} />
-          <TextButton label="Save" isBold onPress={save} />
+          <TextButton label="Cancel" isGuarded onPress={() => edit(null)} />
+          <TextButton label="Save" isBold isGuarded onPress={save} />
         </View>
       )}
     </View>

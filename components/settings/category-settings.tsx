@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Card, cardStyles } from '@/components/ui/card';
 import { PagedList } from '@/components/ui/paged-list';
 import { Heading, Text } from '@/components/ui/text';
-import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { colors, radius, sizes, SNACKBAR_CLEARANCE, spacing } from '@/constants/theme';
 import type { Category } from '@/db/categories';
 
 import { CategoryRow } from './category-row';
@@ -71,7 +71,7 @@ export function CategorySettings({ categories, above, below }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: sizes.tabBar + SNACKBAR_CLEARANCE },
   above: { gap: spacing.lg, paddingVertical: spacing.sm },
   below: { paddingVertical: spacing.lg },
   cell: { backgroundColor: colors.card, paddingHorizontal: spacing.lg },

@@ -1,6 +1,7 @@
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/card';
+import { isStrayPress } from '@/components/ui/double-tap';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
@@ -12,7 +13,7 @@ const WEB_SWITCH = Platform.select({
 
 type Props = { label: string; value: boolean; onValueChange: (isOn: boolean) => void };
 
-export function SwitchRow({ label, ...props }: Props) {
+export function SwitchRow({ label, value, onValueChange }: Props) {
   return (
     <View style={[cardStyles.row, styles.row]}>
       <Touchable
@@ -20,7 +21,7 @@ export function SwitchRow({ label, ...props }: Props) {
         accessible={false}
         tabIndex={-1}
         style={styles.label}
-        onPress={() => props.onValueChange(!props.value)}
+        onPress={() => onValueChange(!value)}
       >
         <Text>{label}</Text>
       </Touchable>
@@ -30,7 +31,10 @@ export function SwitchRow({ label, ...props }: Props) {
         trackColor={{ true: colors.success, false: colors.separator }}
         thumbColor={colors.text}
         {...WEB_SWITCH}
-        {...props}
+        value={value}
+        onValueChange={(isOn) => {
+          if (!isStrayPress()) onValueChange(isOn);
+        }}
       />
     </View>
   );

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { watchTouch } from '@/components/ui/double-tap';
 import { colors, sizes } from '@/constants/theme';
 
 const NAVIGATION_THEME = {
@@ -25,7 +26,7 @@ export function Frame({ children }: { children: ReactNode }) {
       <KeyboardProvider>
         <ThemeProvider value={NAVIGATION_THEME}>
           <StatusBar style="light" />
-          <View role="main" style={styles.column}>
+          <View role="main" style={styles.column} onStartShouldSetResponderCapture={watchTouch}>
             {/* expo-router's own provider reports no insets in a browser. */}
             <SafeAreaProvider>{children}</SafeAreaProvider>
           </View>

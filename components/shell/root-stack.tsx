@@ -1,5 +1,8 @@
-import { Stack, useRootNavigationState } from 'expo-router';
+import { Stack, usePathname, useRootNavigationState } from 'expo-router';
+import { useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
+
+import { guardLastTap } from '@/components/ui/double-tap';
 
 import { screenLayout } from './screen-layout';
 
@@ -12,6 +15,10 @@ export function RootStack() {
   const firstEditor = routes.findIndex(({ name }) => name === 'editor');
   // A tapped reminder can open Detail above the editor's sheet, where a card would go behind it.
   const sheets = firstEditor < 0 ? [] : routes.slice(firstEditor).map(({ key }) => key);
+
+  // Whatever tap changed the screen, another control now lies under it.
+  const pathname = usePathname();
+  useLayoutEffect(() => guardLastTap(), [pathname, routes.length]);
 
   return (
     <Stack

@@ -10,7 +10,7 @@ import { TrashRow } from './trash-row';
 
 export function TrashList({ rows, loadMore }: { rows: TrashedProject[]; loadMore: () => void }) {
   const { deleteForever } = useWrites();
-  const { restore } = useProjectActions();
+  const { takeOutOfTrash } = useProjectActions();
 
   async function askAndDelete({ id, name }: TrashedProject) {
     const isAccepted = await confirm({
@@ -29,7 +29,7 @@ export function TrashList({ rows, loadMore }: { rows: TrashedProject[]; loadMore
       renderItem={({ item }) => (
         <TrashRow
           project={item}
-          onRestore={() => void restore(item)}
+          onRestore={() => void takeOutOfTrash(item)}
           onDelete={() => void askAndDelete(item)}
         />
       )}

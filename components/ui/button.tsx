@@ -6,7 +6,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type Control = { label: string; onPress: () => void; testID?: string };
+type Control = { label: string; onPress: () => void; isGuarded?: boolean; testID?: string };
 
 const TONES = {
   primary: { fill: 'accent', text: 'onAccent' },
@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
   filled: {
     minHeight: 50,
     borderRadius: radius.input,
-    paddingHorizontal: spacing.xl,
+    minWidth: 112,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
   centered: { textAlign: 'center' },

@@ -1,4 +1,5 @@
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useLayoutEffect, type ComponentProps, type ReactNode } from 'react';
 import { FlatList, Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,8 +24,11 @@ function Dialog({ title, onCancel, isTall = false, children }: DialogProps) {
     paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.xl,
   };
 
-  // A button or the backdrop now lies under the finger that opened this.
-  useLayoutEffect(() => guardLastTap(), []);
+  // Opening and closing both put something else under the finger.
+  useLayoutEffect(() => {
+    guardLastTap();
+    return guardLastTap;
+  }, []);
   // While a field has focus, a scroll view around this would spend the first tap on blurring it.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -88,6 +92,29 @@ export function ConfirmDialog(props: ConfirmProps) {
   );
 }
 
+type MenuProps = Omit<DialogProps, 'onCancel'> & { onClose: () => void };
+
+/** A dialog of rows, which belongs to the screen that draws it. */
+export function MenuDialog({ onClose, children, ...dialog }: MenuProps) {
+  const navigation = useNavigation();
+  useEffect(() => trackQuestion(onClose), [onClose]);
+  // iOS takes a `Modal` away when a screen is pushed, yet React Native would count it as shown.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
+  return (
+    <Dialog {...dialog} onCancel={onClose}>
+      {children}
+      <View style={[styles.inset, styles.actions]}>
+        <TextButton label="Cancel" onPress={onClose} />
+      </View>
+    </Dialog>
+  );
+}
+
+export function MenuRow(props: ComponentProps<typeof Touchable>) {
+  return <Touchable {...props} style={[cardStyles.row, styles.inset]} />;
+}
+
 export type Choice<Value> = { value: Value; label: string };
 
 type ChoiceProps<Value> = {
@@ -104,10 +131,8 @@ type ChoiceProps<Value> = {
 
 export function ChoiceDialog<Value>(props: ChoiceProps<Value>) {
   const { title, choices, selected, onSelect, onClose, finder, choiceTestID } = props;
-  useEffect(() => trackQuestion(onClose), [onClose]);
-
   return (
-    <Dialog title={title} onCancel={onClose} isTall={Boolean(finder)}>
+    <MenuDialog title={title} onClose={onClose} isTall={Boolean(finder)}>
       {finder && <View style={styles.inset}>{finder}</View>}
       <FlatList
         role="radiogroup"
@@ -119,12 +144,11 @@ export function ChoiceDialog<Value>(props: ChoiceProps<Value>) {
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item: { value, label } }) => (
-          <Touchable
+          <MenuRow
             testID={choiceTestID}
             role="radio"
             aria-label={label}
             aria-checked={value === selected}
-            style={[cardStyles.row, styles.inset]}
             onPress={() => {
               onClose();
               onSelect(value);
@@ -132,13 +156,10 @@ export function ChoiceDialog<Value>(props: ChoiceProps<Value>) {
           >
             <Text style={styles.choice}>{label}</Text>
             {value === selected && <Icon name="check" color="accent" />}
-          </Touchable>
+          </MenuRow>
         )}
       />
-      <View style={[styles.inset, styles.actions]}>
-        <TextButton label="Cancel" onPress={onClose} />
-      </View>
-    </Dialog>
+    </MenuDialog>
   );
 }
 

@@ -1,14 +1,14 @@
 import { Platform, type GestureResponderEvent } from 'react-native';
 
 const DOUBLE_TAP_MS = 300;
-// Longer than a slow double tap, and shorter than it takes to read a question.
+// Longer than a slow double tap, and shorter than it takes to read a new screen.
 const SLOW_DOUBLE_TAP_MS = 800;
 const SAME_PLACE_POINTS = 24;
 
-type Tap = { time: number; x: number; y: number; mouseClicks?: number };
+type Tap = { time: number; x: number; y: number; mouseClicks?: number; isGuarded?: boolean };
 
 let lastTap: Tap | undefined;
-let guardedTap: Tap | undefined;
+let strayTouchAt = -Infinity;
 
 function toTap({ nativeEvent }: GestureResponderEvent): Tap {
   const { timestamp, pageX: x, pageY: y } = nativeEvent;
@@ -20,10 +20,12 @@ function toTap({ nativeEvent }: GestureResponderEvent): Tap {
   return { time: nativeEvent.timeStamp, x, y, mouseClicks };
 }
 
+const isSamePlace = (a: Tap, b: Tap) => Math.hypot(a.x - b.x, a.y - b.y) < SAME_PLACE_POINTS;
+
 function repeats(first: Tap, tap: Tap): boolean {
-  if (Math.hypot(tap.x - first.x, tap.y - first.y) >= SAME_PLACE_POINTS) return false;
+  if (!isSamePlace(first, tap)) return false;
   const elapsed = tap.time - first.time;
-  if (first === guardedTap) return elapsed < SLOW_DOUBLE_TAP_MS;
+  if (first.isGuarded) return elapsed < SLOW_DOUBLE_TAP_MS;
   // A browser counts a mouse's clicks itself, at the speed that the person has set.
   return tap.mouseClicks === undefined ? elapsed < DOUBLE_TAP_MS : tap.mouseClicks > 1;
 }
@@ -41,10 +43,23 @@ export function isSecondTap(event: GestureResponderEvent): boolean {
   return false;
 }
 
-/** Until the returned function is called, even a slow repeat of the last tap is a second half. */
-export function guardLastTap(): () => void {
-  guardedTap = lastTap;
-  return () => {
-    guardedTap = undefined;
-  };
+/** The last tap puts something else under the finger, so even a slow repeat is a second half. */
+export function guardLastTap(): void {
+  if (lastTap) lastTap.isGuarded = true;
 }
+
+/** For what the person does between two taps, such as typing, which makes them no double tap. */
+export function forgetLastTap(): void {
+  lastTap = undefined;
+}
+
+/** Sees every touch begin, and claims none. */
+export function watchTouch(event: GestureResponderEvent): false {
+  const touch = toTap(event);
+  if (lastTap && !isSamePlace(lastTap, touch)) forgetLastTap();
+  strayTouchAt = lastTap?.isGuarded && repeats(lastTap, touch) ? Date.now() : -Infinity;
+  return false;
+}
+
+/** As `isSecondTap`, for a switch or a tab, which do not tell where they were pressed. */
+export const isStrayPress = () => Math.abs(Date.now() - strayTouchAt) < SLOW_DOUBLE_TAP_MS;

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
 
+import { forgetLastTap } from './double-tap';
 import { Message } from './message';
 import { Text } from './text';
 
@@ -31,6 +32,7 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
       keyboardAppearance="dark"
       placeholderTextColor={colors.placeholder}
       selectionColor={colors.accent}
+      onChange={forgetLastTap}
       {...props}
       style={[fieldStyles.box, styles.text, isInvalid && fieldStyles.invalid, style]}
     />

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { ADD_BUTTON_CLEARANCE, sizes, spacing } from '@/constants/theme';
+import { SNACKBAR_CLEARANCE, spacing } from '@/constants/theme';
 
 // Left on, the list would follow its top row wherever a write moves it, such as to the very end.
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -27,9 +27,5 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>) {
 const keyOf = (row: { id: string }) => row.id;
 
 const styles = StyleSheet.create({
-  content: {
-    paddingHorizontal: spacing.lg,
-    // The last row can rise above "+" and a snackbar, as it must after it is saved.
-    paddingBottom: ADD_BUTTON_CLEARANCE + sizes.snackbar + spacing.lg,
-  },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: SNACKBAR_CLEARANCE },
 });

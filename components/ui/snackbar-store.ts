@@ -4,9 +4,13 @@ const MOST_UNDOS = 3;
 
 export type SnackbarAction = { label: string; onPress: () => void };
 
-type Content = { message: string; action?: SnackbarAction } & (
-  { kind: 'notice'; key: string } | { kind: 'undo'; subject: string }
-);
+type Content = {
+  kind: 'plain' | 'saved' | 'undo';
+  /** What it is about, such as a project's id. A subject has one snackbar: its latest. */
+  subject: string;
+  message: string;
+  action?: SnackbarAction;
+};
 
 export type ShownSnackbar = Content & { id: number };
 
@@ -23,15 +27,12 @@ export function removeSnackbars(isGone: (snackbar: ShownSnackbar) => boolean): v
   store.set(snackbarsAtom, (shown) => shown.filter((one) => !isGone(one)));
 }
 
-/** A notice replaces the one with its key, and an Undo too many replaces the oldest Undo. */
-function findReplaced(shown: ShownSnackbar[], added: Content): ShownSnackbar | undefined {
-  if (added.kind === 'undo') return shown.filter((one) => one.kind === 'undo').at(-MOST_UNDOS);
-  return shown.find((one) => one.kind === 'notice' && one.key === added.key);
-}
-
 export function addSnackbar(content: Content): void {
-  const shown = store.get(snackbarsAtom);
-  const replaced = findReplaced(shown, content);
-  const kept = shown.filter((one) => one !== replaced);
-  store.set(snackbarsAtom, [...kept, { ...content, id: ++lastId }]);
+  const others = store.get(snackbarsAtom).filter(({ subject }) => subject !== content.subject);
+  const all = [...others, { ...content, id: ++lastId }];
+  const undoTooMany = all.filter(({ kind }) => kind === 'undo').at(-MOST_UNDOS - 1);
+  store.set(
+    snackbarsAtom,
+    all.filter((one) => one !== undoTooMany),
+  );
 }

@@ -9,15 +9,17 @@ import {
 
 import { sizes } from '@/constants/theme';
 
-import { isSecondTap } from './double-tap';
+import { guardLastTap, isSecondTap } from './double-tap';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => void;
+  /** Its press puts another control under the finger. Screens and dialogs guard by themselves. */
+  isGuarded?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ role = 'button', style, onPress, ...props }: Props) {
+export function Touchable({ role = 'button', isGuarded, style, onPress, ...props }: Props) {
   // In a browser Pressable answers Space only for buttons; radios and checkboxes need it too.
   const pressOnSpace: Props['onKeyDown'] = (event) => {
     if (event.nativeEvent.key !== ' ') return;
@@ -29,7 +31,9 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Props) 
       {...props}
       role={role}
       onPress={(event) => {
-        if (!isSecondTap(event)) onPress();
+        if (isSecondTap(event)) return;
+        if (isGuarded) guardLastTap();
+        onPress();
       }}
       onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressOnSpace : undefined}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

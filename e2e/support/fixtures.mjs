@@ -72,6 +72,9 @@ class App {
   tick = (name) => this.page.getByRole('checkbox', { name: `Complete ${name}`, exact: true });
   row = (name) => this.rows.filter({ has: this.tick(name) });
 
+  /** As a person does before a tap in the same place, which would otherwise be a double tap. */
+  pause = () => this.page.waitForTimeout(850);
+
   async open(path = '/', projects = [], sql = undefined) {
     if (projects.length > 0 || sql) {
       const dated = projects.map((project) => ({ deadline: inDays(3), ...project }));

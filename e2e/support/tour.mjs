@@ -6,6 +6,7 @@ export async function tour(app, visit) {
   const stop = async (name, landmark) => {
     await expect(landmark).toBeVisible();
     await visit(name);
+    await app.pause();
   };
 
   await stop('dashboard', app.text('Due soon'));
@@ -26,6 +27,11 @@ export async function tour(app, visit) {
 
   await app.rows.filter({ hasText: 'Logo redesign' }).click();
   await stop('detail', app.button('Mark complete'));
+  await app.button('Postpone').click();
+  await stop('postpone', app.text('Postpone by'));
+  await app.tap('postpone-day');
+  await stop('postponed', app.button('Undo'));
+  await app.button('Undo').click();
   await app.button('Edit').click();
   await stop('editor', app.field('Name'));
   await app.field('Name').fill('');

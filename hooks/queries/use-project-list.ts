@@ -26,7 +26,8 @@ function useAwaitedProject(
   loadThrough: (position: number) => Promise<void>,
 ): string | null {
   const { search } = useServices();
-  const [id, setId] = useAtom(awaitedProjectAtom);
+  const [awaited, setId] = useAtom(awaitedProjectAtom);
+  const id = awaited?.id ?? null;
   const isLoaded = id !== null && list?.rows.some((row) => row.id === id);
 
   const load = useEffectEvent(async (projectId: string, { view, rows }: LoadedList) => {

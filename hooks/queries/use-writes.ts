@@ -1,8 +1,14 @@
 import { useMemo } from 'react';
 
-import { deleteCategory, renameCategory } from '@/db/categories';
+import { deleteCategory, putCategoryBack, renameCategory } from '@/db/categories';
 import type { Database } from '@/db/connection/database';
-import { createProject, setCompleted, undoChange, updateProject } from '@/db/projects';
+import {
+  createProject,
+  postponeProject,
+  setCompleted,
+  undoChange,
+  updateProject,
+} from '@/db/projects';
 import { updateSettings } from '@/db/settings';
 import { deleteForever, emptyTrash, moveToTrash, takeOutOfTrash } from '@/db/trash';
 
@@ -36,6 +42,7 @@ export function useWrites() {
       createProject: throughPath(services, createProject),
       updateProject: throughPath(services, updateProject),
       setCompleted: throughPath(services, setCompleted),
+      postponeProject: throughPath(services, postponeProject),
       undoChange: throughPath(services, undoChange),
       moveToTrash: throughPath(services, moveToTrash),
       takeOutOfTrash: throughPath(services, takeOutOfTrash),
@@ -43,6 +50,7 @@ export function useWrites() {
       emptyTrash: throughPath(services, emptyTrash),
       renameCategory: throughPath(services, renameCategory),
       deleteCategory: throughPath(services, deleteCategory),
+      putCategoryBack: throughPath(services, putCategoryBack),
       updateSettings: throughPath(services, updateSettings),
     }),
     [services],

@@ -1,27 +1,24 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Database } from '@/db/connection/database';
-import { discardDraft, keepDraft, readDrafts, type KeptDraft } from '@/db/drafts';
-import type { DraftChanges } from '@/libs/draft';
+import { discardDraft, keepDraft, readDrafts, type Draft } from '@/db/drafts';
+import { isEmpty } from '@/libs/difference';
 import { reportError } from '@/libs/errors';
+import type { FormChanges } from '@/libs/form';
 
 import { useServices } from '../services';
 import { useAppState } from './use-app-state';
 
 const WRITE_DELAY_MS = 800;
 
-/** Two editors can be open on one project, and each has a draft of its own. */
-const openIds = new Set<number>();
-
-/** Keeps one editor's changes in the database, so that they outlive the app. */
+/** Keeps one project's unsaved changes in the database, so that they outlive the app. */
 export class DraftKeeper {
-  private unwritten: (() => Promise<void>) | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly database: Database,
-    /** As it was when the editor opened. */
-    readonly draft: KeptDraft,
+    public draft: Draft,
     private mayBeStored: boolean,
   ) {}
 
@@ -30,68 +27,70 @@ export class DraftKeeper {
     return this.mayBeStored ? this.draft.id : undefined;
   }
 
-  /** Writes `changes` soon, even if typing never pauses. With null, there is nothing to keep. */
-  follow(changes: DraftChanges | null): void {
-    this.unwritten = async () => {
-      if (changes) {
-        this.mayBeStored = true;
-        await keepDraft(this.database, { ...this.draft, changes });
-      } else if (this.mayBeStored) {
-        await discardDraft(this.database, this.draft.id);
-      }
-    };
+  /** Writes `changes` soon, even if typing never pauses. */
+  follow(changes: FormChanges): void {
+    this.draft = { ...this.draft, changes };
     this.timer ??= setTimeout(() => this.flush(), WRITE_DELAY_MS);
   }
 
   flush(): void {
-    this.unwritten?.().catch(reportError);
+    if (this.timer === undefined) return;
     this.hold();
+    this.write().catch(reportError);
   }
 
   /** Drops what is not yet written. A Save removes the draft, and nothing may bring it back. */
   hold(): void {
     clearTimeout(this.timer);
     this.timer = undefined;
-    this.unwritten = undefined;
   }
 
   discard(): void {
-    this.follow(null);
+    this.follow({});
     this.flush();
+  }
+
+  private async write(): Promise<void> {
+    if (!isEmpty(this.draft.changes)) {
+      this.mayBeStored = true;
+      await keepDraft(this.database, this.draft);
+    } else if (this.mayBeStored) {
+      await discardDraft(this.database, this.draft.id);
+    }
   }
 }
 
 // Ids rise with time. The random part keeps them apart under a clock that was set back.
 const newDraftId = () => Date.now() * 1000 + Math.floor(Math.random() * 1000);
 
-/** Takes up a waiting draft of that project, or starts one. Undefined while loading. */
+async function openDraft(database: Database, projectId: string | null): Promise<DraftKeeper> {
+  const waiting = (await readDrafts(database)).find((draft) => draft.projectId === projectId);
+  const draft = waiting ?? { id: newDraftId(), projectId, changes: {} };
+  return new DraftKeeper(database, draft, waiting !== undefined);
+}
+
+/**
+ * Takes up that project's draft, or starts one. Undefined while loading. It is a query, so that an
+ * editor which takes over from another gets the same keeper, with what is not yet written.
+ */
 export function useDraftKeeper(projectId: string | null): DraftKeeper | undefined {
   const { database } = useServices();
-  const [keeper, setKeeper] = useState<DraftKeeper>();
+  const { data: keeper } = useQuery({
+    queryKey: ['draft', projectId],
+    queryFn: () => openDraft(database, projectId),
+  });
 
-  useEffect(() => {
-    let opened: DraftKeeper | undefined;
-    let isClosed = false;
-    async function open() {
-      const drafts = await readDrafts(database).catch(reportError);
-      if (isClosed) return;
-      const waiting = drafts?.find((one) => one.projectId === projectId && !openIds.has(one.id));
-      const draft = waiting ?? { id: newDraftId(), projectId, changes: {} };
-      openIds.add(draft.id);
-      setKeeper((opened = new DraftKeeper(database, draft, waiting !== undefined)));
-    }
-    void open();
-    return () => {
-      isClosed = true;
-      if (!opened) return;
-      opened.flush(); // An editor that crashes gets its text back on Retry.
-      openIds.delete(opened.draft.id);
-    };
-  }, [database, projectId]);
-
+  // An editor that crashes gets its text back on Retry.
+  useEffect(() => () => keeper?.flush(), [keeper]);
   useAppState((isActive) => {
     if (!isActive) keeper?.flush();
   });
 
   return keeper;
+}
+
+/** Returns a reader of the projects that have a draft, null for a new one, as their editors stack. */
+export function useDraftedProjects() {
+  const { database } = useServices();
+  return async () => [...new Set((await readDrafts(database)).map(({ projectId }) => projectId))];
 }

@@ -9,8 +9,11 @@ const DEBOUNCE_MS = 200;
 export const filterAtom = atom<Filter>('all');
 export const categoryAtom = atom<CategoryChoice>('all');
 
-/** The id of a project that the list has yet to bring into view. */
-export const awaitedProjectAtom = atom<string | null>(null);
+/** `viewPosition` is how far down the list's view its row is to stand, from 0 to 1. */
+export type AwaitedProject = { id: string; viewPosition: number };
+
+/** A project that the list has yet to bring into view. */
+export const awaitedProjectAtom = atom<AwaitedProject | null>(null);
 
 /** A sort that was picked and is not in the database yet. */
 export const unsavedSortAtom = atom<Sort | null>(null);
@@ -62,8 +65,15 @@ export const showFilterAtom = atom(null, (_, set, filter: Filter) => {
   set(categoryAtom, 'all');
 });
 
-/** Shows every project, with the one of this id in view. */
+/** Shows every project, with this one among its neighbours and above the snackbars. */
 export const revealProjectAtom = atom(null, (_, set, id: string) => {
   set(showFilterAtom, 'all');
-  set(awaitedProjectAtom, id);
+  set(awaitedProjectAtom, { id, viewPosition: 0.3 });
+});
+
+/** Shows every project by deadline, with this one at the top of the view. */
+export const showFromDeadlineAtom = atom(null, (_, set, id: string) => {
+  set(showFilterAtom, 'all');
+  set(pickedOrderAtom, 'deadline');
+  set(awaitedProjectAtom, { id, viewPosition: 0 });
 });

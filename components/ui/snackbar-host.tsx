@@ -1,45 +1,21 @@
+import { useAtomValue } from 'jotai';
 import { Fragment, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { ADD_BUTTON_CLEARANCE, colors, radius, sizes, spacing } from '@/constants/theme';
-import { describeWriteFailure } from '@/libs/refusal';
 
 import { TextButton } from './button';
-import {
-  addSnackbar,
-  removeSnackbars,
-  useSnackbars,
-  type ShownSnackbar,
-  type SnackbarAction,
-} from './snackbar-store';
+import { footerHeightAtom } from './footer';
+import { removeSnackbars, useSnackbars, type ShownSnackbar } from './snackbar-store';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 const DURATION_MS = 5000;
 
-/** Replaces the snackbar with the same key, and never an Undo. */
-export function showSnackbar(message: string, action?: SnackbarAction, key = 'general'): void {
-  addSnackbar({ kind: 'notice', key, message, action });
-}
-
-export function showWriteFailure(error: unknown): void {
-  showSnackbar(describeWriteFailure(error));
-}
-
-/** `subject` is the id of what `undo` would change. */
-export function showUndo(subject: string, message: string, undo: () => void): void {
-  addSnackbar({ kind: 'undo', subject, message, action: { label: 'Undo', onPress: undo } });
-}
-
-/** Takes away the Undos of these subjects, or every Undo. */
-export function withdrawUndos(subjects?: readonly string[]): void {
-  removeSnackbars((one) => one.kind === 'undo' && (subjects?.includes(one.subject) ?? true));
-}
-
-function Snackbar({ snackbar: { id, kind, message, action } }: { snackbar: ShownSnackbar }) {
+function Snackbar({ snackbar: { id, message, action } }: { snackbar: ShownSnackbar }) {
   useAnnouncement(message);
 
   useEffect(() => {
@@ -54,12 +30,7 @@ function Snackbar({ snackbar: { id, kind, message, action } }: { snackbar: Shown
 
   return (
     <View testID="snackbar" style={styles.bar}>
-      <Text
-        variant="callout"
-        role="alert"
-        numberOfLines={kind === 'undo' ? 2 : undefined}
-        style={styles.message}
-      >
+      <Text variant="callout" role="alert" style={styles.message}>
         {message}
       </Text>
       {action && <TextButton label={action.label} color="text" isBold onPress={act} />}
@@ -78,10 +49,12 @@ export function SnackbarHost() {
   const snackbars = useSnackbars();
   const { bottom: homeBar, left, right } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const footerHeight = useAtomValue(footerHeightAtom);
   if (snackbars.length === 0) return null;
 
   const bottom = Math.max(
     homeBar + sizes.tabBar + ADD_BUTTON_CLEARANCE,
+    homeBar + footerHeight + spacing.xs,
     keyboardHeight + spacing.sm,
   );
   const stack = (

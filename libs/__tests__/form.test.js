@@ -1,10 +1,10 @@
 import { travelTo } from '@/test/time-zone';
 
-import { checkDraft, deadlineOf, editedDraft, isTimeSkipped, newDraft } from '../draft';
+import { checkForm, deadlineOf, fillForm, isTimeSkipped } from '../form';
 
 function check(fields) {
-  const { draft, deadline } = newDraft({ name: 'Logo', date: '2027-03-06', ...fields }, null, 0);
-  return checkDraft(draft, deadline);
+  const changes = { name: 'Logo', date: '2027-03-06', ...fields };
+  return checkForm(fillForm({ defaultOffsetMin: null }, changes));
 }
 
 test('a deadline without a time is 23:59 local, stored as UTC', () => {
@@ -53,7 +53,8 @@ test.each(['0027-03-06', '20277-03-06', '3000-01-01'])('the date %s is refused',
 
 test('an untouched deadline keeps its instant in the hour that happens twice', () => {
   const deadline = '2027-11-07T06:30:00.000Z'; // The second 01:30 of that night.
-  expect(editedDraft({ notes: 'Blue' }, { ...check({}).input, deadline }).deadline).toBe(deadline);
+  const project = { ...check({}).input, deadline };
+  expect(fillForm({ project }, { notes: 'Blue' }).deadline).toBe(deadline);
 });
 
 test.each([
@@ -65,5 +66,5 @@ test.each([
 ])('in %s, %s at “%s” stays on that day', (zone, date, time, expected, isSkipped) => {
   travelTo(zone);
   expect(deadlineOf({ date, time })).toBe(expected);
-  expect(isTimeSkipped({ time }, expected)).toBe(isSkipped);
+  expect(isTimeSkipped(time, expected)).toBe(isSkipped);
 });
