@@ -9,14 +9,14 @@ import { TabScreen } from '@/components/ui/screen';
 import { useProjectList } from '@/hooks/queries/use-project-list';
 
 export default function ProjectsScreen() {
-  const { list, isWaiting, revealedId, loadMore } = useProjectList();
+  const { list, isWaiting, onScrolledTo } = useProjectList();
   return (
     <TabScreen title="Projects" action={<SortMenu />}>
       <SearchField />
       <FilterBar counts={list?.counts} isWaiting={isWaiting} />
       <ResultCount list={list} />
       <SearchProgress isWaiting={isWaiting}>
-        {list && <ProjectList list={list} revealedId={revealedId} loadMore={loadMore} />}
+        {list && <ProjectList list={list} onScrolledTo={onScrolledTo} />}
       </SearchProgress>
       <AddButton />
     </TabScreen>

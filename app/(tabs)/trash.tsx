@@ -4,13 +4,15 @@ import { TabScreen } from '@/components/ui/screen';
 import { useTrash } from '@/hooks/queries/use-trash';
 
 export default function TrashScreen() {
-  const { loaded, loadMore } = useTrash();
+  const { loaded, onScrolledTo } = useTrash();
   return (
     <TabScreen
       title="Trash"
-      action={loaded && loaded.total > 0 && <EmptyTrashButton {...loaded} />}
+      action={
+        loaded && loaded.total > 0 && <EmptyTrashButton rows={loaded.rows} total={loaded.total} />
+      }
     >
-      {loaded && <TrashList rows={loaded.rows} loadMore={loadMore} />}
+      {loaded && <TrashList list={loaded} onScrolledTo={onScrolledTo} />}
     </TabScreen>
   );
 }

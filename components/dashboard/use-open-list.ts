@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
 
-import { showFilterAtom, showFromDeadlineAtom } from '@/hooks/state/list';
+import { revealProjectAtom, showFilterAtom } from '@/hooks/state/list';
 import type { Filter } from '@/libs/project';
 
 export function useOpenList() {
   const showFilter = useSetAtom(showFilterAtom);
-  const showFromDeadline = useSetAtom(showFromDeadlineAtom);
+  const revealProject = useSetAtom(revealProjectAtom);
   return {
     openFilter(filter: Filter) {
       showFilter(filter);
       router.navigate('/projects');
     },
     openFromDeadline(projectId: string) {
-      showFromDeadline(projectId);
+      revealProject(projectId, 'deadline');
       router.navigate('/projects');
     },
   };

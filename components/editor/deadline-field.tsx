@@ -9,7 +9,7 @@ import { dateAfter, isOverTenYearsAhead } from '@/libs/deadline';
 import { isTimeSkipped } from '@/libs/form';
 
 import { DeadlineInputs } from './deadline-inputs';
-import { useFormValue, type Form } from './use-project-form';
+import { useFormValue, type Form } from './form-state';
 
 const QUICK_DATES = [
   { label: 'Today', days: 0, testID: 'deadline-today' },
@@ -17,12 +17,13 @@ const QUICK_DATES = [
   { label: 'In a week', days: 7, testID: 'deadline-week' },
 ];
 
-export function DeadlineField({ form, isCompleted }: { form: Form; isCompleted: boolean }) {
+export function DeadlineField({ form }: { form: Form }) {
   const now = useAtomValue(nowAtom);
   const dates = useDates();
   const date = useFormValue(form, (state) => state.date);
   const time = useFormValue(form, (state) => state.time);
   const deadline = useFormValue(form, (state) => state.deadline);
+  const isCompleted = useFormValue(form, ({ project }) => project?.status === 'completed');
   const error = useFormValue(form, ({ errors }) => errors.deadline);
 
   return (

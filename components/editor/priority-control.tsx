@@ -5,7 +5,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, radius, spacing } from '@/constants/theme';
 import { PRIORITIES, PRIORITY_LABELS } from '@/libs/project';
 
-import { useFormValue, type Form } from './use-project-form';
+import { useFormValue, type Form } from './form-state';
 
 export function PriorityControl({ form }: { form: Form }) {
   const value = useFormValue(form, ({ priority }) => priority);

@@ -5,7 +5,7 @@ import { TextField } from '@/components/ui/field';
 import { spacing } from '@/constants/theme';
 import { suggest, type KnownName } from '@/libs/suggestions';
 
-import { useFormValue, type Form } from './use-project-form';
+import { useFormValue, type Form } from './form-state';
 
 type Props = TextInputProps & {
   form: Form;

@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef } from 'react';
+import { useImperativeHandle, useRef, type ComponentRef, type Ref } from 'react';
 import { Keyboard, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -10,8 +10,10 @@ const TOP_TO_BOTTOM = ['name', 'deadline', 'clientName', 'categoryName', 'notes'
 type FieldName = (typeof TOP_TO_BOTTOM)[number];
 type ViewRef = ComponentRef<typeof View> | null;
 
+export type ErrorRevealer = { reveal: (errors: FormErrors) => void };
+
 /** Scrolls a form to its first field with an error. */
-export function useErrorReveal() {
+export function useErrorReveal(ref: Ref<ErrorRevealer>) {
   const scrollerRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewRef>(null);
   const fields = useRef<Partial<Record<FieldName, ViewRef>>>({});
@@ -28,9 +30,11 @@ export function useErrorReveal() {
     });
   }
 
+  useImperativeHandle(ref, () => ({ reveal }));
+
   const fieldRef = (name: FieldName) => (view: ViewRef) => {
     fields.current[name] = view;
   };
 
-  return { scrollerRef, contentRef, fieldRef, reveal };
+  return { scrollerRef, contentRef, fieldRef };
 }

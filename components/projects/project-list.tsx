@@ -1,43 +1,46 @@
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 
 import { NoMatches } from '@/components/search/no-matches';
-import { PagedList } from '@/components/ui/paged-list';
+import { PagedList, type PagedItem } from '@/components/ui/paged-list';
 import type { LoadedList } from '@/hooks/queries/use-project-list';
 import { todayAtom } from '@/hooks/state/now';
-import { withSections, type ListItem } from '@/libs/list-sections';
+import { sectionStarts } from '@/libs/list-sections';
+import type { ListedProject } from '@/libs/listing';
 
 import { NoProjects } from './no-projects';
 import { ProjectRow } from './project-row';
 import { SectionHeading } from './section-heading';
 import { useProjectActions } from './use-project-actions';
-import { useScrollToProject } from './use-scroll-to-project';
 
-const itemType = (item: ListItem) => ('section' in item ? 'heading' : 'project');
+type Props = { list: LoadedList; onScrolledTo: (position: number) => void };
 
-type Props = { list: LoadedList; revealedId: string | null; loadMore: () => void };
-
-export function ProjectList({ list, revealedId, loadMore }: Props) {
-  const { key, view, rows, reading, countInAll, total } = list;
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+export const ProjectList = memo(function ProjectList({ list, onScrolledTo }: Props) {
+  const { key, view, rows, offset, reading, countInAll } = list;
+  const listRef = useRef<FlashListRef<PagedItem<ListedProject>>>(null);
   const actions = useProjectActions();
   const today = useAtomValue(todayAtom);
-  const items = useMemo(() => withSections(rows, view, today), [rows, view, today]);
+  const starts = useMemo(
+    () => sectionStarts(rows, offset, view, today),
+    [rows, offset, view, today],
+  );
 
   useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [key]);
   useScrollToTop(listRef);
-  const onLoad = useScrollToProject(listRef, items, revealedId);
 
-  const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<ListItem>) =>
-      'section' in item ? (
-        <SectionHeading section={item.section} reading={reading} />
-      ) : (
-        <ProjectRow project={item} actions={actions} />
-      ),
-    [reading, actions],
+  const renderRow = useCallback(
+    (project: ListedProject) => {
+      const section = starts.get(project.id);
+      return (
+        <>
+          {section && <SectionHeading section={section} reading={reading} />}
+          <ProjectRow project={project} actions={actions} />
+        </>
+      );
+    },
+    [starts, reading, actions],
   );
 
   const emptyState =
@@ -51,12 +54,10 @@ export function ProjectList({ list, revealedId, loadMore }: Props) {
     <PagedList
       ref={listRef}
       testID="project-list"
-      data={items}
-      renderItem={renderItem}
-      getItemType={itemType}
-      onLoad={onLoad}
-      onEndReached={loadMore}
-      ListHeaderComponent={total === 0 ? emptyState : null}
+      list={list}
+      renderRow={renderRow}
+      onScrolledTo={onScrolledTo}
+      ifEmpty={emptyState}
     />
   );
-}
+});

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Card, cardStyles } from '@/components/ui/card';
-import { PagedList } from '@/components/ui/paged-list';
+import { List } from '@/components/ui/list';
 import { Heading, Text } from '@/components/ui/text';
 import { colors, radius, sizes, SNACKBAR_CLEARANCE, spacing } from '@/constants/theme';
 import type { Category } from '@/db/categories';
@@ -27,8 +27,9 @@ export function CategorySettings({ categories, above, below }: Props) {
   const [newNames, setNewNames] = useState<ReadonlyMap<string, string | null>>(new Map());
 
   return (
-    <PagedList
+    <List
       data={categories}
+      keyExtractor={({ id }) => id}
       drawDistance={DRAW_AHEAD}
       renderScrollComponent={Scroller}
       keyboardDismissMode="none"

@@ -4,11 +4,17 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { showWriteFailure, withdrawUndos } from '@/components/ui/snackbar';
 import type { TrashedProject } from '@/db/trash';
+import type { Paged } from '@/hooks/queries/use-paged-query';
 import { useWrites } from '@/hooks/queries/use-writes';
 
 import { TrashRow } from './trash-row';
 
-export function TrashList({ rows, loadMore }: { rows: TrashedProject[]; loadMore: () => void }) {
+type Props = {
+  list: Paged<{ rows: TrashedProject[]; total: number }>;
+  onScrolledTo: (position: number) => void;
+};
+
+export function TrashList(props: Props) {
   const { deleteForever } = useWrites();
   const { takeOutOfTrash } = useProjectActions();
 
@@ -24,16 +30,15 @@ export function TrashList({ rows, loadMore }: { rows: TrashedProject[]; loadMore
   return (
     <PagedList
       testID="trash-list"
-      data={rows}
-      onEndReached={loadMore}
-      renderItem={({ item }) => (
+      {...props}
+      renderRow={(item) => (
         <TrashRow
           project={item}
           onRestore={() => void takeOutOfTrash(item)}
           onDelete={() => void askAndDelete(item)}
         />
       )}
-      ListEmptyComponent={
+      ifEmpty={
         <EmptyState
           icon="trash-2"
           title="Trash is empty"

@@ -1,31 +1,70 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { SNACKBAR_CLEARANCE, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+import type { Paged } from '@/hooks/queries/use-paged-query';
 
-// Left on, the list would follow its top row wherever a write moves it, such as to the very end.
-const KEEP_SCROLL_OFFSET = { disabled: true };
+import { cardStyles } from './card';
+import { List, type ListProps } from './list';
 
-type Props<Row> = FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> };
+const AT_ONCE = { minimumViewTime: 0 };
+// The end of the row above shows that the list goes on.
+const JUST_BELOW_THE_TOP = { viewOffset: -40 };
+
+/** A row that is not held is its position. */
+export type PagedItem<Row> = Row | number;
+
+type Props<Row> = Pick<ListProps<PagedItem<Row>>, 'ref' | 'testID'> & {
+  list: Paged<{ rows: Row[]; total: number }>;
+  renderRow: (row: Row) => ReactElement;
+  onScrolledTo: (position: number) => void;
+  ifEmpty: ReactElement;
+};
 
 export function PagedList<Row extends { id: string }>(props: Props<Row>) {
+  const { list, renderRow, onScrolledTo, ifEmpty, ...rest } = props;
+  const { key, rows, offset, total, jumpCount, jumpedTo } = list;
+
+  // As long as it has been scrolled, and no longer: FlashList lays out every item it is given.
+  const end = offset + rows.length;
+  const [furthest, setFurthest] = useState({ key, end });
+  if (furthest.key !== key || furthest.end < end) setFurthest({ key, end });
+  const length = Math.min(furthest.end, total);
+
+  const items = useMemo(
+    () => Array.from({ length }, (_, position) => rows[position - offset] ?? position),
+    [length, rows, offset],
+  );
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<PagedItem<Row>>) =>
+      typeof item === 'number' ? UNREAD_ROW : renderRow(item),
+    [renderRow],
+  );
+
   return (
-    <FlashList
+    <List
+      {...rest}
+      // Starting afresh draws one screen of rows, where `scrollToIndex` would draw four.
+      key={jumpCount}
+      initialScrollIndex={jumpedTo || undefined}
+      initialScrollIndexParams={JUST_BELOW_THE_TOP}
+      data={items}
       keyExtractor={keyOf}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      onEndReachedThreshold={2}
-      // A browser would drop focus on any scroll, the jump to the top of new results included.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...props}
+      renderItem={renderItem}
+      viewabilityConfig={AT_ONCE}
+      onViewableItemsChanged={({ viewableItems: [first] }) => {
+        if (typeof first?.index === 'number') onScrolledTo(first.index);
+      }}
+      ListHeaderComponent={total === 0 ? ifEmpty : null}
     />
   );
 }
 
-const keyOf = (row: { id: string }) => row.id;
+const keyOf = (item: PagedItem<{ id: string }>) => (typeof item === 'number' ? `${item}` : item.id);
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: SNACKBAR_CLEARANCE },
+  unread: { height: 88, marginBottom: spacing.sm + 2 },
 });
+
+const UNREAD_ROW = <View style={[cardStyles.surface, styles.unread]} />;

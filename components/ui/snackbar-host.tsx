@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
-import { Fragment, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -9,37 +10,42 @@ import { ADD_BUTTON_CLEARANCE, colors, radius, sizes, spacing } from '@/constant
 import { TextButton } from './button';
 import { footerHeightAtom } from './footer';
 import { removeSnackbars, useSnackbars, type ShownSnackbar } from './snackbar-store';
+import { Swipeable } from './swipeable';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 const DURATION_MS = 5000;
 
-function Snackbar({ snackbar: { id, message, action } }: { snackbar: ShownSnackbar }) {
+const dismiss = (id: number) => removeSnackbars((one) => one.id === id);
+
+function Snackbar({ snackbar: { id, subject, message, action } }: { snackbar: ShownSnackbar }) {
   useAnnouncement(message);
 
   useEffect(() => {
-    const timer = setTimeout(() => removeSnackbars((one) => one.id === id), DURATION_MS);
+    const timer = setTimeout(() => dismiss(id), DURATION_MS);
     return () => clearTimeout(timer);
   }, [id]);
 
   function act() {
-    removeSnackbars((one) => one.id === id);
+    dismiss(id);
     action?.onPress();
   }
 
   return (
-    <View testID="snackbar" style={styles.bar}>
-      <Text variant="callout" role="alert" style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton label={action.label} color="text" isBold onPress={act} />}
-    </View>
+    <Swipeable id={`snackbar-${subject}`} onSwipe={() => dismiss(id)}>
+      <View testID="snackbar" style={styles.bar}>
+        <Text variant="callout" role="alert" style={styles.message}>
+          {message}
+        </Text>
+        {action && <TextButton label={action.label} color="text" isBold onPress={act} />}
+      </View>
+    </Swipeable>
   );
 }
 
 /**
- * The stack has one place on every screen and never slides, so it cannot cross a tab or "+". The
+ * The stack has one place on every screen and does not slide in, so it cannot cross a tab or "+". The
  * oldest is on top, so that none moves from under a finger when another expires.
  *
  * Not sonner-native: its toasts slide across both and ignore the keyboard, and its hooks make
@@ -58,14 +64,11 @@ export function SnackbarHost() {
     keyboardHeight + spacing.sm,
   );
   const stack = (
-    <View testID="snackbars" style={[styles.stack, { bottom, left, right }]}>
-      {snackbars.map((snackbar, index) => (
-        <Fragment key={snackbar.id}>
-          {index > 0 && <View style={styles.rule} />}
-          <Snackbar snackbar={snackbar} />
-        </Fragment>
+    <GestureHandlerRootView testID="snackbars" style={[styles.stack, { bottom, left, right }]}>
+      {snackbars.map((snackbar) => (
+        <Snackbar key={snackbar.id} snackbar={snackbar} />
       ))}
-    </View>
+    </GestureHandlerRootView>
   );
   if (Platform.OS !== 'ios') return stack;
   // Only an overlay is drawn above a sheet. By default it would keep VoiceOver inside itself.
@@ -77,20 +80,16 @@ export function SnackbarHost() {
 }
 
 const styles = StyleSheet.create({
-  stack: {
-    position: 'absolute',
-    marginHorizontal: spacing.lg,
+  stack: { position: 'absolute', gap: spacing.xs, marginHorizontal: spacing.lg },
+  bar: {
     backgroundColor: colors.raised,
     borderRadius: radius.input,
     boxShadow: `0 2px 12px ${colors.scrim}`,
-  },
-  bar: {
     minHeight: sizes.snackbar,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
-  rule: { height: 1, backgroundColor: colors.card },
   message: { flex: 1, marginVertical: spacing.sm },
 });

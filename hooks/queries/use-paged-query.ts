@@ -1,52 +1,68 @@
-import { keepPreviousData, skipToken, useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useRef } from 'react';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
 
-import { FIRST_PAGE, PAGE_SIZE, type Page } from '@/db/rows';
+import { PAGE_SIZE, type Page } from '@/db/rows';
 
-import { PAGED, queryClient } from './query-client';
+import { STORED } from './query-client';
+
+const STEP = PAGE_SIZE / 2;
+
+/** From at least a step above `position`, to at least a step below it. */
+function pageAround(position: number): Page {
+  const start = position - (position % STEP);
+  const offset = Math.max(0, start - STEP);
+  return { offset, limit: start + PAGE_SIZE - offset };
+}
+
+/** Sends the list to a position, each time that `count` goes up. */
+type Jumps = { count: number; findPosition: () => Promise<number> };
+const NO_JUMPS: Jumps = { count: 0, findPosition: async () => 0 };
+
+export type Paged<Result> = Result & {
+  key: string;
+  /** The position of the first of its rows. */
+  offset: number;
+  /** How many jumps came before it. The first read after one says where it led. */
+  jumpCount: number;
+  jumpedTo: number;
+};
+
+type Place = { key: string; jumpCount: number; page: Page | 'after the jump' };
 
 /**
- * A list read a page at a time, once there is a `read`. When `key` changes, the old rows stay until
- * the new arrive.
+ * A list of which only the rows around the view are held, so that a write costs the same however far
+ * it is scrolled. When `key` changes, the old rows stay until the new arrive.
  */
-export function usePagedQuery<Result extends { rows: unknown[]; total: number }>(
+export function usePagedQuery<Result>(
   key: string,
   read: ((page: Page) => Promise<Result>) | undefined,
+  { count: jumpCount, findPosition } = NO_JUMPS,
 ) {
-  const wantedPosition = useRef(0);
-  const { data, refetch, fetchNextPage, hasNextPage, isPlaceholderData } = useInfiniteQuery({
-    queryKey: [...PAGED, key],
-    queryFn: read ? ({ pageParam }) => read(pageParam) : skipToken,
-    initialPageParam: FIRST_PAGE,
-    getNextPageParam: (last: Result, _, page) => {
-      const offset = page.offset + page.limit;
-      const limit = Math.max(0, wantedPosition.current - offset) + PAGE_SIZE;
-      return offset < last.total ? { offset, limit } : undefined;
-    },
+  const [place, setPlace] = useState<Place>({ key, jumpCount: 0, page: pageAround(0) });
+  if (place.jumpCount !== jumpCount) setPlace({ key, jumpCount, page: 'after the jump' });
+  else if (place.key !== key) setPlace({ key, jumpCount, page: pageAround(0) });
+
+  const readPlace =
+    read &&
+    (async (): Promise<Paged<Result>> => {
+      const jumpedTo = place.page === 'after the jump' ? await findPosition() : 0;
+      const page = place.page === 'after the jump' ? pageAround(jumpedTo) : place.page;
+      return { ...(await read(page)), key, offset: page.offset, jumpCount, jumpedTo };
+    });
+  const { data: loaded } = useQuery({
+    queryKey: [STORED, place],
+    queryFn: readPlace ?? skipToken,
     placeholderData: keepPreviousData,
-    // Comparing thousands of loaded rows costs more than redrawing the dozen on screen.
-    structuralSharing: false,
   });
+  const isCurrent = loaded?.key === key && loaded.jumpCount === jumpCount;
 
-  const loadMore = useCallback(async () => {
-    if (isPlaceholderData || !hasNextPage) return;
-    // Asking for a page during a refresh would cancel it, or be dropped: wait for it instead.
-    const isRefreshing = queryClient.isFetching({ queryKey: [...PAGED, key] }) > 0;
-    if (isRefreshing) await refetch({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
-  }, [key, hasNextPage, isPlaceholderData, refetch, fetchNextPage]);
+  const onScrolledTo = useCallback(
+    (position: number) => {
+      const next = { ...place, page: pageAround(position) };
+      if (isCurrent && JSON.stringify(next) !== JSON.stringify(place)) setPlace(next);
+    },
+    [place, isCurrent],
+  );
 
-  /** Loads every row down to `position`, and a page beyond, in one read. */
-  async function loadThrough(position: number) {
-    wantedPosition.current = position;
-    await loadMore();
-    wantedPosition.current = 0;
-  }
-
-  const loaded = useMemo(() => {
-    const first = data?.pages[0];
-    return first && ({ ...first, rows: data.pages.flatMap((page) => page.rows) } as Result);
-  }, [data]);
-
-  return { loaded, isCurrent: loaded !== undefined && !isPlaceholderData, loadMore, loadThrough };
+  return { loaded, isCurrent, onScrolledTo };
 }

@@ -9,11 +9,8 @@ const DEBOUNCE_MS = 200;
 export const filterAtom = atom<Filter>('all');
 export const categoryAtom = atom<CategoryChoice>('all');
 
-/** `viewPosition` is how far down the list's view its row is to stand, from 0 to 1. */
-export type AwaitedProject = { id: string; viewPosition: number };
-
-/** A project that the list has yet to bring into view. */
-export const awaitedProjectAtom = atom<AwaitedProject | null>(null);
+/** How often the list has been asked to bring a project into view, and which was the last. */
+export const revealsAtom = atom<{ count: number; lastId?: string }>({ count: 0 });
 
 /** A sort that was picked and is not in the database yet. */
 export const unsavedSortAtom = atom<Sort | null>(null);
@@ -65,15 +62,9 @@ export const showFilterAtom = atom(null, (_, set, filter: Filter) => {
   set(categoryAtom, 'all');
 });
 
-/** Shows every project, with this one among its neighbours and above the snackbars. */
-export const revealProjectAtom = atom(null, (_, set, id: string) => {
+/** Shows every project, with this one in view. With no `sort`, the list keeps its own. */
+export const revealProjectAtom = atom(null, (_, set, id: string, sort?: Sort) => {
   set(showFilterAtom, 'all');
-  set(awaitedProjectAtom, { id, viewPosition: 0.3 });
-});
-
-/** Shows every project by deadline, with this one at the top of the view. */
-export const showFromDeadlineAtom = atom(null, (_, set, id: string) => {
-  set(showFilterAtom, 'all');
-  set(pickedOrderAtom, 'deadline');
-  set(awaitedProjectAtom, { id, viewPosition: 0 });
+  if (sort) set(pickedOrderAtom, sort);
+  set(revealsAtom, ({ count }) => ({ count: count + 1, lastId: id }));
 });

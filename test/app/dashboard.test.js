@@ -2,8 +2,12 @@ import { colors } from '@/constants/theme';
 
 import { inDays, inMinutes, MIXED, NOW, numbered, stored, watchSql } from '../data';
 import * as app from './driver';
+import { sortBy } from './list-driver';
 
 const PAGE_READS = /json_object\(\s*'id'/;
+
+const textsOf = (testId) =>
+  app.screen.getAllByTestId(testId).map((row) => app.within(row).getByRole('button'));
 
 describe('Dashboard', () => {
   test('Due soon has the next five active projects, and opens them', async () => {
@@ -11,7 +15,7 @@ describe('Dashboard', () => {
       ...MIXED,
       ...numbered(4, (index) => ({ deadline: inDays(5 + index) })),
     ]);
-    const rows = app.screen.getAllByTestId('due-soon-row');
+    const rows = textsOf('due-soon-row');
     const expected = [
       /^Soontoday, 11:00/,
       /^Rush.*in 2 days.*Urgent/,
@@ -30,7 +34,7 @@ describe('Dashboard', () => {
     const overdueCount = () => app.within(app.screen.getByTestId('tile-overdue')).getByText(/^\d$/);
     expect(app.sees('Nothing upcoming')).toBe(false);
     expect(overdueCount()).toHaveStyle({ color: colors.danger });
-    await app.tap('overdue-row');
+    await app.tap(textsOf('overdue-row')[0]);
     await app.press('Mark complete');
     await app.press('Back');
     expect([app.sees('Nothing upcoming'), app.sees('No projects yet')]).toEqual([true, false]);
@@ -39,8 +43,8 @@ describe('Dashboard', () => {
 
   test('Overdue has the three most recently missed, and leads to the rest', async () => {
     await app.launch(numbered(5, (index) => ({ deadline: inDays(index - 5), category: 'Admin' })));
-    const rows = app.screen.getAllByTestId('overdue-row');
-    const expected = [/^Project 4Adminyesterday/, /^Project 3/, /^Project 2/];
+    const rows = textsOf('overdue-row');
+    const expected = [/^Project 4yesterday· Admin/, /^Project 3/, /^Project 2/];
     expect(rows).toHaveLength(3);
     rows.forEach((row, index) => expect(row).toHaveTextContent(expected[index]));
     await app.press('2 more');
@@ -53,6 +57,29 @@ describe('Dashboard', () => {
     jest.setSystemTime(new Date('2027-03-04T00:00:00'));
     await app.setAppState('active');
     expect(app.button('3 more in the next 7 days')).toBeVisible();
+  });
+
+  test('the rest of the week says how many are due today, and opens by deadline at the first', async () => {
+    const deadline = (index) => (index < 60 ? inDays(index - 60) : inMinutes((index - 59) * 110));
+    await app.launch(
+      numbered(100, (index) => ({ deadline: deadline(index) })),
+      '/projects',
+    );
+    await sortBy('Recently updated');
+    await app.search('project 1');
+    await app.tap('tab-dashboard');
+    await app.press('35 more in the next 7 days (2 today)');
+    expect(app.screen.getByTestId('sort-menu')).toHaveTextContent(/Deadline/);
+    expect(app.rowNames().slice(0, 2)).toEqual(['Project 65', 'Project 66']);
+  });
+
+  test.each(['Late', 'Soon'])('the tick of “%s” completes it, with an Undo', async (name) => {
+    await app.launch(MIXED);
+    const before = stored();
+    await app.tap(app.screen.getByRole('checkbox', { name: `Complete ${name}` }));
+    expect([app.sees(name), app.snackbars()]).toEqual([false, [`Completed “${name}”`]]);
+    await app.press('Undo');
+    expect([app.sees(name), stored()]).toEqual([true, before]);
   });
 
   test('each tile lists as many rows as it counts, whatever was searched before', async () => {

@@ -45,6 +45,29 @@ test('changing the date keeps the time, and the editor says when the reminder ri
   expect(stored()[0].deadline).toBe('2027-03-23T14:30:00.000Z');
 });
 
+test.each([
+  ['deadline-today', '2027-03-13T22:00:00.000Z'],
+  ['deadline-tomorrow', '2027-03-14T21:00:00.000Z'],
+  ['deadline-week', '2027-03-20T21:00:00.000Z'],
+])('%s sets the date and keeps the time, across a clock change', async (chip, deadline) => {
+  jest.setSystemTime(new Date('2027-03-13T10:00'));
+  await openEditor();
+  await app.fillEditor({ name: 'Logo', time: inMinutes(420) });
+  await app.tap(chip);
+  expect(app.screen.getByTestId(chip)).toBeChecked();
+  await app.press('Save');
+  expect(stored()[0].deadline).toBe(deadline);
+});
+
+test.each([
+  ['2037-03-02T12:00', false],
+  ['2072-03-06T12:00', true],
+])('a deadline on %s warns of being far off: %s', async (date, warns) => {
+  await openEditor();
+  await app.fillEditor({ name: 'Logo', date });
+  expect(app.sees('This deadline is more than ten years ahead')).toBe(warns);
+});
+
 test('a category is picked from the chips, which typing narrows', async () => {
   await openEditor([
     { name: 'A', category: 'Édition' },

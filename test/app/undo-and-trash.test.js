@@ -84,8 +84,10 @@ describe('Undo', () => {
     expect(app.snackbars()).toEqual([]);
   });
 
-  test('is offered for the last three actions, and no notice takes one away', async () => {
-    for (const name of ['Logo', 'Shop', 'Logo', 'Shop']) await app.tick(name);
+  test('is offered for the last three actions, and no message takes one away', async () => {
+    await app.quit();
+    await app.launch([{ name: 'Blog' }, { name: 'Menu', completed: true }], '/projects');
+    for (const name of ['Logo', 'Shop', 'Blog', 'Menu']) await app.tick(name);
     await app.act(() => {
       showSnackbar('Old news', undefined, 'news');
       showSnackbar('Other news', undefined, 'other');
@@ -93,10 +95,43 @@ describe('Undo', () => {
     });
     expect(app.snackbars()).toEqual([
       'Completed “Shop”',
-      'Reopened “Logo”',
-      'Reopened “Shop”',
+      'Completed “Blog”',
+      'Reopened “Menu”',
       'Other news',
       'Fresh news',
+    ]);
+  });
+
+  test('is withdrawn by a newer action on the same project', async () => {
+    await app.tick('Shop');
+    await app.tick('Logo');
+    await app.swipe(ids.Logo, -150);
+    expect(app.snackbars()).toEqual(['Completed “Shop”', 'Moved “Logo” to Trash']);
+    await app.openRow('Shop');
+    await app.press('Edit');
+    await app.type('Notes', 'Paid');
+    await app.press('Save');
+    expect(app.snackbars()).toEqual(['Moved “Logo” to Trash', expect.stringMatching(/^Saved/)]);
+  });
+
+  test('follows Detail’s Mark complete and Reopen', async () => {
+    await app.openRow('Logo');
+    await app.press('Mark complete');
+    const completed = stored();
+    expect(app.snackbars()).toEqual(['Completed “Logo”']);
+    await app.press('Reopen');
+    await undo('Reopened “Logo”');
+    expect(stored()).toEqual(completed);
+  });
+
+  test('can be swiped away, which undoes nothing', async () => {
+    await app.tick('Shop');
+    await app.tick('Logo');
+    await app.swipe(`snackbar-${ids.Shop}`, 30);
+    await app.swipe(`snackbar-${ids.Logo}`, 150);
+    expect([app.snackbars(), stored().map(({ done }) => done)]).toEqual([
+      ['Completed “Shop”'],
+      [1, 1],
     ]);
   });
 

@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useState, type Ref } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { SNACKBAR_CLEARANCE, spacing } from '@/constants/theme';
+
+// Left on, the list would follow its top row wherever a write moves it, such as to the very end.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+// Sooner than a finger can start to scroll.
+const DRAW_AHEAD_AFTER_MS = 200;
+
+export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
+/** Draws the rows in view first. With those beyond it, they would take twice as long to appear. */
+export function List<Item>({ drawDistance = 300, ...props }: ListProps<Item>) {
+  const [drawsAhead, setDrawsAhead] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawsAhead(true), DRAW_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <FlashList
+      drawDistance={drawsAhead ? drawDistance : 0}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      // A browser would drop focus on any scroll, the jump to the top of new results included.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: SNACKBAR_CLEARANCE },
+});
