@@ -1,4 +1,5 @@
-import { expect, test } from './support/fixtures.mjs';
+import { bottomOf, expect, test } from './support/fixtures.mjs';
+import { doubleText } from './support/layout.mjs';
 
 test.use({ viewport: { width: 320, height: 640 } });
 
@@ -23,11 +24,31 @@ for (const [fields, error] of [
   });
 }
 
-test('Detail’s actions are in view above the longest name and notes', async ({ app }) => {
+test('Detail’s actions are in view with the longest name and notes', async ({ app }) => {
   await app.open('/projects', [{ name: 'Long name '.repeat(10), notes: 'Note\n'.repeat(1000) }]);
   await app.rows.click();
   await expect(app.button('Mark complete')).toBeInViewport({ ratio: 1 });
   await expect(app.button('Move to Trash')).toBeInViewport({ ratio: 1 });
+});
+
+test('no snackbar covers Detail’s actions, even under large text', async ({ app, page }) => {
+  await page.addInitScript(doubleText);
+  await app.open('/projects', [{ name: 'Long name '.repeat(10) }]);
+  await app.rows.click();
+  await app.button('Mark complete').click();
+  const { y } = await app.button('Reopen').boundingBox();
+  await expect.poll(() => bottomOf(app.snackbar)).toBeLessThanOrEqual(y);
+});
+
+test('a half-typed time marks the time, not the date', async ({ app }) => {
+  await app.open('/editor');
+  await app.field('Name').fill('Logo');
+  await app.tap('deadline-tomorrow');
+  await app.field('Deadline time').press('Backspace');
+  await app.button('Save').click();
+  await expect(app.text('Enter a complete time, or none')).toBeVisible();
+  await expect(app.field('Deadline time')).toHaveAttribute('aria-invalid', 'true');
+  await expect(app.field('Deadline date')).toHaveAttribute('aria-invalid', 'false');
 });
 
 test('a draft outlives the page, and a reload opens it once', async ({ app, page }) => {

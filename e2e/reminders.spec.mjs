@@ -1,4 +1,5 @@
 import { expect, inDays, inMinutes, test } from './support/fixtures.mjs';
+import { TOUCH_SCREEN } from './support/phone.mjs';
 
 const PITCH = { name: 'Pitch', deadline: inMinutes(120), reminderOffsetMin: 0 };
 
@@ -35,8 +36,46 @@ test('with no setting touched, an invoice is told before, on and after its day',
 
   await page.clock.runFor(60_000);
   await page.evaluate(() => window.shownNotifications.at(-1).dispatchEvent(new Event('click')));
-  await expect(page.getByTestId('overdue-row')).toHaveText(/^InvoiceAdminyesterday/);
+  await expect(page.getByTestId('overdue-row')).toHaveText(/Invoiceyesterday· Admin/);
   await expect(page).toHaveURL('/');
+});
+
+test.describe('a job that is entered for today and moved by touch', () => {
+  test.use(TOUCH_SCREEN);
+  test.beforeEach(async ({ app, page, finger }) => {
+    await app.open('/', [], 'update settings set summary_enabled = false');
+    await finger.tap(app.button('New project'));
+    await app.field('Name').fill('Flyer');
+    await finger.tap(page.getByTestId('deadline-today'));
+    await finger.tap(app.button('Save'));
+    await expect(app.snackbar).toHaveText(/^Saved. Reminds you Wed, Mar 3, 6:00\sPM$/);
+    await finger.tap(app.row('Flyer'));
+  });
+
+  async function expectOneRingAt(app, time) {
+    await wakeAt(app, Date.parse(time) - 60_000);
+    expect(await app.notifications()).toEqual([]);
+    await wakeAt(app, time);
+    await expectTitles(app, ['Flyer']);
+  }
+
+  test('to Friday by Edit rings on Thursday at 09:00', async ({ app, finger }) => {
+    await finger.tap(app.button('Edit'));
+    await app.field('Deadline date').fill('2027-03-05');
+    await expect(app.snackbar).toHaveCount(0, { timeout: 500 });
+    await finger.tap(app.button('Save'));
+    await expect(app.snackbar).toHaveText(/^Saved. Reminds you Thu, Mar 4, 9:00\sAM$/);
+    await expectOneRingAt(app, '2027-03-04T09:00-05:00');
+  });
+
+  test('by a week with Postpone rings next Tuesday at 09:00', async ({ app, page, finger }) => {
+    await finger.tap(app.button('Postpone'));
+    await finger.tap(page.getByTestId('postpone-week'));
+    await expect(app.snackbar).toHaveText(
+      /^Postponed to Wed, Mar 10, .* Reminds you Tue, Mar 9, 9:00/,
+    );
+    await expectOneRingAt(app, '2027-03-09T09:00-05:00');
+  });
 });
 
 test('waking after days shows one summary, and it is true', async ({ app }) => {

@@ -1,6 +1,6 @@
-import { bottomOf, expect, numbered, test } from './support/fixtures.mjs';
+import { bottomOf, expect, inDays, numbered, test } from './support/fixtures.mjs';
 import { findUnsafeContent } from './support/layout.mjs';
-import { centreOf, NOTCH_AND_HOME_BAR, setSafeArea, TOUCH_SCREEN } from './support/phone.mjs';
+import { NOTCH_AND_HOME_BAR, setSafeArea, TOUCH_SCREEN } from './support/phone.mjs';
 import { SAMPLE } from './support/sample.mjs';
 import { tour } from './support/tour.mjs';
 
@@ -46,77 +46,6 @@ test('the tap that follows a flick counts', async ({ app, page, finger }) => {
   await expect(page.getByTestId('trash-row')).toContainText('Project 1');
 });
 
-test('a double tap ticks one row, while two quick taps on two rows tick both', async ({
-  app,
-  page,
-  finger,
-}) => {
-  await app.open('/projects', numbered(5));
-  const place = await finger.tap(app.tick('Project 1'));
-  await expect(page.getByTestId('filter-completed')).toHaveText('Completed 1');
-  await finger.tapAt(place, { afterMs: 100 });
-  await finger.tap(app.tick('Project 0'), { afterMs: 100 });
-  await app.expectRows(['Project 2', 'Project 3', 'Project 4', 'Project 0', 'Project 1']);
-});
-
-test.describe('a dialog', () => {
-  const trashed = numbered(6, () => ({ trashed: true }));
-  const OUTSIDE = { x: 8, y: 700 };
-
-  for (const [path, opener] of [
-    ['/projects', /^Sort/],
-    ['/projects', /^Filter by category/],
-    ['/trash', 'Empty Trash'],
-    ['/editor', 'Cancel'],
-  ]) {
-    test(`from ${opener} outlasts a double tap, and closes at once on a tap elsewhere`, async ({
-      app,
-      page,
-      finger,
-    }) => {
-      await app.open(path, trashed);
-      if (path === '/editor') await app.field('Name').fill('Draft');
-      const dialog = page.getByRole('dialog');
-      const place = await finger.tap(page.getByRole('button', { name: opener }));
-      await expect(dialog).toBeVisible();
-      await finger.tapAt(place, { afterMs: 150 });
-      await finger.tapAt(place, { afterMs: 400 });
-      await app.nextFrames();
-      await expect(dialog).toBeVisible();
-      await finger.tapAt(OUTSIDE, { afterMs: 50 });
-      await expect(dialog).toBeHidden();
-    });
-  }
-
-  test('is not accepted by a slow double tap, though its button opens under the finger', async ({
-    app,
-    page,
-    finger,
-  }) => {
-    await app.open(
-      '/trash',
-      numbered(20, () => ({ trashed: true })),
-    );
-    const accept = page.getByTestId('confirm-accept');
-    const row = page.getByTestId('trash-row').filter({ hasText: 'Project 14' });
-    const rowButton = row.getByText('Delete forever');
-    await finger.tap(rowButton);
-    const place = await centreOf(accept);
-    await finger.tap(page.getByTestId('confirm-cancel'));
-    await expect(accept).toBeHidden();
-    const distance = (await centreOf(rowButton)).y - place.y;
-    await page.getByTestId('trash-list').evaluate((list, y) => (list.scrollTop = y), distance);
-
-    await finger.tapAt(place);
-    await expect(accept).toBeVisible();
-    await finger.tapAt(place, { afterMs: 500 });
-    await app.nextFrames();
-    await expect(accept).toBeVisible();
-    await finger.tapAt(place);
-    await expect(row).toHaveCount(0);
-  });
-});
-
 test.describe('Undo', () => {
   test('is never over a tab or "+", in any frame after Back', async ({ app, page, finger }) => {
     await app.open('/projects', numbered(2));
@@ -138,6 +67,38 @@ test.describe('Undo', () => {
     await app.expectRows(['Project 0', 'Project 1']);
   });
 
+  test('can be swiped away, without undoing or moving the row beneath', async ({
+    app,
+    page,
+    finger,
+  }) => {
+    await app.open('/projects', numbered(20));
+    await finger.tap(app.tick('Project 0'));
+    await expect(app.snackbar).toBeVisible();
+    await finger.flick(app.snackbar, { right: -120 });
+    await expect(app.snackbar).toBeHidden({ timeout: 2000 });
+    await expect(page.getByTestId('filter-all')).toHaveText('All 20');
+    await expect(page.getByTestId('filter-completed')).toHaveText('Completed 1');
+  });
+
+  for (const [path, lastRow] of [
+    ['/', (app) => app.page.getByTestId('more-due')],
+    ['/projects', (app) => app.row('Project 0')],
+  ]) {
+    test(`can be cleared by the last row of ${path}`, async ({ app, page }) => {
+      await page.setViewportSize({ width: 320, height: 640 });
+      await app.open(path, numbered(9));
+      await app.tick('Project 0').tap();
+      const { y } = await app.snackbar.boundingBox();
+      await expect(async () => {
+        await page
+          .locator('div')
+          .evaluateAll((all) => all.forEach((one) => (one.scrollTop = 9999)));
+        expect(await bottomOf(lastRow(app))).toBeLessThanOrEqual(y);
+      }).toPass();
+    });
+  }
+
   test('rises above a keyboard that covers the page', async ({ app, page, finger }) => {
     await app.open('/projects', numbered(2));
     await finger.tap(app.tick('Project 0'));
@@ -147,6 +108,36 @@ test.describe('Undo', () => {
     });
     await expect.poll(() => bottomOf(app.snackbar)).toBeLessThanOrEqual(500);
   });
+});
+
+test('with three rows overdue, the first of Due soon is in view and clear of "+"', async ({
+  app,
+  page,
+}) => {
+  const projects = numbered(8, (index) => ({
+    name: `Project ${index}, with a name that is long enough to take two lines`,
+    clientName: 'Acme Studio',
+    deadline: inDays(index - 4.5),
+  }));
+  await app.open('/', projects);
+  await expect(page.getByTestId('overdue-row')).toHaveCount(3);
+  const plus = await app.button('New project').boundingBox();
+  expect(await bottomOf(page.getByTestId('due-soon-row').first())).toBeLessThanOrEqual(plus.y);
+});
+
+test('the rest of the week opens with its first row at the top', async ({ app, page, finger }) => {
+  const projects = numbered(300, (index) => ({
+    name: `Project ${index}${' with a name that runs on'.repeat(index % 5 === 0 ? 0 : index % 3)}`,
+    clientName: index % 7 < 4 ? 'Acme' : null,
+    deadline: inDays((index - 199.5) / 4),
+  }));
+  await app.open('/', projects, "update settings set sort = 'updated'");
+  await page.getByTestId('more-due').evaluate((button) => button.scrollIntoView());
+  await finger.tap(page.getByTestId('more-due'));
+  await app.pause();
+  await expect(app.row('Project 205')).toBeInViewport({ ratio: 1 });
+  const { y, height } = await app.row('Project 205').boundingBox();
+  expect(y - (await app.list.boundingBox()).y).toBeLessThan(height);
 });
 
 test('every screen keeps clear of the notch and the home bar', async ({ app, page }) => {

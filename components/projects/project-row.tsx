@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +14,9 @@ import { Tick } from './tick';
 import type { ProjectActions } from './use-project-actions';
 
 type Props = { project: ListedProject; actions: ProjectActions };
+
+/** Each read makes its rows anew, so they are compared by what they hold. */
+const isSameRow = (before: Props, after: Props) => replaceEqualDeep(before, after) === before;
 
 export const ProjectRow = memo(function ProjectRow({ project, actions }: Props) {
   const isCompleted = project.status === 'completed';
@@ -55,7 +59,7 @@ export const ProjectRow = memo(function ProjectRow({ project, actions }: Props) 
       </SwipeRow>
     </View>
   );
-});
+}, isSameRow);
 
 const styles = StyleSheet.create({
   spacer: { paddingBottom: spacing.sm + 2 },

@@ -32,8 +32,9 @@ export function useReminderNews() {
       async function tellUntilAnswered() {
         const written = await readProject(database, id);
         if (!written || (await tell(written)) !== 'unanswered') return;
-        // The write may have opened the system's prompt, whose answer is news.
+        // The write may have opened the system's prompt. Its answer, which a pass reads, is news.
         await reminders.afterWrite();
+        await reminders.reconcile();
         const current = await readProject(database, id);
         const isStillSo = current !== null && isEmpty(difference(current, written));
         if (isStillSo && reminders.status.permission !== 'unanswered') await tell(current);

@@ -38,7 +38,7 @@ test('a rename may change only the case', async () => {
   expect(app.button('Rename Writing')).toBeVisible();
 });
 
-test('a category can be deleted only once nothing uses it', async () => {
+test('a category can be deleted only once nothing uses it, and Undo brings it back', async () => {
   await app.press('Delete Design');
   expect(app.sees("Can't delete: 2 projects use it (1 in Trash)")).toBe(true);
   await app.quit();
@@ -47,8 +47,24 @@ test('a category can be deleted only once nothing uses it', async () => {
   await app.press('Save');
   await app.press('Back');
   await app.press('Settings');
+  const before = stored('categories');
   await app.press('Delete writing');
-  expect(categoryNames()).toEqual(['Design']);
+  expect([categoryNames(), app.snackbars().at(-1)]).toEqual([['Design'], 'Deleted “writing”']);
+  await app.press('Undo');
+  expect(stored('categories')).toEqual(before);
+});
+
+test('categories sort by language and by the value of numbers, here and in the picker', async () => {
+  await app.quit();
+  const added = ['Unit 10', 'unit 2', 'Édition'].map((category) => ({ name: 'Essay', category }));
+  await app.launch(added, '/settings');
+  const sorted = ['Design', 'Édition', 'unit 2', 'Unit 10', 'writing'];
+  expect(sorted.map((name) => app.topOf(app.button(`Rename ${name}`)))).toEqual([0, 1, 2, 3, 4]);
+  await app.press('Back');
+  await app.tap('tab-projects');
+  await app.tap('category-filter');
+  const options = app.screen.getAllByTestId('category-option').slice(2);
+  expect(options.map(({ props }) => props.accessibilityLabel)).toEqual(sorted);
 });
 
 test('failed writes say so, and the switch stays as stored', async () => {
