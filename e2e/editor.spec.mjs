@@ -35,6 +35,7 @@ test('no snackbar covers Detail’s actions, even under large text', async ({ ap
   await page.addInitScript(doubleText);
   await app.open('/projects', [{ name: 'Long name '.repeat(10) }]);
   await app.rows.click();
+  await app.pause();
   await app.button('Mark complete').click();
   const { y } = await app.button('Reopen').boundingBox();
   await expect.poll(() => bottomOf(app.snackbar)).toBeLessThanOrEqual(y);

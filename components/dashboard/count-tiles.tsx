@@ -35,11 +35,11 @@ export const CountTiles = memo(function CountTiles({ counts }: { counts: Counts 
               style={[cardStyles.surface, styles.tile]}
               onPress={() => openFilter(filter)}
             >
-              <Text variant="count" color={counts[filter] === 0 ? 'secondary' : color}>
-                {counts[filter]}
-              </Text>
               <Text variant="caption" color="secondary" style={styles.label}>
                 {label}
+              </Text>
+              <Text variant="count" color={counts[filter] === 0 ? 'secondary' : color}>
+                {counts[filter]}
               </Text>
             </Touchable>
           ))}
