@@ -37,7 +37,7 @@ export const projectIdOf = (slot: Slot) =>
   slot.subject === OVERFLOW || summaryDateOf(slot) ? null : slot.subject;
 
 export function slotKey(slot: Slot): SlotKey {
-  // A date has one summary, to whatever time a trip moves it.
+  // A late summary is worded afresh for a later time, and is still the same ring.
   return (summaryDateOf(slot) ? slot.subject : `${slot.subject}_${slot.fireAt}`) as SlotKey;
 }
 

@@ -252,6 +252,16 @@ describe('a failed call', () => {
     expect(phone.rungTitles).toEqual(['Logo']);
   });
 
+  test('to schedule is not made up for if reminders were off when it fell due', async () => {
+    const { edit, reminders } = await launchWith([at(50)]);
+    phone.failOnce('scheduleNotificationAsync');
+    await edit('Logo', at(5));
+    await reminders.setEnabled(false);
+    setClock(6);
+    await reminders.setEnabled(true);
+    expect(phone.rung).toEqual([]);
+  });
+
   test('to schedule is made up for if the reminder falls due before the retry', async () => {
     const { edit, reminders } = await launchWith([at(50)]);
     phone.failOnce('scheduleNotificationAsync');

@@ -32,8 +32,19 @@ class Job {
     await app.launch([], this.id ? `/editor?id=${this.id}` : '/editor');
     await app.fillEditor({ name: this.name, date: at(day, 12), time: hours && at(day, hours) });
     await app.press('Save');
+    this.noteDeadline();
+  }
+
+  async postpone() {
+    await this.pressInDetail('Postpone');
+    await app.tap(pick(['postpone-day', 'postpone-week']));
+    this.noteDeadline();
+  }
+
+  noteDeadline() {
     const { id, deadline, ...row } = stored().find(({ name }) => name === this.name);
     expect(row.reminder_offset_min).toBe(1440);
+    expect(Date.parse(deadline)).not.toBe(this.deadlines.at(-1)?.deadline);
     if (this.id) this.deadlines.at(-1).until = Date.now();
     this.id = id;
     this.deadlines.push({ deadline: Date.parse(deadline), from: Date.now(), until: Infinity });
@@ -65,13 +76,14 @@ const bringBack = (button) => (job) => job.bringBack(button);
 
 const LEFT_ALONE = { 0: dueIn([0, 0, 1, 1, 1, 2, 3, 5, 9]) };
 const PUT_OFF = { 0: dueIn([0, 1, 2]), 1: dueIn([3, 5, 9]) };
+const POSTPONED = { 0: dueIn([0, 1, 2]), 1: (job) => job.postpone() };
 const PULLED_IN = { 0: dueIn([5, 9]), 1: dueIn([1, 2, 2]) };
 
 /** What happens to a job, by the day of its life. The jobs take these in turn. */
 const LIVES = [
   ...[LEFT_ALONE, PUT_OFF, { 0: dueIn([1, 2, 3, 5]), 2: close('Mark complete') }],
   ...[LEFT_ALONE, PULLED_IN, { 0: dueIn([3]), 1: close('Mark complete'), 2: bringBack('Reopen') }],
-  ...[LEFT_ALONE, PUT_OFF, { 0: dueIn([2, 3, 5]), 1: close('Move to Trash') }],
+  ...[LEFT_ALONE, POSTPONED, { 0: dueIn([2, 3, 5]), 1: close('Move to Trash') }],
   ...[LEFT_ALONE, PULLED_IN, { 0: dueIn([3]), 1: close('Move to Trash'), 2: bringBack('Restore') }],
 ];
 

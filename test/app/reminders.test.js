@@ -1,5 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
+import { colors } from '@/constants/theme';
+
 import { inDays, inMinutes, numbered, stored } from '../data';
 import { phone } from '../fakes/phone';
 import * as app from './driver';
@@ -217,9 +219,11 @@ describe('with permission', () => {
       expect(app.pathname()).toBe('/');
     });
 
-    test('shows the reminder’s time as a fact, with no warning', async () => {
+    test('says that the time has passed as a plain note, not a warning', async () => {
       await app.tapNotification();
-      expect([app.sees('Reminder time'), app.sees(/passed/)]).toEqual([true, false]);
+      expect(app.screen.getByText('Reminder time has passed')).toHaveStyle({
+        color: colors.secondary,
+      });
     });
 
     test('keeps an open draft', async () => {

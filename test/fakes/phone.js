@@ -7,7 +7,7 @@ const ANDROID_LIMIT = 500;
 
 const isSummary = ({ request }) => request.identifier.startsWith('summary');
 
-/** A phone's notification system, with the habits that docs/reminders.md lists for each OS. */
+/** A phone's notification system, after the source of expo-notifications and reports of each OS. */
 class Phone {
   reset() {
     Object.assign(this, {
