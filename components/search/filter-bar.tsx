@@ -17,7 +17,7 @@ export function FilterBar({ counts, isWaiting }: Props) {
   const areCountsOld = useLongWait(isWaiting);
   const labelOf = (filter: Filter) =>
     counts
-      ? `${FILTER_LABELS[filter]} ${areCountsOld ? '…' : counts[filter]}`
+      ? `${FILTER_LABELS[filter]} ${areCountsOld ? '–' : counts[filter]}`
       : FILTER_LABELS[filter];
 
   return (

@@ -451,7 +451,7 @@ describe('the word list', () => {
     const search = await searcher(numbered(40, () => ({ notes: 'word '.repeat(1000) })));
     const slices = watchSql(SLICES);
     const early = await search('porject wrod');
-    expect([early.guesses.length, slices.length]).toEqual([40, 2]);
+    expect([early.guesses.length, slices.length]).toEqual([40, 1]);
     expect(await search('porject wrod')).toEqual(early);
   });
 

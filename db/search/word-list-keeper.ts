@@ -14,7 +14,7 @@ import { prominentText as prominent } from './terms';
 
 // A slice holds the JS thread while it is split into words, and each costs a trip to SQLite's. So
 // they are small enough for a frame, unless a guess is waiting for the last of them.
-const SLICE_BYTES = { unhurried: 16_000, awaited: 160_000 };
+const SLICE_BYTES = { unhurried: 16_000, awaited: 320_000 };
 const LEAST_BYTES_PER_ROW = 100;
 /** Revisions that lead nowhere are kept until they outnumber the rest by this many. */
 const STALE_ALLOWANCE = 100;

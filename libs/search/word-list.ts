@@ -15,6 +15,10 @@ const BYTES = { textLetter: 2, holder: 12, word: 160, wordLetter: 22 };
 /** A project's text as stored for search. Notes that are not given count as left out. */
 export type ListedText = { prominent: string; notes: string | null };
 
+type Budget = { bytes: number };
+/** Makes a new spelling findable, and returns the bytes that it takes. */
+type AddNew = (spelling: string) => number;
+
 /** Words tied by single signs, as spaced out: "o ' brien", "5 , 000", "e - mail". */
 const COMPOUNDS = / [^ ]+(?: [-'.,/_&:@] [^ ]+)+/g;
 
@@ -33,69 +37,82 @@ export class WordList {
   /** The revisions with a word that is too long for the list, or with text past its budget. */
   readonly partlyListed: number[] = [];
 
-  private readonly bytesLeft: typeof BUDGETS;
+  private readonly left: Record<keyof ListedText, Budget>;
   private readonly holders = new Map<string, number[]>();
   /** "e-mail", under the word "email". */
   private readonly compounds = new Map<string, string[]>();
   private readonly words: string[] = [];
-  /** "tax", in the slots of " t", "ta", "ax" and "x ", both at their places and anywhere. */
+  /** "tax", in the slots of " t", "ta", "ax" and "x " at their places, and of "ta" and "ax" anywhere. */
   private readonly wordsBySlot = new Array<string[] | undefined>(SLOTS);
 
   constructor(private readonly budgets = BUDGETS) {
-    this.bytesLeft = { ...budgets };
+    this.left = { prominent: { bytes: budgets.prominent }, notes: { bytes: budgets.notes } };
   }
 
   get takesNotes(): boolean {
-    return this.bytesLeft.notes > 0;
+    return this.left.notes.bytes > 0;
   }
 
   add(revision: number, { prominent, notes }: ListedText): void {
-    const hasProminent = this.addText(revision, prominent, 'prominent');
-    const hasNotes = notes !== null && this.addText(revision, notes, 'notes');
+    const hasProminent = this.addText(revision, prominent, this.left.prominent);
+    const hasNotes = notes !== null && this.addText(revision, notes, this.left.notes);
     if (!hasProminent || !hasNotes) this.partlyListed.push(revision);
     if (++this.size > BUDGETED_PROJECTS) {
-      this.bytesLeft.prominent += this.budgets.prominent / BUDGETED_PROJECTS;
+      this.left.prominent.bytes += this.budgets.prominent / BUDGETED_PROJECTS;
     }
   }
 
-  /** Returns whether all of `text` was listed. */
-  private addText(revision: number, text: string, budget: keyof typeof BUDGETS): boolean {
-    if (this.bytesLeft[budget] <= 0) return false;
-    let bytes = text.length * BYTES.textLetter;
-    let isWhole = true;
-    const spellings = text.split(' ');
-    const firstCompound = spellings.length;
-    text.match(COMPOUNDS)?.forEach((spaced) => spellings.push(spaced.replaceAll(' ', '')));
-    spellings.forEach((spelling, index) => {
-      const holders = this.holders.get(spelling);
-      if (holders) {
-        if (holders[holders.length - 1] === revision) return;
-        holders.push(revision);
-        bytes += BYTES.holder;
-      } else if (spelling.length <= LONGEST_WORD) {
-        this.addWord(index < firstCompound ? spelling : piecesOf(spelling).join(''), spelling);
-        this.holders.set(spelling, [revision]);
-        bytes +=
-          (BYTES.word + spelling.length * BYTES.wordLetter) * (index < firstCompound ? 1 : 2);
-      } else if (index < firstCompound) isWhole = false;
-    });
-    this.bytesLeft[budget] -= bytes;
+  /** Returns whether every word of `text` was listed. */
+  private addText(revision: number, text: string, budget: Budget): boolean {
+    if (budget.bytes <= 0) return false;
+    budget.bytes -= text.length * BYTES.textLetter;
+    const isWhole = this.addSpellings(revision, text.split(' '), budget, this.addWord);
+    const compounds = text.match(COMPOUNDS)?.map((spaced) => spaced.replaceAll(' ', ''));
+    if (compounds) this.addSpellings(revision, compounds, budget, this.addCompound);
     return isWhole;
   }
 
-  private addWord(word: string, spelling: string): void {
-    const isKnown = this.has(word);
-    if (spelling !== word)
-      this.compounds.set(word, [...(this.compounds.get(word) ?? []), spelling]);
-    if (isKnown) return;
-    this.words.push(word);
-    const edged = ` ${word} `;
-    for (let at = 0; at <= word.length; at++) {
-      for (const place of [at - 1, ANYWHERE]) {
-        const words = (this.wordsBySlot[slotOf(edged, at, place)] ??= []);
-        if (words[words.length - 1] !== word) words.push(word);
+  /** Returns whether every spelling was short enough to be listed. */
+  private addSpellings(revision: number, spellings: string[], budget: Budget, addNew: AddNew) {
+    let isWhole = true;
+    for (let index = 0; index < spellings.length; index++) {
+      const spelling = spellings[index]!;
+      const holders = this.holders.get(spelling);
+      if (holders) {
+        if (holders[holders.length - 1] === revision) continue;
+        holders.push(revision);
+        budget.bytes -= BYTES.holder;
+      } else if (spelling.length <= LONGEST_WORD) {
+        budget.bytes -= addNew(spelling);
+        this.holders.set(spelling, [revision]);
+      } else isWhole = false;
+    }
+    return isWhole;
+  }
+
+  private readonly addCompound: AddNew = (spelling) => {
+    const word = piecesOf(spelling).join('');
+    const bytes = this.addWord(word);
+    if (spelling !== word) this.compounds.set(word, this.compoundsOf(word).concat(spelling));
+    return 2 * bytes;
+  };
+
+  private readonly addWord: AddNew = (word) => {
+    if (!this.has(word)) {
+      this.words.push(word);
+      const edged = ` ${word} `;
+      for (let at = 0; at <= word.length; at++) {
+        this.putInSlot(word, slotOf(edged, at, at - 1));
+        if (at > 0 && at < word.length) this.putInSlot(word, slotOf(edged, at, ANYWHERE));
       }
     }
+    return BYTES.word + word.length * BYTES.wordLetter;
+  };
+
+  private putInSlot(word: string, slot: number): void {
+    const words = this.wordsBySlot[slot];
+    if (!words) this.wordsBySlot[slot] = [word];
+    else if (words[words.length - 1] !== word) words.push(word);
   }
 
   /** Few words, among which are all with `piece` at `place`. A space stands for a word's edge. */

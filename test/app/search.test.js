@@ -102,7 +102,7 @@ test('after half a second of waiting, "Searching…" replaces the old rows and c
   await app.wait(499);
   expect([app.rowNames().length, app.sees('Searching…')]).toEqual([5, false]);
   await app.wait(1);
-  expect([app.rowNames(), app.sees('Searching…'), chips()[0]]).toEqual([[], true, 'All …']);
+  expect([app.rowNames(), app.sees('Searching…'), chips()[0]]).toEqual([[], true, 'All –']);
   release();
   await app.settle();
   expect([app.rowNames(), app.sees('Searching…'), chips()[0]]).toEqual([['Shop'], false, 'All 1']);
