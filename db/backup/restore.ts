@@ -2,7 +2,13 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import type { Backup, ProjectRecord } from '@/libs/backup/format';
-import { planMerge, type Holdings, type MergePlan, type StoredProject } from '@/libs/backup/merge';
+import {
+  planMerge,
+  wouldLoseNotes,
+  type Holdings,
+  type MergePlan,
+  type StoredProject,
+} from '@/libs/backup/merge';
 import { nameOfCopy } from '@/libs/backup/names';
 import { isEmpty } from '@/libs/difference';
 import { inBatches, splitProgress, type OnProgress } from '@/libs/progress';
@@ -62,26 +68,25 @@ async function readHoldings(session: Session): Promise<Holdings> {
   };
 }
 
-function copyToTrash(before: StoredProject): ProjectWrite {
+function withCopyInTrash(write: ProjectWrite): ProjectWrite[] {
+  const { before, after } = write;
+  if (!before || !wouldLoseNotes({ before, after })) return [write];
   const deletedAt = new Date().toISOString();
-  return {
-    before,
-    after: { ...before, id: randomUUID(), name: nameOfCopy(before.name), deletedAt },
-  };
+  const copy = { ...before, id: randomUUID(), name: nameOfCopy(before.name), deletedAt };
+  return [{ before, after: copy }, write];
 }
 
 async function writeProjects(session: Session, plan: MergePlan, onProgress?: OnProgress) {
   const held = await selectCategories(session);
   const categoryNames = new Map<string | null, string>(held.map(({ id, name }) => [id, name]));
   const writes: ProjectWrite[] = [
-    ...plan.copiedToTrash.map(copyToTrash),
     ...plan.replaced,
     ...plan.added.map((after) => ({ before: null, after })),
   ];
 
   await inBatches(writes, BATCH_SIZE, onProgress, async (batch) => {
     const now = Date.now();
-    const timed = batch.map(({ before, after }) => ({
+    const timed = batch.flatMap(withCopyInTrash).map(({ before, after }) => ({
       ...after,
       categoryName: categoryNames.get(after.categoryId) ?? null,
       remindAt: reminderTimeAfterWrite(before, after, now),

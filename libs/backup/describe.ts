@@ -1,6 +1,6 @@
 import { pluralize } from '../text';
 import type { SettingsRecord } from './format';
-import type { MergePlan } from './merge';
+import { wouldLoseNotes, type MergePlan } from './merge';
 import { COPY_MARK, shorten } from './names';
 
 const MOST_NAMED = 3;
@@ -63,7 +63,7 @@ export function describePlan(plan: MergePlan): string | null {
   const changes = countChanges(plan, 'planned');
   if (!changes) return null;
   const replaced = plan.replaced.map(({ before }) => before.name);
-  const copied = plan.copiedToTrash.map(({ name }) => name);
+  const copied = plan.replaced.filter(wouldLoseNotes).map(({ before }) => before.name);
   const settings = listOf(settingLabels(plan));
   return [
     replaced.length > 0 ? `${changes}.` : `${changes}. Nothing will be deleted.`,
@@ -77,11 +77,12 @@ export function describePlan(plan: MergePlan): string | null {
 }
 
 export function describeNoChange(plan: MergePlan): string {
-  return `Nothing to restore. ${describeLeftAlone(plan).join(' ') || 'Every project in the file is already here.'}`;
+  const reasons = describeLeftAlone(plan).join('\n');
+  return `Nothing to restore.\n${reasons || 'Every project in the file is already here.'}`;
 }
 
 export function describeResult(plan: MergePlan): string {
   const changes = countChanges(plan, 'done') || describeNoChange(plan);
-  const { length } = plan.copiedToTrash;
+  const { length } = plan.replaced.filter(wouldLoseNotes);
   return length > 0 ? `${changes}, put ${pluralize(length, 'copy', 'copies')} in Trash` : changes;
 }

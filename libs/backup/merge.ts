@@ -30,16 +30,20 @@ export type Holdings = {
   findProjects(ids: string[]): Promise<StoredProject[]>;
 };
 
+type Replacement = { before: StoredProject; after: ProjectRecord };
+
 export type MergePlan = {
   addedCategories: CategoryRecord[];
   added: ProjectRecord[];
-  replaced: { before: StoredProject; after: ProjectRecord }[];
-  /** Replaced versions whose notes would otherwise be lost. */
-  copiedToTrash: StoredProject[];
+  replaced: Replacement[];
   changedSettings: SettingsRecord;
   /** The names of projects that will still differ from the file, by the reason. */
   leftAlone: Record<'newerHere' | 'inTrashHere' | 'inTrashInFile', string[]>;
 };
+
+/** If so, the version here is first copied to Trash. */
+export const wouldLoseNotes = ({ before, after }: Replacement) =>
+  !after.notes.includes(before.notes);
 
 /** Finds each of the file's categories a home here: by id, else by name, else as a new one. */
 function joinCategories(fromFile: CategoryRecord[], held: Category[]) {
@@ -65,7 +69,6 @@ function planProject(plan: MergePlan, fromFile: ProjectRecord, here: StoredProje
 
   if (fromFile.updatedAt > here.updatedAt) {
     plan.replaced.push({ before: here, after: { ...fromFile, deletedAt: here.deletedAt } });
-    if (!fromFile.notes.includes(here.notes)) plan.copiedToTrash.push(here);
   } else if (CONTENT.some((field) => fromFile[field] !== here[field])) {
     plan.leftAlone.newerHere.push(here.name);
   }
@@ -80,7 +83,6 @@ export async function planMerge(backup: Backup, holdings: Holdings, onProgress?:
     addedCategories,
     added: [],
     replaced: [],
-    copiedToTrash: [],
     changedSettings: holdings.hasProjects ? {} : difference(backup.settings, holdings.settings),
     leftAlone: { newerHere: [], inTrashHere: [], inTrashInFile: [] },
   };

@@ -236,7 +236,7 @@ test('the question names what is replaced, copied and left alone', async () => {
     'Added 1 project, replaced 5 projects, put 1 copy in Trash',
   );
   expect(describeNoChange(await preview(database, file))).toBe(
-    `Nothing to restore. ${leftAlone.join(' ')}`,
+    ['Nothing to restore.', ...leftAlone].join('\n'),
   );
 });
 
