@@ -1,14 +1,14 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { ListedProject, ListView } from '@/libs/listing';
-import { byFilter, type ProjectBasics } from '@/libs/project';
+import { byFilter, type Priority, type Status } from '@/libs/project';
 import type { Holders } from '@/libs/search/holders';
 import { anywhere } from '@/libs/search/term';
 import type { Word } from '@/libs/search/words';
 
 import { compiled } from '../connection/compiled';
 import type { Session } from '../connection/database';
-import { fromJson, jsonArray, jsonObject, toJson, type Json } from '../connection/json';
+import { fromJson, jsonArray, toJson, type Json } from '../connection/json';
 import { unfinished, untrashed } from '../filters';
 import { onPage, SORT_COLUMNS } from '../lists';
 import { basicFields, type Page } from '../rows';
@@ -55,7 +55,26 @@ const mayBeInNotes = sql`score % ${literal(WEIGHT.doubt)} >= ${literal(WEIGHT.we
 const BEST_MATCH = sql`score,
   case when ${unfinished} then ${projects.deadline} end, ${projects.deadline} desc, ${projects.seq}`;
 
-type Row = { project: ProjectBasics; held: Json<HeldMeanings> | null; notes: string | null };
+/** As an array, a row is quicker to write and to parse than as an object. */
+type Row = [
+  id: string,
+  name: string,
+  clientName: string | null,
+  categoryName: string | null,
+  priority: Priority,
+  deadline: string,
+  status: Status,
+  held: Json<HeldMeanings> | null,
+  notes: string | null,
+];
+
+// Joining `held` to a string keeps it as text, by which rows that hold the same are told.
+const textToRead = sql`iif(${mayBeInNotes}, ${projects.searchText}, ${prominentText})`;
+const row = sql<Json<Row>>`json_array(
+  ${basicFields.id}, ${basicFields.name}, ${basicFields.clientName}, ${basicFields.categoryName},
+  ${basicFields.priority}, ${basicFields.deadline}, ${basicFields.status},
+  case when ${isByWords} then ${meaningsIn(textToRead)} || '' end,
+  case when ${mayBeInNotes} then ${projects.notes} end)`;
 
 const selectRanked = compiled<
   ViewValues & WordValues & { candidates: Json<Holders> },
@@ -75,11 +94,6 @@ const selectRanked = compiled<
   const sortKeys = order === 'best' ? BEST_MATCH : sql`${isByWords}, ${SORT_COLUMNS[order]}`;
   const paged = sql`${hits} and ${isListed(filter, hasCategory)}
     order by ${sortKeys} ${onPage}`;
-  const row = jsonObject<Row>({
-    project: jsonObject<ProjectBasics>(basicFields),
-    held: sql`case when ${isByWords} then ${meaningsIn(sql`iif(${mayBeInNotes}, ${projects.searchText}, ${prominentText})`)} || '' end`,
-    notes: sql`case when ${mayBeInNotes} then ${projects.notes} end`,
-  });
   return sql`
     with ${wordTables},
     scored as materialized (
@@ -112,12 +126,25 @@ export async function rank(
   // Most rows of a page hold the same meanings.
   const term = anywhere(view.phrase);
   const findings = new Map<Row['held'], Finding>();
-  findings.set(null, { marks: { group: 'match', terms: [term] }, inNotes: term });
-  function toListed({ project, held, notes }: Row): ListedProject {
+  findings.set(null, { terms: [term], inNotes: term });
+  function toListed(sent: Row): ListedProject {
+    const [id, name, clientName, categoryName, priority, deadline, status, held, notes] = sent;
     if (!findings.has(held)) findings.set(held, findingOf(group, words, fromJson(held!)));
-    const { marks, inNotes } = findings.get(held)!;
-    const matchedNotes = notes && inNotes ? { text: notes, term: inNotes } : null;
-    return Object.assign(project, marks, { matchedNotes });
+    const { terms, facts, leftOut, inNotes } = findings.get(held)!;
+    return {
+      id,
+      name,
+      clientName,
+      categoryName,
+      priority,
+      deadline,
+      status,
+      group: held ? group : 'match',
+      terms,
+      facts,
+      leftOut,
+      matchedNotes: notes && inNotes ? { text: notes, term: inNotes } : null,
+    };
   }
   return {
     ...fromJson(totals),

@@ -124,8 +124,9 @@ export function beginningsOneSlipAway(list: WordList, typed: string): string[] {
   const longest = wordsSharingPiece(list, typed, 1, false).map((word) =>
     word.slice(0, typed.length + 1),
   );
-  const beginnings = [...new Set(longest)]
-    .filter((one) => hasAtMostBits(letters & ~letterBits(one), 1))
-    .flatMap((one) => [one.slice(0, typed.length), one, one.slice(0, shortest)]);
-  return inReach(beginnings, typed, 1);
+  const beginnings = [...new Set(longest)].filter((one) =>
+    hasAtMostBits(letters & ~letterBits(one), 1),
+  );
+  const cutTo = (length: number) => beginnings.map((one) => one.slice(0, length));
+  return inReach(cutTo(typed.length).concat(beginnings, cutTo(shortest)), typed, 1);
 }

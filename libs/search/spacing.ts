@@ -16,8 +16,12 @@ export function toSearchText(text: string | null): string {
   return ` ${spaceOut(fold(text ?? ''))} `;
 }
 
+/** Most words are, and this is far quicker to test than `SIGNS`. */
+const PLAIN_WORD = /^[a-z0-9]+$/;
+
 /** The runs of letters and digits in folded text. */
 export function wordsOf(folded: string): string[] {
+  if (PLAIN_WORD.test(folded)) return [folded];
   return folded.replace(SIGNS, ' ').split(' ').filter(Boolean);
 }
 
@@ -30,6 +34,7 @@ const PHONE_NUMBER = /\d\d([-.])\d{2,}\1\d\d/;
 
 /** As `wordsOf`, but a number stays in one piece, with a `POINT` for the sign in it. */
 export function piecesOf(word: string): string[] {
+  if (PLAIN_WORD.test(word)) return [word];
   const parts = PHONE_NUMBER.test(word) ? [word] : word.split(SIGN_IN_NUMBER);
   const spaced = parts.map((part) => part.replace(SIGNS, ' ')).join(POINT);
   return spaced.split(' ').filter(Boolean);

@@ -25,6 +25,7 @@ export function asPieceOf(
   term: Term,
   doubt: number,
 ): HeldMeaning[] {
+  if (words.length === 0) return [];
   const holdersByText = new Map([[term.text, words.map((word) => list.holdersOf(word))]]);
   for (const word of words) {
     for (const compound of list.compoundsOf(word)) {
