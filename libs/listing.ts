@@ -17,7 +17,7 @@ export type ListedProject = ProjectBasics & {
   terms: readonly Term[];
   /** The facts that it was found by. */
   facts?: readonly Fact['field'][];
-  /** The typed word that it lacks, if it is a guess that leaves one out. */
+  /** The typed word that a guess leaves out, unless the page's reading names it. */
   leftOut?: string;
   /** The notes, and a term that was found only there. */
   matchedNotes: { text: string; term: Term } | null;

@@ -16,7 +16,7 @@ const NAME_COLORS = { active: 'text', overdue: 'danger', completed: 'secondary' 
 type Props = { project: ListedProject };
 
 export const ProjectRowText = memo(function ProjectRowText({ project }: Props) {
-  const { name, clientName, categoryName, matchedNotes, status, terms, facts } = project;
+  const { name, clientName, categoryName, matchedNotes, status, terms, facts, leftOut } = project;
   const deadline = useDates().deadline(project.deadline);
   // During a search nothing is cut short, since the match could be in the part that is cut.
   const lines = terms.length > 0 ? undefined : 2;
@@ -38,6 +38,11 @@ export const ProjectRowText = memo(function ProjectRowText({ project }: Props) {
       {matchedNotes !== null && (
         <Text variant="detail" color="secondary" numberOfLines={1}>
           <Highlighted text={excerpt(matchedNotes.text, matchedNotes.term)} terms={terms} />
+        </Text>
+      )}
+      {leftOut !== undefined && (
+        <Text variant="detail" color="secondary">
+          Without “{leftOut}”
         </Text>
       )}
       <View style={styles.footer}>

@@ -153,15 +153,15 @@ test('in a close match, digits must be a whole run of them', async () => {
 });
 
 test('close matches go by weak hits, then other forms, then small words in the name', async () => {
-  const expected = [
+  const search = await searcher([
+    { name: 'Rota on paper', notes: 'calls' },
+    { name: 'Calls rota', notes: 'on' },
     { name: 'On-call rota', completed: true },
-    { name: 'Call rota', notes: 'on' },
-    { name: 'Calling on the rota' },
-    { name: 'Rota on paper', notes: 'call' },
-  ];
-  const search = await searcher([...expected].reverse());
-  expect((await search('rota on calls')).close).toEqual(expected.map(({ name }) => name));
-  expect((await search('rota on call')).close.slice(1, 3)).toEqual(['On-call rota', 'Call rota']);
+  ]);
+  await search.expectEach('close', {
+    'rota on call': ['On-call rota', 'Calls rota', 'Rota on paper'],
+    'rota on calls': ['Calls rota', 'On-call rota', 'Rota on paper'],
+  });
 });
 
 describe('a word left out', () => {
@@ -208,6 +208,15 @@ describe('a word left out', () => {
     expect((await search('logo bakery')).rows).toMatchObject(named('Bakery catalogo'));
     expect((await search('itch menu bakery')).rows).toMatchObject(named('Bakery menu skitch'));
     expect((await search('bakery menu sketch')).guesses).toEqual(['Bakery menu skitch']);
+  });
+
+  test('is also tried if every word is a real one, and a slip finds only weak hits', async () => {
+    const search = await searcher([...PROJECTS, { name: 'Diary', notes: 'bakers logo sketch' }]);
+    expect((await search('bakery logo sketch')).rows).toMatchObject([
+      { name: 'Diary', leftOut: undefined },
+      { name: 'Logo draft', leftOut: 'sketch' },
+    ]);
+    expect((await search('bakerz logo sketch')).guesses).toEqual(['Diary']);
   });
 
   test('comes after two slips, by how well the rest hit, and then the commoner word first', async () => {

@@ -189,11 +189,11 @@ function hitsOf(project, term) {
 
 /** `facts` are those that the word states, alone or with a neighbour. */
 function hitsOfWord(project, { word, facts }) {
+  const forms = FORMS.includes(word) ? FORMS : word.endsWith('cats') ? [word.slice(0, -1)] : [];
   const whole = (form) => hitsOf(project, form).filter((hit) => hit.startsWord && hit.endsWord);
   return [
     ...hitsOf(project, word).filter((hit) => hit.isWholeRun || /\D/.test(word)),
-    ...(word.endsWith('cats') ? whole(word.slice(0, -1)) : []),
-    ...(FORMS.includes(word) ? FORMS.flatMap(whole) : []).map((hit) => ({ ...hit, isForm: true })),
+    ...forms.flatMap(whole).map((hit) => ({ ...hit, isForm: true })),
     ...facts
       .filter((fact) => factOf(fact)(project))
       .map((fact) => ({ startsWord: true, rank: RANKS.indexOf('fact') / fact.split(' ').length })),

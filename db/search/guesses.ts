@@ -2,19 +2,20 @@ import type { ListPage } from '@/libs/listing';
 import {
   holdersOfAll,
   likeliest,
+  mayHaveWrongWord,
   omissionsOf,
   sayEnough,
   type Omission,
 } from '@/libs/search/guess';
 import { except, inAny, type Holders } from '@/libs/search/holders';
-import { withMistakes } from '@/libs/search/mistakes';
+import { withMistakes, type Mistakes } from '@/libs/search/mistakes';
 import { readingOf } from '@/libs/search/reading';
 import type { WordList } from '@/libs/search/word-list';
 import { readWords, type Word } from '@/libs/search/words';
 
 import type { Page } from '../rows';
 import { readMatches, type Query } from './matches';
-import { NO_HITS, rank, type Sought } from './ranking';
+import { NO_HITS, rank } from './ranking';
 
 const FIRST_ROW: Page = { offset: 0, limit: 1 };
 
@@ -31,6 +32,23 @@ async function readOmissions(query: Query, list: WordList, words: Word[]) {
   return allowed.sort((a, b) => b.count - a.count);
 }
 
+/** Prepares a round of guesses, and returns the function that reads a page of them. */
+async function guessWith(mistakes: Mistakes, query: Query, list: WordList, listed: Holders) {
+  const meant = await query.withFactHolders(withMistakes(list, query.words, mistakes));
+  const mayLeaveOut = mistakes === 2 && listed.length === 0;
+  const omissions = mayLeaveOut ? await readOmissions(query, list, meant) : [];
+  const holders = inAny([holdersOfAll(meant), ...omissions.map((one) => one.holders)]);
+  const candidates = except(holders, listed);
+  const leftOutOrders = new Map(omissions.map(({ word }, order) => [word, order]));
+  const words = meant.map((word) => ({
+    ...word,
+    meanings: word.isSmall ? word.meanings : likeliest(word.meanings, candidates),
+    leftOutOrder: leftOutOrders.get(word),
+  }));
+  return (page: Page) =>
+    rank(query.session, { view: query.view, words, group: 'guess' }, candidates, page);
+}
+
 /** The guesses at a phrase, apart from the close matches that are `listed` above them. */
 export async function readGuesses(
   query: Query,
@@ -38,32 +56,19 @@ export async function readGuesses(
   page: Page,
   listed: Holders,
 ): Promise<ListPage> {
-  const { session, view } = query;
-  for (const mistakes of sayEnough(query.words, view.phrase) ? ([1, 2] as const) : []) {
-    const words = await query.withFactHolders(withMistakes(list, query.words, mistakes));
-    const mayLeaveOut = mistakes === 2 && listed.length === 0;
-    const omissions = mayLeaveOut ? await readOmissions(query, list, words) : [];
-    const holders = inAny([holdersOfAll(words), ...omissions.map((one) => one.holders)]);
-    const candidates = except(holders, listed);
-    const sought: Sought = {
-      view,
-      group: 'guess',
-      words: words.map((word) => {
-        const order = omissions.findIndex((one) => one.word === word);
-        if (word.isSmall) return word;
-        return {
-          ...word,
-          meanings: likeliest(word.meanings, candidates),
-          leftOutOrder: order < 0 ? undefined : order,
-        };
-      }),
-    };
-    const guesses = await rank(session, sought, candidates, page);
-    if (guesses.countInAll === 0) continue;
-    const opensTheGuesses = page.offset === 0 && page.limit > 0;
-    const [first] = (opensTheGuesses ? guesses : await rank(session, sought, candidates, FIRST_ROW))
-      .rows;
-    return { ...guesses, reading: first ? readingOf(first) : null };
+  if (!sayEnough(query.words, query.view.phrase)) return { ...NO_HITS, reading: null };
+  let readPage = await guessWith(1, query, list, listed);
+  let guesses = await readPage(page);
+  // Long notes hold something a slip from most real words, which must not hide a wrong word.
+  const mayBeChance = guesses.poorHits && mayHaveWrongWord(list, query.words);
+  if (guesses.countInAll === 0 || mayBeChance) {
+    readPage = await guessWith(2, query, list, listed);
+    guesses = await readPage(page);
   }
-  return { ...NO_HITS, reading: null };
+
+  const [first] = (page.offset === 0 && page.limit > 0 ? guesses : await readPage(FIRST_ROW)).rows;
+  if (!first) return { ...guesses, reading: null };
+  const reading = readingOf(first);
+  for (const row of guesses.rows) if (row.leftOut === reading.leftOut) row.leftOut = undefined;
+  return { ...guesses, reading };
 }

@@ -21,15 +21,15 @@ export function createSearch(database: Database, weekStartsOn: Day = 0) {
   async function answer(session: Session, list: WordList | null, view: ListView, page: Page) {
     const withFactHolders = factReader(session, weekStartsOn);
     const query = { session, view, words: readWords(view.phrase), withFactHolders };
-    const { listedAboveGuesses, ...matches } = await readMatches(query, list, page);
-    if (!listedAboveGuesses) return { ...matches, reading: null };
+    const { poorHits, ...matches } = await readMatches(query, list, page);
+    if (!poorHits) return { ...matches, reading: null };
     if (!list) return null;
 
     const restOfPage = {
       offset: Math.max(0, page.offset - matches.counts[view.filter]),
       limit: page.limit - matches.rows.length,
     };
-    const guesses = await readGuesses(query, list, restOfPage, listedAboveGuesses);
+    const guesses = await readGuesses(query, list, restOfPage, poorHits);
     return {
       rows: [...matches.rows, ...guesses.rows],
       counts: byFilter((filter) => matches.counts[filter] + guesses.counts[filter]),

@@ -30,15 +30,15 @@ import type { HeldMeanings, WordGroup, WordValues } from './word-scores';
 
 export type Ranked = Totals & {
   rows: ListedProject[];
-  /** The revisions of the hits, if each has some word only inside another. Else no guess is due. */
-  listedAboveGuesses: Holders | null;
+  /** The revisions of the hits, if none is good enough to end the search. Otherwise null. */
+  poorHits: Holders | null;
 };
 
 export const NO_HITS: Ranked = {
   rows: [],
   counts: byFilter(() => 0),
   countInAll: 0,
-  listedAboveGuesses: [],
+  poorHits: [],
 };
 
 /** What is sought, and the group of the rows that hold its words but not its phrase. */
@@ -49,8 +49,14 @@ const SCORES: Record<WordGroup, SQL> = {
   guess: scoreOfWords('guess'),
 };
 const isByWords = sql`score >= ${literal(WEIGHT.notAMatch)}`;
-const mayBeInNotes = sql`score % ${literal(WEIGHT.doubt)} >= ${literal(WEIGHT.weakHit)}
+const hasWeakHit = sql`score % ${literal(WEIGHT.doubt)} >= ${literal(WEIGHT.weakHit)}`;
+const mayBeInNotes = sql`${hasWeakHit}
   and score % ${literal(WEIGHT.completed)} >= ${literal(scoreAt('only in notes'))}`;
+
+const IS_GOOD_HIT: Record<WordGroup, SQL> = {
+  close: sql`not ${isByWords} or ${hasNoWordOnlyInside}`,
+  guess: sql`not ${hasWeakHit}`,
+};
 
 const BEST_MATCH = sql`score,
   case when ${unfinished} then ${projects.deadline} end, ${projects.deadline} desc, ${projects.seq}`;
@@ -78,7 +84,7 @@ const row = sql<Json<Row>>`json_array(
 
 const selectRanked = compiled<
   ViewValues & WordValues & { candidates: Json<Holders> },
-  [Json<Totals>, Json<Row[]>, listedAboveGuesses: Json<Holders> | null],
+  [Json<Totals>, Json<Row[]>, poorHits: Json<Holders> | null],
   [WordGroup, ...ViewShape]
 >((value, group, filter, order, hasCategory) => {
   const columns = [
@@ -102,9 +108,8 @@ const selectRanked = compiled<
       from ${projectsAt(value('candidates'))} where ${untrashed})
     select (select ${totalsOf(hasCategory)} from ${hits}) as totals,
       (select ${jsonArray(row, sortKeys)} from ${withProjects(paged)}) as page,
-      case when not exists (
-          select 1 from ${withProjects(hits)} where not ${isByWords} or ${hasNoWordOnlyInside})
-        then (select json_group_array(${projects.revision}) from ${hits}) end as above_guesses`;
+      case when not exists (select 1 from ${withProjects(hits)} where ${IS_GOOD_HIT[group]})
+        then (select json_group_array(${projects.revision}) from ${hits}) end as poor_hits`;
 });
 
 /** Scores, counts and pages the projects at `candidates`, which need not all be hits. */
@@ -119,13 +124,11 @@ export async function rank(
   const values = Object.assign(viewValues(view, page), wordValues(words, group, candidates), {
     candidates: toJson(candidates),
   });
-  const [totals, rows, listedAboveGuesses] = (
-    await selectRanked(run, values, group, ...shapeOf(view))
-  )[0]!;
+  const [totals, rows, poorHits] = (await selectRanked(run, values, group, ...shapeOf(view)))[0]!;
 
   // Most rows of a page hold the same meanings.
   const term = anywhere(view.phrase);
-  const findings = new Map<Row['held'], Finding>();
+  const findings = new Map<Json<HeldMeanings> | null, Finding>();
   findings.set(null, { terms: [term], inNotes: term });
   function toListed(sent: Row): ListedProject {
     const [id, name, clientName, categoryName, priority, deadline, status, held, notes] = sent;
@@ -149,6 +152,6 @@ export async function rank(
   return {
     ...fromJson(totals),
     rows: fromJson(rows).map(toListed),
-    listedAboveGuesses: listedAboveGuesses && fromJson(listedAboveGuesses),
+    poorHits: poorHits && fromJson(poorHits),
   };
 }

@@ -78,7 +78,7 @@ export const hasNoWordOnlyInside = sql`not exists (
 const WEIGHING = {
   close: {
     scoreOfWord: scoreOfBestPlaced,
-    costOf: ({ doubt }: Meaning) => (doubt === DOUBT.otherForm ? WEIGHT.lesserMeaning : 0),
+    costOf: ({ doubt }: Meaning) => (doubt === DOUBT.asTyped ? 0 : WEIGHT.lesserMeaning),
     weakness: WEIGHT.weakHit,
   },
   guess: {

@@ -1,6 +1,7 @@
 import { except, inEvery, type Holders } from './holders';
 import { FEWEST_LETTERS } from './slips';
 import { wordsOf } from './spacing';
+import type { WordList } from './word-list';
 import { DOUBT, holdersOf, withoutSmall, type Meaning, type Word } from './words';
 
 /** Whether `words` still say as much as a guess needs: "c++" is not "c". */
@@ -12,6 +13,12 @@ export function sayEnough(words: Word[], phrase: string): boolean {
 /** The revisions that hold some meaning of every word. */
 export function holdersOfAll(words: Word[]): Holders {
   return inEvery(withoutSmall(words).map(({ meanings }) => holdersOf(meanings)));
+}
+
+/** Whether there are words enough to leave a real one out, and none of them looks mistyped. */
+export function mayHaveWrongWord(list: WordList, words: Word[]): boolean {
+  const needed = withoutSmall(words);
+  return needed.length > 2 && needed.every(({ text }) => list.has(text));
 }
 
 /** A word that may be left out, and the revisions that hold all the others. */

@@ -202,6 +202,17 @@ describe('a guess', () => {
     );
   });
 
+  test('says so on a row that leaves out another word than the line above it', async () => {
+    await app.search('acme studio newsletter');
+    expect(lines().slice(0, 3)).toEqual([
+      '# Showing results for “acme newsletter”, without “studio”',
+      'Acme newsletter',
+      'Logo redesign',
+    ]);
+    expect(app.row('Acme newsletter')).not.toHaveTextContent(/Without/);
+    expect(app.row('Logo redesign')).toHaveTextContent(/Without “newsletter”/);
+  });
+
   test('is one tap away when the chip hides it', async () => {
     await app.tap('filter-completed');
     await app.search('nortwind');
