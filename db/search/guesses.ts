@@ -8,7 +8,7 @@ import {
   type Omission,
 } from '@/libs/search/guess';
 import { except, inAny, type Holders } from '@/libs/search/holders';
-import { withMistakes, type Mistakes } from '@/libs/search/mistakes';
+import { withMistakes, type Slips } from '@/libs/search/mistakes';
 import { readingOf } from '@/libs/search/reading';
 import type { WordList } from '@/libs/search/word-list';
 import { readWords, type Word } from '@/libs/search/words';
@@ -33,9 +33,9 @@ async function readOmissions(query: Query, list: WordList, words: Word[]) {
 }
 
 /** Prepares a round of guesses, and returns the function that reads a page of them. */
-async function guessWith(mistakes: Mistakes, query: Query, list: WordList, listed: Holders) {
-  const meant = await query.withFactHolders(withMistakes(list, query.words, mistakes));
-  const mayLeaveOut = mistakes === 2 && listed.length === 0;
+async function guessWith(slips: Slips, query: Query, list: WordList, listed: Holders) {
+  const meant = await query.withFactHolders(withMistakes(list, query.words, slips));
+  const mayLeaveOut = slips === 2 && listed.length === 0;
   const omissions = mayLeaveOut ? await readOmissions(query, list, meant) : [];
   const holders = inAny([holdersOfAll(meant), ...omissions.map((one) => one.holders)]);
   const candidates = except(holders, listed);

@@ -1,6 +1,5 @@
 import { FACT_WORDS } from './facts';
 import { inAny, inEvery } from './holders';
-import { singularsOf } from './singular';
 import {
   beginningsOneSlipAway,
   FEWEST_LETTERS,
@@ -12,7 +11,7 @@ import {
 } from './slips';
 import { piecesOf, wordsOf } from './spacing';
 import { asBeginning, asPieceOf, asWord } from './spellings';
-import { splits, splitsWithSlip } from './splits';
+import { splits } from './splits';
 import { anywhere, asWholeNumber, atWordStart, indexOfTerm, textsOf } from './term';
 import type { WordList } from './word-list';
 import {
@@ -25,8 +24,8 @@ import {
   type Word,
 } from './words';
 
-/** How many mistakes one word may have. */
-export type Mistakes = 1 | 2;
+/** How many slips one word may have. */
+export type Slips = 1 | 2;
 
 const POSSESSIVE = /'s(?![\p{L}\p{N}])/gu;
 /** A word that a full stop may follow: "dr. smith". */
@@ -68,11 +67,13 @@ function withOneSlip(list: WordList, letters: string, isLast: boolean): Meaning[
     const mayBeBegun = isLast && mended.length >= SHORTEST_BEGINNING;
     return [
       ...asWord(list, mended, doubt),
-      ...singularsOf(mended).flatMap((word) => asWord(list, word, doubt + DOUBT.singular)),
       ...(mayBeBegun ? asBeginning(list, mended, doubt + DOUBT.halfTyped) : []),
     ];
   });
 }
+
+const withTwoSlips = (list: WordList, letters: string) =>
+  wordsTwoSlipsAway(list, letters).flatMap((word) => asWord(list, word, 2 * DOUBT.slip));
 
 /** Words that were typed as one: side by side, or, if none is short, anywhere in the project. */
 function placed({ terms, doubt, holders }: Meaning): Meaning[] {
@@ -88,15 +89,6 @@ function placed({ terms, doubt, holders }: Meaning): Meaning[] {
   return [...sideBySide, { terms, doubt: doubt + DOUBT.wordsApart, holders }];
 }
 
-function withTwoMistakes(list: WordList, letters: string): Meaning[] {
-  const nearSingular = singularsOf(letters).flatMap((one) => wordsOneSlipAway(list, one));
-  return [
-    ...nearSingular.flatMap((word) => asWord(list, word, DOUBT.slip + DOUBT.singular)),
-    ...wordsTwoSlipsAway(list, letters).flatMap((word) => asWord(list, word, 2 * DOUBT.slip)),
-    ...splitsWithSlip(list, letters).flatMap(placed),
-  ];
-}
-
 /** A word with signs, just as it was typed. */
 function withItsSigns(list: WordList, text: string): Meaning {
   const holdersOf = (piece: string) =>
@@ -105,7 +97,7 @@ function withItsSigns(list: WordList, text: string): Meaning {
   return { terms: [atWordStart(text)], doubt: DOUBT.asTyped, holders, needsText: true };
 }
 
-function asText(list: WordList, text: string, isLast: boolean, mistakes: Mistakes): Meaning[] {
+function asText(list: WordList, text: string, isLast: boolean, slips: Slips): Meaning[] {
   const pieces = piecesIn(text);
   const letters = pieces.join('');
   const asTyped = wordsOf(text)[0] === text ? [] : [withItsSigns(list, text)];
@@ -114,7 +106,7 @@ function asText(list: WordList, text: string, isLast: boolean, mistakes: Mistake
   // A slip must not swallow a short piece: "plan-b" is not "plant".
   const short = pieces.filter((piece) => piece.length < FEWEST_LETTERS && piece !== letters);
   const slipped = withOneSlip(list, letters, isLast)
-    .concat(mistakes === 2 ? withTwoMistakes(list, letters) : [])
+    .concat(slips === 2 ? withTwoSlips(list, letters) : [])
     .filter(({ terms }) => short.every((piece) => textsOf(terms).join('').includes(piece)));
   return asTyped.concat(
     withoutSlips(list, letters, isLast),
@@ -124,7 +116,7 @@ function asText(list: WordList, text: string, isLast: boolean, mistakes: Mistake
 }
 
 /** `letters`, and the fact words that they may be meant as. */
-function asFactWords(letters: string, mistakes: Mistakes): Variant[] {
+function asFactWords(letters: string, slips: Slips): Variant[] {
   const asTyped = { text: letters, doubt: DOUBT.asTyped };
   if (letters.length < FEWEST_LETTERS || FACT_WORDS.includes(letters)) return [asTyped];
   const begun = FACT_WORDS.filter((word) => word.startsWith(letters));
@@ -132,7 +124,7 @@ function asFactWords(letters: string, mistakes: Mistakes): Variant[] {
   const near = inReach(FACT_WORDS, letters, 1).filter(
     (word) => word.length > FEWEST_LETTERS || !hasStrayLetter(letters, word),
   );
-  const farther = mistakes === 2 ? inReach(LONG_FACT_WORDS, letters, 2) : [];
+  const farther = slips === 2 ? inReach(LONG_FACT_WORDS, letters, 2) : [];
   return [
     asTyped,
     ...begun.map((text) => ({ text, doubt: DOUBT.halfTyped })),
@@ -142,12 +134,12 @@ function asFactWords(letters: string, mistakes: Mistakes): Variant[] {
 }
 
 /** `words`, each with all that it may stand for if it was mistyped. Lone signs are dropped. */
-export function withMistakes(list: WordList, words: Word[], mistakes: Mistakes): Word[] {
+export function withMistakes(list: WordList, words: Word[], slips: Slips): Word[] {
   const lettered = words.filter(({ text }) => piecesIn(text).length > 0);
-  const factWords = lettered.map(({ text }) => asFactWords(piecesIn(text).join(''), mistakes));
+  const factWords = lettered.map(({ text }) => asFactWords(piecesIn(text).join(''), slips));
   return lettered.map((word, index) => {
     if (word.isSmall) return word;
-    const meanings = asText(list, word.text, index === lettered.length - 1, mistakes);
+    const meanings = asText(list, word.text, index === lettered.length - 1, slips);
     return { ...word, meanings: meanings.concat(factsAt(index, factWords)) };
   });
 }

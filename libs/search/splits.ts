@@ -1,6 +1,5 @@
 import { inEvery } from './holders';
-import { singularsOf } from './singular';
-import { FEWEST_LETTERS, wordsOneSlipAway } from './slips';
+import { FEWEST_LETTERS } from './slips';
 import { asBeginning, asWord, type HeldMeaning } from './spellings';
 import { LONGEST_WORD, type WordList } from './word-list';
 import { DOUBT } from './words';
@@ -33,29 +32,11 @@ export function splits(list: WordList, letters: string): HeldMeaning[] {
       if (heads.length === 0) continue;
       const rest = text.slice(cut);
       const mayBeBegun = rest.length > 1 && text.length > FEWEST_LETTERS + 1;
-      const endings = [
-        ...(mayBeBegun ? asBeginning : asWord)(list, rest, DOUBT.asTyped),
-        ...singularsOf(rest).flatMap((word) => asWord(list, word, DOUBT.singular)),
-      ];
+      const endings = (mayBeBegun ? asBeginning : asWord)(list, rest, DOUBT.asTyped);
       found.push(...pairUp(heads, endings));
       if (mostParts > 2 && cut > 1) cutUp(rest, heads.slice(0, MOST_SPLITS), mostParts - 1);
     }
   }
   cutUp(letters, null, MOST_PARTS);
-  return found.slice(0, MOST_SPLITS);
-}
-
-/** The ways to cut `letters` into two words, one of which has a slip. */
-export function splitsWithSlip(list: WordList, letters: string): HeldMeaning[] {
-  if (letters.length > LONGEST_WORD) return [];
-  const found: HeldMeaning[] = [];
-  const mended = (part: string) =>
-    wordsOneSlipAway(list, part).flatMap((word) => asWord(list, word, DOUBT.slip));
-  for (let cut = FEWEST_LETTERS; cut <= letters.length - FEWEST_LETTERS; cut++) {
-    const [first, rest] = [letters.slice(0, cut), letters.slice(cut)];
-    const [heads, tails] = [asWord(list, first, DOUBT.asTyped), asWord(list, rest, DOUBT.asTyped)];
-    if (heads.length > 0) found.push(...pairUp(heads, mended(rest)));
-    if (tails.length > 0) found.push(...pairUp(mended(first), tails));
-  }
   return found.slice(0, MOST_SPLITS);
 }
