@@ -41,6 +41,24 @@ describe('matches', () => {
     expect((await search('print')).matches.slice(0, 2)).toEqual(['Poster', 'Sprint review']);
   });
 
+  test('the first page is the same, however few of the hits had to be scored', async () => {
+    const search = await searcher(sampleProjects(150, 5));
+    for (const [phrase, filter] of [
+      ['s', 'all'],
+      ['c', 'completed'],
+      ['a', 'overdue'],
+      ['re', 'all'],
+    ]) {
+      const view = { phrase, filter, category: 'all', order: 'best' };
+      const { rows } = await search.engine.read(view, { offset: 0, limit: 150 });
+      for (const limit of [2, 15]) {
+        expect((await search.engine.read(view, { offset: 0, limit })).rows).toEqual(
+          rows.slice(0, limit),
+        );
+      }
+    }
+  });
+
   test.each([false, true])('every character is literal (word list built: %s)', async (isBuilt) => {
     const expected = {
       '50%': '50% deposit',

@@ -40,7 +40,7 @@ const HIT_TESTS = {
   either: sql`(${holdsEveryWord} or ${fits(phrase('held'))})`,
 };
 
-/** Under Best match, the unfinished projects that pass one of these come before all that do not. */
+/** Under Best match, those that pass one of these come first, unless they are completed. */
 const LEADS = [
   fits(phrase('fieldStart'), projects.nameSearched),
   fits(phrase('wordStart'), prominentText),
@@ -52,9 +52,10 @@ const selectHits = compiled<
   [keyof typeof HIT_TESTS, ...ViewShape]
 >((_, hitTest, filter, order, hasCategory) => {
   const revisions = sql`json_group_array(${projects.revision})`;
+  const listed = isListed(filter, hasCategory);
+  const mayLead = filter === 'completed' ? listed : sql`${unfinished} and ${listed}`;
   const leaders = (order === 'best' ? LEADS : []).map(
-    (lead) =>
-      sql`${revisions} filter (where ${unfinished} and ${isListed(filter, hasCategory)} and ${lead}) as leaders`,
+    (lead) => sql`${revisions} filter (where ${mayLead} and ${lead}) as leaders`,
   );
   return sql`
     with ${words.definition}, ${patterns.definition}

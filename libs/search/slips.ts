@@ -47,8 +47,8 @@ function wordsSharingPiece(list: WordList, typed: string, slips: number, isWhole
   let words = list.wordsStarting(typed.slice(0, cut(1) - 1));
   for (let index = 1; index <= slips; index++) {
     const piece = typed.slice(cut(index), cut(index + 1) - 1);
-    // Each slip before a piece may shift it by a letter.
-    const [first, last] = [cut(index) - slips, cut(index) + slips];
+    // The last untouched piece has at most `index` slips before it, to shift it by a letter each.
+    const [first, last] = [cut(index) - index, cut(index) + index];
     words = words.concat(list.wordsWithAt(piece, first, last, isWhole && index === slips));
   }
   return words;
@@ -62,10 +62,12 @@ function mayBeInReach(candidates: string[], typed: string, slips: number): strin
   const numbers = STRAY_DIGIT.test(typed) ? [numberIn(typed), ''] : [numberIn(typed)];
   const sized = candidates.filter(({ length }) => length >= shortest && length <= longest);
   return [...new Set(sized)].filter((word) => {
+    // A slip that shortens a word brings in no letter, and one that lengthens it takes none out.
+    const growth = typed.length - word.length;
     const bits = letterBits(word);
     return (
-      hasAtMostBits(letters & ~bits, slips) &&
-      hasAtMostBits(bits & ~letters, slips) &&
+      hasAtMostBits(letters & ~bits, growth < 0 ? slips + growth : slips) &&
+      hasAtMostBits(bits & ~letters, growth > 0 ? slips - growth : slips) &&
       word !== typed &&
       // One digit off is another number, not a misspelling.
       numbers.includes(numberIn(word))

@@ -136,12 +136,12 @@ export class WordList {
 
   /** Few words, among which are all where `piece` starts at an index from `first` to `last`. */
   wordsWithAt(piece: string, first: number, last: number, isEnding: boolean): string[] {
-    if (piece.length === 1 && !isEnding) return this.wordsWith(piece);
-    return Array.from({ length: last - first + 1 }, (_, step) => first + step).flatMap((place) =>
-      this.mayHave(isEnding ? `${piece} ` : piece, place).filter((word) =>
-        word.startsWith(piece, place),
-      ),
-    );
+    let words: string[] = [];
+    for (let place = first; place <= last; place++) {
+      const few = this.mayHave(isEnding ? `${piece} ` : piece, place);
+      words = words.concat(few.filter((word) => word.startsWith(piece, place)));
+    }
+    return words;
   }
 
   has(word: string): boolean {

@@ -89,7 +89,7 @@ export function readWords(phrase: string): Word[] {
   const texts = phrase.split(' ');
   const asTyped = texts.map((text) => [{ text, doubt: DOUBT.asTyped }]);
   const areAllSmall = texts.every((text) => SMALL_WORDS.has(text));
-  const words = new Map<string | number, Word>();
+  const words = new Map<string, Word>();
   texts.forEach((text, index) => {
     const isSmall = !areAllSmall && SMALL_WORDS.has(text);
     const facts = factsAt(index, asTyped);
@@ -99,11 +99,9 @@ export function readWords(phrase: string): Word[] {
       ...facts,
     ];
     // A repeated word counts once, unless it is read with a neighbour: "set 5 march 5".
-    words.set(facts.some(({ isShared }) => isShared) ? index : text, {
-      text,
-      isSmall,
-      meanings: isSmall ? meanings.slice(0, 1) : meanings,
-    });
+    const isAlone = !facts.some(({ isShared }) => isShared);
+    const key = isAlone ? text : `${texts[index - 1]} ${text} ${texts[index + 1]}`;
+    words.set(key, { text, isSmall, meanings: isSmall ? meanings.slice(0, 1) : meanings });
   });
   return [...words.values()];
 }

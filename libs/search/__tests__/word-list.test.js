@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { narrow } from '../candidates';
-import { beginningsOneSlipAway, wordsOneSlipAway } from '../slips';
+import { beginningsOneSlipAway, wordsOneSlipAway, wordsTwoSlipsAway } from '../slips';
 import { toSearchText } from '../spacing';
 import { WordList } from '../word-list';
 import { readWords } from '../words';
@@ -71,4 +71,13 @@ test('the words and beginnings one slip away are exactly those that a slip can m
     }),
     { seed: 4, numRuns: 200 },
   );
+});
+
+test('a word is found from any two slips that lie apart', () => {
+  const list = listOf(['wxyzstuv']);
+  const typos = [...slipsOf('wxyz')].flatMap((head) =>
+    [...slipsOf('stuv')].map((tail) => head + tail),
+  );
+  const missed = typos.filter((typed) => wordsTwoSlipsAway(list, typed).length === 0);
+  expect([typos.length > 1000, missed]).toEqual([true, []]);
 });
