@@ -5,8 +5,8 @@ import type { WordList } from './word-list';
 import type { Word } from './words';
 
 // Past either limit, gathering a piece's holders costs more than the reading that it saves.
-const MOST_WORDS = 500;
-const LARGEST_SHARE = 1 / 3;
+const SHORTEST_PIECE = 3;
+const LARGEST_SHARE = 0.4;
 const ALWAYS_FEW = 50;
 
 /** Undefined stands for any project. */
@@ -16,10 +16,8 @@ const isTooMany = (list: WordList, holders: number) =>
   holders > Math.max(ALWAYS_FEW, list.size * LARGEST_SHARE);
 
 function holdersOfPiece(list: WordList, piece: string): Candidates {
-  if (piece.length === 1) return undefined;
-  const words = list.wordsWith(piece);
-  if (words.length > MOST_WORDS) return undefined;
-  const lists = words.map((word) => list.holdersOf(word));
+  if (piece.length < SHORTEST_PIECE) return undefined;
+  const lists = list.wordsWith(piece).map((word) => list.holdersOf(word));
   const total = lists.reduce((sum, { length }) => sum + length, 0);
   return isTooMany(list, total) ? undefined : inAny(lists);
 }
