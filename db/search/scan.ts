@@ -11,8 +11,9 @@ import { fromJson, toJson, type Json } from '../connection/json';
 import { unfinished, untrashed } from '../filters';
 import type { Page } from '../rows';
 import { projects } from '../schema';
+import { LEADS } from './scores';
 import { everyProject, jsonTable } from './source';
-import { fits, patternsOf, prominentText } from './terms';
+import { fits, patternsOf } from './terms';
 import { isListed, phrase, shapeOf, totalsOf, viewValues } from './view';
 import type { Totals, ViewShape, ViewValues } from './view';
 
@@ -40,12 +41,6 @@ const HIT_TESTS = {
   either: sql`(${holdsEveryWord} or ${fits(phrase('held'))})`,
 };
 
-/** Under Best match, those that pass one of these come first, unless they are completed. */
-const LEADS = [
-  fits(phrase('fieldStart'), projects.nameSearched),
-  fits(phrase('wordStart'), prominentText),
-];
-
 const selectHits = compiled<
   Values,
   [Json<Totals>, ...hits: Json<Holders>[]],
@@ -55,7 +50,7 @@ const selectHits = compiled<
   const listed = isListed(filter, hasCategory);
   const mayLead = filter === 'completed' ? listed : sql`${unfinished} and ${listed}`;
   const leaders = (order === 'best' ? LEADS : []).map(
-    (lead) => sql`${revisions} filter (where ${mayLead} and ${lead}) as leaders`,
+    (lead) => sql`${revisions} filter (where ${mayLead} and ${lead(phrase)}) as leaders`,
   );
   return sql`
     with ${words.definition}, ${patterns.definition}

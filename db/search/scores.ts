@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { PROMINENT_FIELDS, searchColumn } from '@/libs/search/fields';
 
@@ -71,3 +71,9 @@ export function scoreOfTerm(term: TermSql, weakness: SQLWrapper, ifAbsent?: SQL)
   if (ifAbsent) cases.push(sql`when not ${fits(term('held'))} then ${ifAbsent}`);
   return sql`case ${sql.join(cases, sql` `)} else ${weak('only in notes')} end`;
 }
+
+/** Quick tests for the best places. Unless completed, a project that passes beats all that fail. */
+export const LEADS = [
+  (term: TermSql) => fieldFits('name', term, 'fieldStart'),
+  (term: TermSql) => or(...PROMINENT_FIELDS.map((field) => fieldFits(field, term, 'wordStart'))),
+];

@@ -6,7 +6,7 @@ import { endOfDate } from '../dates';
 import { PRIORITIES, type Priority, type Status } from '../project';
 
 /** What a date in words depends on. `years` are those in which a deadline may lie. */
-export type Calendar = { now: number; weekStartsOn: Day; years: number[] };
+type Calendar = { now: number; weekStartsOn: Day; years: number[] };
 
 /** Stored times, the second of which is just outside. */
 export type Span = [from: string, to: string];
