@@ -31,26 +31,51 @@ const UNTYPED_SQL = [
   { selector: 'TemplateElement[value.raw=/json_object\\(\\s*\\S/]', message: 'Use `jsonObject`.' },
 ];
 
-const layering = LAYERS.map((layer, index) => ({
-  files: [`${layer}/**/*.{ts,tsx}`],
-  rules: {
-    'no-restricted-properties': ['error', ...NOT_IN_HERMES],
-    'no-restricted-syntax': ['error', ...UNTYPED_SQL],
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          {
-            regex: `^(@/|(\\.\\./)+)(${[...LAYERS.slice(0, index), ...NEVER_SHIPPED].join('|')})/`,
-            message: `Imports point down: ${LAYERS.join(' → ')}.`,
-          },
-          ...(layer === 'db' ? [] : [SQL]),
-          ...(layer === 'libs' ? [DEVICE] : []),
-        ],
-      },
-    ],
-  },
-}));
+/** Matches an import of any of these folders, or of anything in them. */
+const within = (folders) => `^(@/|(\\.\\./)+)(${folders.join('|')})(/|$)`;
+
+const DATA = {
+  regex: within(['db', 'reminders']),
+  allowTypeImports: true,
+  message: 'Screens reach data through hooks.',
+};
+const RUNTIME = {
+  regex: within(['(hooks/)?runtime']),
+  message: 'hooks/runtime/ builds on the other hooks.',
+};
+const QUERIES = {
+  regex: '^(\\.\\./|@/db/(?!connection/))',
+  message: 'The rest of db/ builds on the connection.',
+};
+
+/** What else each folder may not import. An inner folder comes after the one that holds it. */
+const REFUSED_IN = {
+  app: [SQL, DATA],
+  components: [SQL, DATA],
+  hooks: [SQL, RUNTIME],
+  'hooks/runtime': [SQL],
+  reminders: [SQL],
+  db: [],
+  'db/connection': [QUERIES],
+  libs: [SQL, DEVICE],
+  constants: [SQL],
+};
+
+const layering = Object.entries(REFUSED_IN).map(([folder, refused]) => {
+  const above = LAYERS.slice(0, LAYERS.indexOf(folder.split('/')[0]));
+  const upwards = {
+    regex: within([...above, ...NEVER_SHIPPED]),
+    message: `Imports point down: ${LAYERS.join(' → ')}.`,
+  };
+  return {
+    files: [`${folder}/**/*.{ts,tsx}`],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-syntax': ['error', ...UNTYPED_SQL],
+      'no-restricted-imports': ['error', { patterns: [upwards, ...refused] }],
+    },
+  };
+});
 
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'android', 'ios', 'drizzle', '.expo'] },

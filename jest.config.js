@@ -14,13 +14,23 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+/** The twelve checks, reminders, and whatever differs between the platforms. */
+const ON_BOTH = [
+  'test/app/(acceptance|month|reminders|postpone|backup|platforms).test.js',
+  '(reminders|plugins)/**/*.test.js',
+];
+/** Every other file runs under one preset, by its first letter. */
+const SHARE = { ios: '**/[a-l]*.test.js', android: '**/[^a-l]*.test.js' };
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-reanimated/jest/resolver.js',
-  testMatch: ['**/*.test.?([mc])[jt]s?(x)'],
+  testMatch: [...ON_BOTH, SHARE[platform]].map((files) => `<rootDir>/${files}`),
   modulePathIgnorePatterns: ['<rootDir>/(build|dist|android|ios)/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // Each look-up of a global in Jest's sandbox is a slow call; React and Drizzle make millions.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'String', 'Symbol'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,

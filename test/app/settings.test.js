@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { findOrCreateCategory } from '@/db/categories';
 
 import { failSql, numbered, openWith, stored } from '../data';
@@ -87,11 +85,6 @@ test('2,000 categories draw no more rows than 20', async () => {
     drawn.push(app.screen.getAllByLabelText(/^Rename /).length);
   }
   expect(drawn[1]).toBe(drawn[0]);
-});
-
-test('About mentions the phone’s own backup on iOS only', () => {
-  expect(app.sees(/stays on this device.*Removing the app removes your projects/)).toBe(true);
-  expect(app.sees(/own backup includes it/)).toBe(Platform.OS === 'ios');
 });
 
 test('two taps half a second apart delete one category, not the next as well', async () => {
