@@ -5,7 +5,7 @@ import type { Counts, Filter, ProjectBasics, Sort } from '@/libs/project';
 
 import { compiled, placeholders } from './connection/compiled';
 import type { Session } from './connection/database';
-import { fromJson, jsonObject, type Json } from './connection/json';
+import { fromJson, jsonArray, jsonObject, type Json } from './connection/json';
 import {
   chosenCategory,
   countsColumn,
@@ -37,20 +37,25 @@ const paging = placeholders<Page>();
 /** Without the cast, SQLite would plan the statement again each time that it is given a limit. */
 export const onPage = sql`limit cast(${paging('limit')} as integer) offset ${paging('offset')}`;
 
-// The inner query sorts keys alone, so only the rows of the page are ever built.
-const selectPage = compiled<ListValues, [Json<ProjectBasics>], [Filter, Sort, boolean]>(
-  (_, filter, sort, hasCategory) => sql`
-    select ${jsonObject<ProjectBasics>(basicFields)} from ${projects}
-    where ${projects.seq} in (
-      select ${projects.seq} from ${projects}
-      where ${untrashed} and ${FILTER_CONDITIONS[filter]} and ${inCategory(hasCategory)}
-      order by ${SORT_COLUMNS[sort]} ${onPage})
-    order by ${SORT_COLUMNS[sort]}`,
-);
+type PlainPage = { rows: ProjectBasics[]; counts: Counts; countInAll: number | null };
 
-const selectCounts = compiled<ListValues, [Json<Counts>], [boolean]>(
-  (_, hasCategory) => sql`
-    select ${countsColumn} from ${projects} where ${untrashed} and ${inCategory(hasCategory)}`,
+const selectPage = compiled<ListValues, [Json<PlainPage>], [Filter, Sort, boolean]>(
+  (_, filter, sort, hasCategory) => {
+    const listed = sql`from ${projects} where ${untrashed} and ${inCategory(hasCategory)}`;
+    const rows = jsonArray(jsonObject<ProjectBasics>(basicFields), SORT_COLUMNS[sort]);
+    const page = jsonObject<PlainPage>({
+      // The inner query sorts keys alone, so only the rows of the page are ever built.
+      rows: sql`json((
+        select ${rows} from ${projects} where ${projects.seq} in (
+          select ${projects.seq} ${listed} and ${FILTER_CONDITIONS[filter]}
+          order by ${SORT_COLUMNS[sort]} ${onPage})))`,
+      counts: sql`json((select ${countsColumn} ${listed}))`,
+      countInAll: hasCategory
+        ? sql`(select count(*) from ${projects} where ${untrashed})`
+        : sql`null`,
+    });
+    return sql`select ${page} as page`;
+  },
 );
 
 const UNSEARCHED = {
@@ -65,17 +70,14 @@ export async function readPlainList(
   view: ListView,
   page: Page,
 ): Promise<ListPage> {
-  const values = listValues(view, page);
-  const count = async (hasCategory: boolean) =>
-    fromJson((await selectCounts(run, values, hasCategory))[0]![0]);
-  const hasCategory = view.category !== 'all';
   const sort = view.order === 'best' ? 'deadline' : view.order;
-  const rows = await selectPage(run, values, view.filter, sort, hasCategory);
-  const counts = await count(hasCategory);
+  const hasCategory = view.category !== 'all';
+  const [row] = await selectPage(run, listValues(view, page), view.filter, sort, hasCategory);
+  const { rows, counts, countInAll } = fromJson(row![0]);
   return {
-    rows: rows.map((row) => Object.assign(fromJson(row[0]), UNSEARCHED)),
+    rows: rows.map((project) => Object.assign(project, UNSEARCHED)),
     counts,
-    countInAll: (hasCategory ? await count(false) : counts).all,
+    countInAll: countInAll ?? counts.all,
     reading: null,
   };
 }

@@ -5,8 +5,8 @@ import { TextButton } from '@/components/ui/button';
 import { cardStyles } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { diagnose, type StorageProblem } from '@/db/connection/problems';
 import { describeError } from '@/libs/errors';
+import { diagnose, type StorageProblem } from '@/libs/storage-problem';
 
 import { ProblemScreen } from './problem-screen';
 

@@ -1,8 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type Ref } from 'react';
+import type { Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { SNACKBAR_CLEARANCE, spacing } from '@/constants/theme';
+
+import { useHasWaited } from './use-has-waited';
 
 // Left on, the list would follow its top row wherever a write moves it, such as to the very end.
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -13,13 +15,7 @@ export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<It
 
 /** Draws the rows in view first. With those beyond it, they would take twice as long to appear. */
 export function List<Item>({ drawDistance = 300, ...props }: ListProps<Item>) {
-  const [drawsAhead, setDrawsAhead] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawsAhead(true), DRAW_AHEAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const drawsAhead = useHasWaited(DRAW_AHEAD_AFTER_MS);
   return (
     <FlashList
       drawDistance={drawsAhead ? drawDistance : 0}

@@ -4,12 +4,13 @@ import { join } from 'node:path';
 import { getTableConfig } from 'drizzle-orm/sqlite-core';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { NewerDatabaseError } from '@/libs/storage-problem';
 import { openWith, projectInput, stored } from '@/test/data';
 import { closeConnections, sqliteHost } from '@/test/node/sqlite';
 import { readFirstPage } from '@/test/sample/first-page';
 
 import { findOrCreateCategory, readCategories } from '../categories';
-import { migrate, NewerDatabaseError } from '../connection/migrate';
+import { migrate } from '../connection/migrate';
 import { createSqlRunner } from '../connection/statements';
 import { discardDraft, readDrafts } from '../drafts';
 import { MIGRATIONS } from '../migrations';

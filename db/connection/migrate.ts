@@ -1,11 +1,11 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import { NewerDatabaseError } from '@/libs/storage-problem';
+
 import type { RunSql } from './statements';
 
 /** The steps of one transaction: SQL scripts, and JavaScript for what SQL cannot compute. */
 export type Migration = (string | ((run: RunSql) => Promise<void>))[];
-
-export class NewerDatabaseError extends Error {}
 
 async function readVersion(connection: SQLiteDatabase): Promise<number> {
   if (!(await connection.getFirstAsync('select 1 from sqlite_schema'))) return 0;

@@ -1,7 +1,7 @@
 import { reportError } from '@/libs/errors';
+import { OpenElsewhereError } from '@/libs/storage-problem';
 
 import { fitPool } from './file-pool';
-import { OpenElsewhereError } from './problems';
 
 const LOCK = 'deadlines-database';
 /** A page that was just left or reloaded takes a moment to let go. */

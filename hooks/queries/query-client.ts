@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { reportError } from '@/libs/errors';
 
@@ -9,7 +9,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always', // Otherwise reads pause whenever the device is offline.
       retry: false,
       staleTime: Infinity, // Only a write or a passing deadline changes an answer.
-      gcTime: 0, // The database is the cache: what no screen shows is dropped.
+      gcTime: 0, // The database is the cache: a query goes when its last screen closes.
       // With nothing to show, the error screen takes over. A failed refresh keeps the screen.
       throwOnError: (_, query) => query.state.data === undefined,
     },
@@ -18,22 +18,10 @@ export const queryClient = new QueryClient({
 
 /** The first part of the key of a query that a write waits to see read again. */
 export const STORED = 'stored';
-export const PAGED = [STORED, 'paged'] as const;
-
-type LoadedPages = InfiniteData<{ rows: unknown[] }, { offset: number; limit: number }>;
-
-/** TanStack Query refetches loaded pages one by one. Joined into one, they take a single read. */
-function joinPages(loaded: LoadedPages | undefined): LoadedPages | undefined {
-  if (!loaded || loaded.pages.length < 2) return undefined;
-  const rows = loaded.pages.flatMap((page) => page.rows);
-  const limit = loaded.pageParams.reduce((sum, page) => sum + page.limit, 0);
-  return { pages: [{ ...loaded.pages[0], rows }], pageParams: [{ offset: 0, limit }] };
-}
 
 export async function refreshStored(): Promise<void> {
   // A first read that is still under way would otherwise be kept, though it predates the change.
   await queryClient.cancelQueries({ queryKey: [STORED] });
-  queryClient.setQueriesData({ queryKey: PAGED }, joinPages);
   // Reads take turns, and the newest queries are those of the screen on top.
   const newestFirst = queryClient
     .getQueryCache()

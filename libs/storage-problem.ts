@@ -1,7 +1,6 @@
-import { causesOf } from '@/libs/errors';
+import { causesOf } from './errors';
 
-import { NewerDatabaseError } from './migrate';
-
+export class NewerDatabaseError extends Error {}
 export class OpenElsewhereError extends Error {}
 
 export type StorageProblem = 'newer-version' | 'open-elsewhere' | 'damaged';
