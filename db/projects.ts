@@ -65,9 +65,9 @@ export async function overwrite({ orm }: Session, stored: Project, columns: Colu
     .where(eq(projects.id, stored.id));
 }
 
-/** Never earlier than before, or restoring a backup from a fast clock would undo the change. */
+/** Always later than before, or restoring a backup from a fast clock would undo the change. */
 function nextUpdatedAt({ updatedAt }: Project): string {
-  return new Date(Math.max(Date.now(), Date.parse(updatedAt))).toISOString();
+  return new Date(Math.max(Date.now(), Date.parse(updatedAt) + 1)).toISOString();
 }
 
 async function withTextColumns(session: Session, input: ProjectInput) {

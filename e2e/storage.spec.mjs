@@ -99,7 +99,8 @@ test('Delete forever with no room to wipe carries on, and a launch with room wip
   await leaveRoom(Infinity);
   await page.reload();
   await app.expectCounts({ total: 201 });
-  expect(await storageHolds(page, 'Merger')).toBe(false);
+  // The launch rewrites the file behind the first screen.
+  await expect(async () => expect(await storageHolds(page, 'Merger')).toBe(false)).toPass();
 });
 
 for (const room of [1000, 150_000]) {

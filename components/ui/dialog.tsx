@@ -73,21 +73,21 @@ export function ConfirmDialog(props: ConfirmProps) {
   const { title, message, acceptLabel, cancelLabel = 'Cancel', isDestructive = true } = props;
   return (
     <Dialog title={title} onCancel={props.onCancel}>
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-        <Text color="secondary" style={[styles.inset, styles.message]}>
+      <ScrollView alwaysBounceVertical={false}>
+        <Text color="secondary" style={styles.inset}>
           {message}
         </Text>
-        <View style={[styles.inset, styles.actions]}>
-          <TextButton testID="confirm-cancel" label={cancelLabel} onPress={props.onCancel} />
-          <TextButton
-            testID="confirm-accept"
-            label={acceptLabel}
-            color={isDestructive ? 'danger' : 'accent'}
-            isBold
-            onPress={props.onAccept}
-          />
-        </View>
       </ScrollView>
+      <View style={[styles.inset, styles.actions]}>
+        <TextButton testID="confirm-cancel" label={cancelLabel} onPress={props.onCancel} />
+        <TextButton
+          testID="confirm-accept"
+          label={acceptLabel}
+          color={isDestructive ? 'danger' : 'accent'}
+          isBold
+          onPress={props.onAccept}
+        />
+      </View>
     </Dialog>
   );
 }
@@ -182,7 +182,6 @@ const styles = StyleSheet.create({
   },
   tall: { flexGrow: 1 },
   inset: { paddingHorizontal: spacing.xl },
-  message: { paddingBottom: spacing.md },
   ruled: {
     borderColor: colors.separator,
     borderTopWidth: StyleSheet.hairlineWidth,

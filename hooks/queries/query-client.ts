@@ -30,6 +30,11 @@ export async function refreshStored(): Promise<void> {
   await Promise.all(
     newestFirst.map(({ queryKey }) => queryClient.invalidateQueries({ queryKey, exact: true })),
   );
+  // Also outlasts the reads that began meanwhile, as when the change moved a list.
+  await queryClient.refetchQueries(
+    { queryKey: [STORED], fetchStatus: 'fetching' },
+    { cancelRefetch: false },
+  );
 }
 
 /** Calls `listener` when a screen keeps old data because reading the new failed. */

@@ -18,16 +18,16 @@ function pageAround(position: number): Page {
 type Jumps = { count: number; findPosition: () => Promise<number> };
 const NO_JUMPS: Jumps = { count: 0, findPosition: async () => 0 };
 
-export type Paged<Result> = Result & {
-  key: string;
-  /** The position of the first of its rows. */
-  offset: number;
-  /** How many jumps came before it. The first read after one says where it led. */
-  jumpCount: number;
-  jumpedTo: number;
-};
+export type Paged<Result> = Result &
+  Page & {
+    key: string;
+    /** How many jumps came before it, and where the last led if the list is still there. */
+    jumpCount: number;
+    jumpedTo: number;
+  };
 
-type Place = { key: string; jumpCount: number; page: Page | 'after the jump' };
+/** With no page, it is wherever the last jump leads. */
+type Place = { key: string; jumpCount: number; page?: Page };
 
 /**
  * A list of which only the rows around the view are held, so that a write costs the same however far
@@ -39,29 +39,31 @@ export function usePagedQuery<Result>(
   { count: jumpCount, findPosition } = NO_JUMPS,
 ) {
   const [place, setPlace] = useState<Place>({ key, jumpCount: 0, page: pageAround(0) });
-  if (place.jumpCount !== jumpCount) setPlace({ key, jumpCount, page: 'after the jump' });
+  if (place.jumpCount !== jumpCount) setPlace({ key, jumpCount });
   else if (place.key !== key) setPlace({ key, jumpCount, page: pageAround(0) });
 
-  const readPlace =
-    read &&
-    (async (): Promise<Paged<Result>> => {
-      const jumpedTo = place.page === 'after the jump' ? await findPosition() : 0;
-      const page = place.page === 'after the jump' ? pageAround(jumpedTo) : place.page;
-      return { ...(await read(page)), key, offset: page.offset, jumpCount, jumpedTo };
-    });
   const { data: loaded } = useQuery({
     queryKey: [STORED, place],
-    queryFn: readPlace ?? skipToken,
+    queryFn: !read
+      ? skipToken
+      : async ({ client, queryKey }): Promise<Paged<Result>> => {
+          const earlier = client.getQueryData<Paged<Result>>(queryKey);
+          const jumpedTo = place.page ? 0 : (earlier?.jumpedTo ?? (await findPosition()));
+          const page = place.page ?? pageAround(jumpedTo);
+          return { ...(await read(page)), ...page, key, jumpCount, jumpedTo };
+        },
     placeholderData: keepPreviousData,
   });
   const isCurrent = loaded?.key === key && loaded.jumpCount === jumpCount;
 
+  const { offset, limit } = place.page ?? loaded ?? {};
   const onScrolledTo = useCallback(
     (position: number) => {
-      const next = { ...place, page: pageAround(position) };
-      if (isCurrent && JSON.stringify(next) !== JSON.stringify(place)) setPlace(next);
+      const page = pageAround(position);
+      const isElsewhere = page.offset !== offset || page.limit !== limit;
+      if (isCurrent && isElsewhere) setPlace((current) => ({ ...current, page }));
     },
-    [place, isCurrent],
+    [isCurrent, offset, limit],
   );
 
   return { loaded, isCurrent, onScrolledTo };

@@ -1,3 +1,4 @@
+import { useSetAtom } from 'jotai';
 import { useMemo } from 'react';
 
 import { deleteCategory, putCategoryBack, renameCategory } from '@/db/categories';
@@ -13,6 +14,7 @@ import { updateSettings } from '@/db/settings';
 import { deleteForever, emptyTrash, moveToTrash, takeOutOfTrash } from '@/db/trash';
 
 import { useServices, type Services } from '../services';
+import { revealProjectAtom } from '../state/list';
 import { refreshStored } from './query-client';
 
 type Write<Args extends unknown[], Result> = (database: Database, ...args: Args) => Promise<Result>;
@@ -37,9 +39,15 @@ export function useWrite<Args extends unknown[], Result>(write: Write<Args, Resu
 
 export function useWrites() {
   const services = useServices();
+  const revealProject = useSetAtom(revealProjectAtom);
   return useMemo(
     () => ({
-      createProject: throughPath(services, createProject),
+      // The list goes to the new project as it is read again, so it is there when it is uncovered.
+      createProject: throughPath(services, async (...args: Parameters<typeof createProject>) => {
+        const id = await createProject(...args);
+        revealProject(id);
+        return id;
+      }),
       updateProject: throughPath(services, updateProject),
       setCompleted: throughPath(services, setCompleted),
       postponeProject: throughPath(services, postponeProject),
@@ -53,6 +61,6 @@ export function useWrites() {
       putCategoryBack: throughPath(services, putCategoryBack),
       updateSettings: throughPath(services, updateSettings),
     }),
-    [services],
+    [services, revealProject],
   );
 }
