@@ -1,4 +1,4 @@
-import { eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+import { eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
 import type { FormChanges } from '@/libs/form';
 
@@ -36,8 +36,9 @@ export function keepDraft(database: Database, draft: Draft): Promise<void> {
  * zeroes every page, so the other drafts are taken out and put back.
  */
 export async function removeDraft({ orm }: Session, id: number): Promise<void> {
-  if (!(await orm.$count(drafts, eq(drafts.id, id)))) return;
-  const others = await orm.select().from(drafts).where(ne(drafts.id, id));
+  const all = await orm.select().from(drafts);
+  const others = all.filter((draft) => draft.id !== id);
+  if (others.length === all.length) return;
   await orm.delete(drafts);
   if (others.length > 0) await orm.insert(drafts).values(others);
 }

@@ -61,5 +61,5 @@ export function watchTouch(event: GestureResponderEvent): false {
   return false;
 }
 
-/** As `isSecondTap`, for a switch or a tab, which do not tell where they were pressed. */
+/** As `isSecondTap`, for a switch, which does not tell where it was pressed. */
 export const isStrayPress = () => Math.abs(Date.now() - strayTouchAt) < SLOW_DOUBLE_TAP_MS;

@@ -8,8 +8,8 @@ import { useHasWaited } from './use-has-waited';
 
 // Left on, the list would follow its top row wherever a write moves it, such as to the very end.
 const KEEP_SCROLL_OFFSET = { disabled: true };
-// Sooner than a finger can start to scroll.
-const DRAW_AHEAD_AFTER_MS = 200;
+// About when a finger could start to scroll.
+const DRAW_AHEAD_AFTER_MS = 400;
 
 export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
