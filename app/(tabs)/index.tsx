@@ -1,20 +1,11 @@
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { CountTiles } from '@/components/dashboard/count-tiles';
-import { Deadlines } from '@/components/dashboard/deadlines';
-import { SilenceLine } from '@/components/dashboard/silence-line';
+import { Overview } from '@/components/dashboard/overview';
 import { AddButton } from '@/components/projects/add-button';
-import { NoProjects } from '@/components/projects/no-projects';
 import { IconButton } from '@/components/ui/button';
-import { screenStyles, TabScreen } from '@/components/ui/screen';
-import { SNACKBAR_CLEARANCE } from '@/constants/theme';
-import { useDashboard } from '@/hooks/queries/use-dashboard';
-import { useSilence } from '@/hooks/runtime/use-reminders';
+import { TabScreen } from '@/components/ui/screen';
 
 export default function DashboardScreen() {
-  const dashboard = useDashboard();
-  const silence = useSilence();
   return (
     <TabScreen
       title="Dashboard"
@@ -27,22 +18,8 @@ export default function DashboardScreen() {
         />
       }
     >
-      {dashboard && (
-        <ScrollView contentContainerStyle={[screenStyles.content, styles.content]}>
-          {silence && <SilenceLine silence={silence} />}
-          <CountTiles counts={dashboard.counts} />
-          {dashboard.counts.all === 0 ? (
-            <NoProjects title="No projects yet" />
-          ) : (
-            <Deadlines dashboard={dashboard} />
-          )}
-        </ScrollView>
-      )}
+      <Overview />
       <AddButton />
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: 0, paddingBottom: SNACKBAR_CLEARANCE },
-});

@@ -21,33 +21,40 @@ const TILE_PAIRS = [
   ],
 ] as const;
 
-export const CountTiles = memo(function CountTiles({ counts }: { counts: Counts }) {
+type TileProps = (typeof TILE_PAIRS)[number][number] & { count: number };
+
+const Tile = memo(function Tile({ filter, label, color, count }: TileProps) {
   const { openFilter } = useOpenList();
+  return (
+    <Touchable
+      testID={`tile-${label.toLowerCase()}`}
+      aria-label={`${label} ${count}`}
+      style={[cardStyles.surface, styles.tile]}
+      onPress={() => openFilter(filter)}
+    >
+      <Text variant="caption" color="secondary" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="count" color={count === 0 ? 'secondary' : color}>
+        {count}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function CountTiles({ counts }: { counts: Counts }) {
   return (
     <View style={styles.row}>
       {TILE_PAIRS.map((pair) => (
         <View key={pair[0].filter} style={[styles.row, styles.pair]}>
-          {pair.map(({ filter, label, color }) => (
-            <Touchable
-              key={filter}
-              testID={`tile-${label.toLowerCase()}`}
-              aria-label={`${label} ${counts[filter]}`}
-              style={[cardStyles.surface, styles.tile]}
-              onPress={() => openFilter(filter)}
-            >
-              <Text variant="caption" color="secondary" style={styles.label}>
-                {label}
-              </Text>
-              <Text variant="count" color={counts[filter] === 0 ? 'secondary' : color}>
-                {counts[filter]}
-              </Text>
-            </Touchable>
+          {pair.map((tile) => (
+            <Tile key={tile.filter} {...tile} count={counts[tile.filter]} />
           ))}
         </View>
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
