@@ -63,7 +63,7 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: 'single', themeColor: BLACK },
-  experiments: { typedRoutes: true },
+  experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
     // Routes fetched on demand would fail in a browser that has since gone offline.
     ['expo-router', { sitemap: false, asyncRoutes: false }],

@@ -22,6 +22,14 @@ const ON_BOTH = [
 /** Every other file runs under one preset, by its first letter. */
 const SHARE = { ios: '**/[a-l]*.test.js', android: '**/[^a-l]*.test.js' };
 
+/** The preset's Babel with React Compiler, so that the tests run the code that ships. */
+function withReactCompiler(platform) {
+  const [babelJest, options] = require(`jest-expo/${platform}/jest-preset`).transform[
+    '\\.[jt]sx?$'
+  ];
+  return [babelJest, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }];
+}
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -32,6 +40,7 @@ const project = (platform) => ({
   // Each look-up of a global in Jest's sandbox is a slow call; React and Drizzle make millions.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'String', 'Symbol'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transform: { '^(?!.*node_modules).*\\.tsx?$': withReactCompiler(platform) },
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

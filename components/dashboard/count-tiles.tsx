@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/ui/card';
@@ -23,7 +22,7 @@ const TILE_PAIRS = [
 
 type TileProps = (typeof TILE_PAIRS)[number][number] & { count: number };
 
-const Tile = memo(function Tile({ filter, label, color, count }: TileProps) {
+function Tile({ filter, label, color, count }: TileProps) {
   const { openFilter } = useOpenList();
   return (
     <Touchable
@@ -40,7 +39,7 @@ const Tile = memo(function Tile({ filter, label, color, count }: TileProps) {
       </Text>
     </Touchable>
   );
-});
+}
 
 export function CountTiles({ counts }: { counts: Counts }) {
   return (

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openProject } from '@/components/projects/navigation';
@@ -14,7 +13,7 @@ import type { ProjectBasics } from '@/libs/project';
 
 type Props = { project: ProjectBasics; actions: ProjectActions };
 
-export const DeadlineRow = memo(function DeadlineRow({ project, actions }: Props) {
+export function DeadlineRow({ project, actions }: Props) {
   const { id, name, deadline, priority } = project;
   const dates = useDates();
   const isOverdue = project.status === 'overdue';
@@ -43,7 +42,7 @@ export const DeadlineRow = memo(function DeadlineRow({ project, actions }: Props
       </Touchable>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

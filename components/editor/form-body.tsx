@@ -1,4 +1,4 @@
-import { memo, type Ref } from 'react';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -22,14 +22,8 @@ type Props = {
   ref: Ref<ErrorRevealer>;
 };
 
-/** Drawn once: each field follows the form by itself. */
-export const FormBody = memo(function FormBody({
-  form,
-  clients,
-  categories,
-  opensBlank,
-  ref,
-}: Props) {
+/** Each field follows the form by itself. */
+export function FormBody({ form, clients, categories, opensBlank, ref }: Props) {
   const { scrollerRef, contentRef, fieldRef } = useErrorReveal(ref);
   return (
     <KeyboardAwareScrollView
@@ -89,7 +83,7 @@ export const FormBody = memo(function FormBody({
       </View>
     </KeyboardAwareScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   notes: { minHeight: 112, maxHeight: 220, paddingTop: spacing.md, textAlignVertical: 'top' },

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { FilterBar } from '@/components/search/filter-bar';
 import { ResultCount } from '@/components/search/result-count';
 import { SearchProgress } from '@/components/search/search-progress';
@@ -8,7 +6,7 @@ import { useProjectList } from '@/hooks/queries/use-project-list';
 import { ProjectList } from './project-list';
 
 /** All of the Projects screen that a read changes. */
-export const FilteredProjects = memo(function FilteredProjects() {
+export function FilteredProjects() {
   const { list, isWaiting, onScrolledTo } = useProjectList();
   return (
     <>
@@ -19,4 +17,4 @@ export const FilteredProjects = memo(function FilteredProjects() {
       </SearchProgress>
     </>
   );
-});
+}

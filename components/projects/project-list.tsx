@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 
 import { NoMatches } from '@/components/search/no-matches';
 import { PagedList, type PagedItem } from '@/components/ui/paged-list';
@@ -17,7 +17,7 @@ import { useProjectActions } from './use-project-actions';
 
 type Props = { list: LoadedList; onScrolledTo: (position: number) => void };
 
-export const ProjectList = memo(function ProjectList({ list, onScrolledTo }: Props) {
+export function ProjectList({ list, onScrolledTo }: Props) {
   const { key, view, rows, offset, reading, countInAll } = list;
   const listRef = useRef<FlashListRef<PagedItem<ListedProject>>>(null);
   const actions = useProjectActions();
@@ -60,4 +60,4 @@ export const ProjectList = memo(function ProjectList({ list, onScrolledTo }: Pro
       ifEmpty={emptyState}
     />
   );
-});
+}

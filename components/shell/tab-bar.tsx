@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -18,7 +17,7 @@ const IS_IOS = Platform.OS === 'ios';
 
 type FaceProps = { title: string; icon: IconName; color: 'accent' | 'secondary' };
 
-const Face = memo(function Face({ title, icon, color }: FaceProps) {
+function Face({ title, icon, color }: FaceProps) {
   return (
     <>
       <Icon name={icon} color={color} size={22} />
@@ -27,7 +26,7 @@ const Face = memo(function Face({ title, icon, color }: FaceProps) {
       </Text>
     </>
   );
-});
+}
 
 /**
  * The router's own bar is drawn again at each step of any navigation, and costs as much as two rows
