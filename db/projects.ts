@@ -65,9 +65,10 @@ export async function overwrite({ orm }: Session, stored: Project, columns: Colu
     .where(eq(projects.id, stored.id));
 }
 
-/** Always later than before, or restoring a backup from a fast clock would undo the change. */
+/** Later even than a time from a fast clock, or a restore would take the change for the older. */
 function nextUpdatedAt({ updatedAt }: Project): string {
-  return new Date(Math.max(Date.now(), Date.parse(updatedAt) + 1)).toISOString();
+  const [stored, now] = [Date.parse(updatedAt), Date.now()];
+  return new Date(stored > now ? stored + 1 : now).toISOString();
 }
 
 async function withTextColumns(session: Session, input: ProjectInput) {

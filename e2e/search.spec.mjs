@@ -69,3 +69,22 @@ test('Reset clears all three controls, and none moves when it appears', async ({
     await expect(page.getByTestId('category-filter')).toContainText('All categories');
   }
 });
+
+for (const [locale, names] of [
+  ['en-US', ['Saturday’s']],
+  ['en-GB', ['Saturday’s', 'Sunday’s']],
+]) {
+  test.describe(`in ${locale}`, () => {
+    test.use({ locale });
+
+    test('“this week” ends where the device’s week does', async ({ app }) => {
+      await app.open('/projects', [
+        { name: 'Saturday’s', deadline: '2027-03-06T17:00:00Z' },
+        { name: 'Sunday’s', deadline: '2027-03-07T17:00:00Z' },
+        { name: 'Monday’s', deadline: '2027-03-08T17:00:00Z' },
+      ]);
+      await app.search.fill('this week');
+      await app.expectRows(names);
+    });
+  });
+}

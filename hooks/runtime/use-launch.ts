@@ -6,7 +6,7 @@ import { wipeIfPending } from '@/db/wipe';
 import { createReminderService } from '@/reminders';
 
 import type { Services } from '../services';
-import { readDateStyle } from '../state/date-style';
+import { readDateStyle, readWeekStart } from '../state/date-style';
 import { removeSharedCopies } from './files';
 import { registerServiceWorker } from './service-worker';
 
@@ -17,7 +17,7 @@ async function openServices(): Promise<Services> {
   registerServiceWorker(); // Only now, so that its files take no room that the database needs to open.
   return {
     database,
-    search: createSearch(database),
+    search: createSearch(database, readWeekStart()),
     reminders: createReminderService(database, readDateStyle),
   };
 }
