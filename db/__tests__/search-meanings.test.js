@@ -72,6 +72,31 @@ describe('facts', () => {
     });
   });
 
+  test('a date is understood as a row shows it', async () => {
+    const search = await searcher(dueOn('2027-03-02', '2027-03-19', '2028-03-19', '2028-03-20'));
+    await search.expectEach('close', {
+      Yesterday: ['2027-03-02'],
+      'Fri, Mar 19': ['2027-03-19'],
+      'Fri 19 Mar': ['2027-03-19'],
+      'Sun, Mar 19, 2028': ['2028-03-19'],
+      'sunday 19th of march 2028': ['2028-03-19'],
+      'Thu, Mar 19': [],
+    });
+  });
+
+  test('a year counts after a month, and not alone', async () => {
+    const search = await searcher([
+      { name: 'Proposal', deadline: on('2027-03-19T12:00') },
+      { name: 'Defence', deadline: on('2028-03-19T12:00') },
+    ]);
+    await search.expectEach('close', {
+      'Mar 19, 2028': ['Defence'],
+      'march 2028': ['Defence'],
+      'mar 19 2029': [],
+      2028: [],
+    });
+  });
+
   test('the week starts on the day that the search is given', async () => {
     const search = await searcher(dueOn('2027-02-28', '2027-03-07', '2027-03-08'), 1);
     await search.expectEach('close', { 'this week': ['2027-03-07'], 'next week': ['2027-03-08'] });
@@ -99,7 +124,7 @@ describe('facts', () => {
       'essay tom': ['Art essay'],
       urgnet: ['History essay', 'Old essay'],
       'nxt frid': ['History essay'],
-      'Fri, Mar 5': ['History essay'],
+      'Fri. Mar. 5': ['History essay'],
       'invioce march': ['Invoice'],
       ur: [],
     });

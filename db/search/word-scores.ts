@@ -106,9 +106,9 @@ export function wordValues(typed: Word[], group: WordGroup, candidates: Holders)
   const wordRows = typed.map((one) => ({ absence: absenceOf(one), isSmall: one.isSmall }));
   const meaningRows = typed.flatMap(({ isSmall, meanings }, word) =>
     meanings.map((one, step): MeaningRow => {
-      const { terms, fact, isShared, holders, needsText } = one;
-      // A fact of two words is still one hit.
-      const place = fact ? scoreAt('fact') / (isShared ? 2 : 1) : 0;
+      const { terms, fact, statement, holders, needsText } = one;
+      // A fact of several words is still one hit.
+      const place = statement ? Math.floor(scoreAt('fact') / statement.length) : 0;
       return Object.assign(patternsOf(terms[0]!), {
         word,
         kind: isSmall ? 'small' : fact ? 'fact' : 'text',

@@ -37,15 +37,18 @@ const dueInWeek = (least: number) =>
 
 const midnight = (year: number, month: number, day = 1) => new Date(year, month, day).toISOString();
 
-const dueInMonth = (month: Month) =>
-  due(({ years }) => years.map((year) => [midnight(year, month), midnight(year, month + 1)]));
+/** The parts of a date that were typed. */
+type WrittenDate = { month: Month; day?: number; year?: number; weekday?: Day };
 
-const dueOnDate = (month: Month, day: number) =>
-  due(({ years }) =>
-    years
-      .filter((year) => isExists(year, month, day))
-      .map((year) => [midnight(year, month, day), midnight(year, month, day + 1)]),
-  );
+function spansOf({ month, day, weekday }: WrittenDate, year: number): Span[] {
+  if (day === undefined) return [[midnight(year, month), midnight(year, month + 1)]];
+  const fitsWeekday = weekday === undefined || weekday === new Date(year, month, day).getDay();
+  if (!isExists(year, month, day) || !fitsWeekday) return [];
+  return [[midnight(year, month, day), midnight(year, month, day + 1)]];
+}
+
+const dueOnDate = (date: WrittenDate) =>
+  due(({ years }) => (date.year ? [date.year] : years).flatMap((year) => spansOf(date, year)));
 
 /** "friday" and "fri", each with its number. */
 function namesOf<Index extends number>(
@@ -59,6 +62,7 @@ function namesOf<Index extends number>(
 }
 
 const MONTHS = new Map(namesOf(12, enUS.localize.month));
+const WEEKDAYS = new Map(namesOf(7, enUS.localize.day));
 
 type Entry = [words: string, fact: Fact];
 
@@ -67,29 +71,44 @@ const FACTS = new Map<string, Fact>([
   ['overdue', { field: 'status', value: 'overdue' }],
   ['completed', { field: 'status', value: 'completed' }],
   ['done', { field: 'status', value: 'completed' }],
+  ['yesterday', due(({ now }) => [dates(now, -1)])],
   ['today', due(({ now }) => [dates(now, 0)])],
   ['tomorrow', due(({ now }) => [dates(now, 1)])],
-  ...namesOf(7, enUS.localize.day).flatMap(([name, weekday]): Entry[] => [
+  ...[...WEEKDAYS].flatMap(([name, weekday]): Entry[] => [
     [name, dueOn(weekday, [0])],
     [`next ${name}`, dueOn(weekday, [1, 8])], // People disagree on which of the two that is.
   ]),
   ['this week', dueInWeek(-6)],
   ['next week', dueInWeek(1)],
-  ...Array.from(MONTHS, ([name, month]): Entry => [name, dueInMonth(month)]),
+  ...Array.from(MONTHS, ([name, month]): Entry => [name, dueOnDate({ month })]),
 ]);
 
 /** Every word of the table. */
 export const FACT_WORDS = [...new Set([...FACTS.keys()].join(' ').split(' '))];
 
-const DAY_OF_MONTH = /^\d\d?(st|nd|rd|th)?$/;
+/** As in "fri 5th of march 2028". */
+export const MOST_WORDS_IN_FACT = 5;
 
-function dateOf(monthName: string, day: string): Fact | undefined {
-  const month = MONTHS.get(monthName);
-  if (month !== undefined && DAY_OF_MONTH.test(day)) return dueOnDate(month, parseInt(day, 10));
+const DAY_OF_MONTH = /^\d\d?(st|nd|rd|th)?$/;
+const YEAR = /^[12]\d{3}$/;
+
+export const mayBeInFact = (word: string) =>
+  FACT_WORDS.includes(word) || DAY_OF_MONTH.test(word) || YEAR.test(word);
+
+/** A month with its day, its year or both. A weekday may come before a day. */
+function dateOf(words: string[]): WrittenDate | undefined {
+  const weekday = WEEKDAYS.get(words[0]!);
+  const year = YEAR.test(words.at(-1)!) ? Number(words.at(-1)) : undefined;
+  const middle = words.slice(weekday === undefined ? 0 : 1, year && -1);
+  const month = MONTHS.get(middle[0]!) ?? MONTHS.get(middle[1]!);
+  if (month === undefined || middle.length > 2) return;
+  const day = middle.find((word) => DAY_OF_MONTH.test(word));
+  if (day) return { month, day: parseInt(day, 10), year, weekday };
+  if (year && words.length === 2) return { month, year };
 }
 
-/** The fact that one word states, or two side by side. */
-export function factOf(first: string, second?: string): Fact | undefined {
-  if (second === undefined) return FACTS.get(first);
-  return FACTS.get(`${first} ${second}`) ?? dateOf(first, second) ?? dateOf(second, first);
+/** The fact that one word states, or several side by side. */
+export function factOf(words: string[]): Fact | undefined {
+  const date = dateOf(words);
+  return date ? dueOnDate(date) : FACTS.get(words.join(' '));
 }

@@ -16,7 +16,7 @@ import { anywhere, asWholeNumber, atWordStart, indexOfTerm, textsOf } from './te
 import type { WordList } from './word-list';
 import {
   DOUBT,
-  factsAt,
+  factsIn,
   inflectionsOf,
   isDigits,
   type Meaning,
@@ -136,10 +136,10 @@ function asFactWords(letters: string, slips: Slips): Variant[] {
 /** `words`, each with all that it may stand for if it was mistyped. Lone signs are dropped. */
 export function withMistakes(list: WordList, words: Word[], slips: Slips): Word[] {
   const lettered = words.filter(({ text }) => piecesIn(text).length > 0);
-  const factWords = lettered.map(({ text }) => asFactWords(piecesIn(text).join(''), slips));
+  const stated = factsIn(lettered.map(({ text }) => asFactWords(piecesIn(text).join(''), slips)));
   return lettered.map((word, index) => {
     if (word.isSmall) return word;
     const meanings = asText(list, word.text, index === lettered.length - 1, slips);
-    return { ...word, meanings: meanings.concat(factsAt(index, factWords)) };
+    return { ...word, meanings: meanings.concat(stated[index]!) };
   });
 }

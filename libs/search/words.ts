@@ -1,4 +1,4 @@
-import { factOf, type Fact } from './facts';
+import { factOf, mayBeInFact, MOST_WORDS_IN_FACT, type Fact } from './facts';
 import { otherFormsOf } from './forms';
 import { inAny, type Holders } from './holders';
 import { singularsOf } from './singular';
@@ -26,8 +26,8 @@ export type Meaning = {
   doubt: number;
   /** If set, this must be true of a project, whatever its text. */
   fact?: Fact;
-  /** Whether a neighbouring word states the fact together with this one. */
-  isShared?: boolean;
+  /** The words that state the fact together, this one among them. */
+  statement?: string[];
   /** The revisions that hold it, once that is known. */
   holders?: Holders;
   /** Whether `holders` merely have its words, and only their text can tell if they stand so. */
@@ -68,39 +68,47 @@ export function inflectionsOf(word: string): Variant[] {
   ];
 }
 
-/** The facts that the word at `index` states, alone or with a neighbour, given each one's variants. */
-export function factsAt(index: number, variants: Variant[][]): Meaning[] {
-  // "5th of march" is one date.
-  const beside = (step: number) =>
-    variants[index + (variants[index + step]?.[0]?.text === 'of' ? 2 * step : step)];
-  const meanings: Meaning[] = [];
-  for (const { text, doubt } of variants[index]!) {
-    const add = (fact: Fact | undefined, isShared: boolean) =>
-      fact && meanings.push({ terms: [asWholeWord(text)], doubt, fact, isShared });
-    add(factOf(text), false);
-    beside(-1)?.forEach((before) => add(factOf(before.text, text), true));
-    beside(1)?.forEach((after) => add(factOf(text, after.text), true));
+/** For each word, the facts that it states alone or with its neighbours, given each one's variants. */
+export function factsIn(variants: Variant[][]): Meaning[][] {
+  const meanings = variants.map((): Meaning[] => []);
+  function extend(before: (Variant & { index: number })[], index: number) {
+    if (index - (before[0]?.index ?? index) >= MOST_WORDS_IN_FACT) return;
+    for (const variant of variants[index] ?? []) {
+      if (variant.text === 'of' && before.length > 0) extend(before, index + 1); // "5th of march"
+      if (!mayBeInFact(variant.text)) continue;
+      const run = [...before, { ...variant, index }];
+      const statement = run.map(({ text }) => text);
+      const fact = factOf(statement);
+      for (const { text, doubt, index: at } of fact ? run : [])
+        meanings[at]!.push({ terms: [asWholeWord(text)], doubt, fact, statement });
+      extend(run, index + 1);
+    }
   }
+  variants.forEach((_, index) => extend([], index));
   return meanings;
 }
+
+/** As a row writes a date: "Fri, Mar 5, 2028". */
+const CLOSING_COMMA = /,$/;
 
 /** What each word of `phrase` means if it has no mistake. Close matches and guesses start here. */
 export function readWords(phrase: string): Word[] {
   const texts = phrase.split(' ');
-  const asTyped = texts.map((text) => [{ text, doubt: DOUBT.asTyped }]);
+  const stated = factsIn(
+    texts.map((text) => [{ text: text.replace(CLOSING_COMMA, ''), doubt: DOUBT.asTyped }]),
+  );
   const areAllSmall = texts.every((text) => SMALL_WORDS.has(text));
   const words = new Map<string, Word>();
   texts.forEach((text, index) => {
     const isSmall = !areAllSmall && SMALL_WORDS.has(text);
-    const facts = factsAt(index, asTyped);
+    const facts = stated[index]!;
     const meanings = [
       { terms: [isDigits(text) ? asWholeNumber(text) : anywhere(text)], doubt: DOUBT.asTyped },
       ...inflectionsOf(text).map((one) => ({ terms: [asWholeWord(one.text)], doubt: one.doubt })),
       ...facts,
     ];
     // A repeated word counts once, unless it is read with a neighbour: "set 5 march 5".
-    const isAlone = !facts.some(({ isShared }) => isShared);
-    const key = isAlone ? text : `${texts[index - 1]} ${text} ${texts[index + 1]}`;
+    const key = [text, ...facts.map(({ statement }) => statement)].join(' ');
     words.set(key, { text, isSmall, meanings: isSmall ? meanings.slice(0, 1) : meanings });
   });
   return [...words.values()];
