@@ -1,5 +1,6 @@
 import { FACT_WORDS } from './facts';
 import { inAny, inEvery } from './holders';
+import { singularsOf } from './singular';
 import {
   beginningsOneSlipAway,
   FEWEST_LETTERS,
@@ -10,19 +11,11 @@ import {
   wordsTwoSlipsAway,
 } from './slips';
 import { piecesOf, wordsOf } from './spacing';
-import { asBeginning, asPieceOf, asWord } from './spellings';
-import { splits } from './splits';
+import { asBeginning, asInflected, asPieceOf, asWord } from './spellings';
+import { mendedSplits, splits } from './splits';
 import { anywhere, asWholeNumber, atWordStart, indexOfTerm, textsOf } from './term';
 import type { WordList } from './word-list';
-import {
-  DOUBT,
-  factsIn,
-  inflectionsOf,
-  isDigits,
-  type Meaning,
-  type Variant,
-  type Word,
-} from './words';
+import { DOUBT, factsIn, isDigits, type Meaning, type Variant, type Word } from './words';
 
 /** How many slips one word may have. */
 export type Slips = 1 | 2;
@@ -53,7 +46,7 @@ function withoutSlips(list: WordList, letters: string, isLast: boolean): Meaning
   const others = words.filter((word) => !word.startsWith(letters));
   return [
     ...asPieceOf(list, begun, atWordStart(letters), DOUBT.asTyped),
-    ...inflectionsOf(letters).flatMap(({ text, doubt }) => asWord(list, text, doubt)),
+    ...asInflected(list, letters),
     ...asPieceOf(list, others, anywhere(letters), DOUBT.insideWord),
   ];
 }
@@ -72,9 +65,6 @@ function withOneSlip(list: WordList, letters: string, isLast: boolean): Meaning[
   });
 }
 
-const withTwoSlips = (list: WordList, letters: string) =>
-  wordsTwoSlipsAway(list, letters).flatMap((word) => asWord(list, word, 2 * DOUBT.slip));
-
 /** Words that were typed as one: side by side, or, if none is short, anywhere in the project. */
 function placed({ terms, doubt, holders }: Meaning): Meaning[] {
   const words = textsOf(terms);
@@ -88,6 +78,16 @@ function placed({ terms, doubt, holders }: Meaning): Meaning[] {
   if (words.some(({ length }) => length < FEWEST_LETTERS)) return sideBySide;
   return [...sideBySide, { terms, doubt: doubt + DOUBT.wordsApart, holders }];
 }
+
+/** Two slips, or one together with a plural or a missing space. */
+const withTwoMistakes = (list: WordList, letters: string): Meaning[] => [
+  ...wordsTwoSlipsAway(list, letters).flatMap((word) => asWord(list, word, 2 * DOUBT.slip)),
+  ...singularsOf(letters)
+    .filter(({ length }) => length > FEWEST_LETTERS)
+    .flatMap((singular) => wordsOneSlipAway(list, singular))
+    .flatMap((word) => asWord(list, word, DOUBT.slip + DOUBT.singular)),
+  ...mendedSplits(list, letters).flatMap(placed),
+];
 
 /** A word with signs, just as it was typed. */
 function withItsSigns(list: WordList, text: string): Meaning {
@@ -106,7 +106,7 @@ function asText(list: WordList, text: string, isLast: boolean, slips: Slips): Me
   // A slip must not swallow a short piece: "plan-b" is not "plant".
   const short = pieces.filter((piece) => piece.length < FEWEST_LETTERS && piece !== letters);
   const slipped = withOneSlip(list, letters, isLast)
-    .concat(slips === 2 ? withTwoSlips(list, letters) : [])
+    .concat(slips === 2 ? withTwoMistakes(list, letters) : [])
     .filter(({ terms }) => short.every((piece) => textsOf(terms).join('').includes(piece)));
   return asTyped.concat(
     withoutSlips(list, letters, isLast),

@@ -2,7 +2,7 @@ import { inAny, type Holders } from './holders';
 import { POINT } from './spacing';
 import { asWholeWord, atWordStart, type Term } from './term';
 import type { WordList } from './word-list';
-import { DOUBT, type Meaning } from './words';
+import { DOUBT, inflectionsOf, type Meaning } from './words';
 
 /** A meaning that the word list has. */
 export type HeldMeaning = Meaning & { holders: Holders };
@@ -44,6 +44,9 @@ export function asPieceOf(
 
 export const asWord = (list: WordList, word: string, doubt: number) =>
   list.has(word) ? asPieceOf(list, [word], asWholeWord(word), doubt) : [];
+
+export const asInflected = (list: WordList, word: string) =>
+  inflectionsOf(word).flatMap(({ text, doubt }) => asWord(list, text, doubt));
 
 export const asBeginning = (list: WordList, piece: string, doubt: number) =>
   asPieceOf(list, list.wordsStarting(piece), atWordStart(piece), doubt);

@@ -1,6 +1,6 @@
 import { inEvery } from './holders';
-import { FEWEST_LETTERS } from './slips';
-import { asBeginning, asWord, type HeldMeaning } from './spellings';
+import { FEWEST_LETTERS, wordsOneSlipAway } from './slips';
+import { asBeginning, asInflected, asWord, type HeldMeaning } from './spellings';
 import { LONGEST_WORD, type WordList } from './word-list';
 import { DOUBT } from './words';
 
@@ -38,5 +38,21 @@ export function splits(list: WordList, letters: string): HeldMeaning[] {
     }
   }
   cutUp(letters, null, MOST_PARTS);
+  return found.slice(0, MOST_SPLITS);
+}
+
+/** The ways to cut `letters` into two such words, one of which has a slip or is in another form. */
+export function mendedSplits(list: WordList, letters: string): HeldMeaning[] {
+  if (letters.length > LONGEST_WORD) return [];
+  const mended = (part: string) => [
+    ...asInflected(list, part),
+    ...wordsOneSlipAway(list, part).flatMap((word) => asWord(list, word, DOUBT.slip)),
+  ];
+  const found: HeldMeaning[] = [];
+  for (let cut = FEWEST_LETTERS; cut <= letters.length - FEWEST_LETTERS; cut++) {
+    const [first, rest] = [letters.slice(0, cut), letters.slice(cut)];
+    if (list.has(first)) found.push(...pairUp(asWord(list, first, DOUBT.asTyped), mended(rest)));
+    if (list.has(rest)) found.push(...pairUp(mended(first), asWord(list, rest, DOUBT.asTyped)));
+  }
   return found.slice(0, MOST_SPLITS);
 }
