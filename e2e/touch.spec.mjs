@@ -127,8 +127,8 @@ test('with three rows overdue, the first of Due soon is in view and clear of "+"
 
 test('the rest of the week opens with its first row at the top', async ({ app, page, finger }) => {
   const projects = numbered(300, (index) => ({
-    name: `Project ${index}${' with a name that runs on'.repeat(index % 5 === 0 ? 0 : index % 3)}`,
-    clientName: index % 7 < 4 ? 'Acme' : null,
+    name: `Project ${index}${' with a name that runs on'.repeat(index % 5 < 4 && index < 205 ? 2 : 0)}`,
+    clientName: index < 204 ? 'Acme' : null,
     deadline: inDays((index - 199.5) / 4),
   }));
   await app.open('/', projects, "update settings set sort = 'updated'");

@@ -1,21 +1,21 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { Paged } from '@/hooks/queries/use-paged-query';
 
 import { cardStyles } from './card';
-import { List, type ListProps } from './list';
+import { List } from './list';
 
 const AT_ONCE = { minimumViewTime: 0 };
-// The end of the row above shows that the list goes on.
-const JUST_BELOW_THE_TOP = { viewOffset: -40 };
 
 /** A row that is not held is its position. */
-export type PagedItem<Row> = Row | number;
+type PagedItem<Row> = Row | number;
 
-type Props<Row> = Pick<ListProps<PagedItem<Row>>, 'ref' | 'testID'> & {
+type Props<Row> = {
+  testID: string;
   list: Paged<{ rows: Row[]; total: number }>;
   renderRow: (row: Row) => ReactElement;
   onScrolledTo: (position: number) => void;
@@ -23,8 +23,12 @@ type Props<Row> = Pick<ListProps<PagedItem<Row>>, 'ref' | 'testID'> & {
 };
 
 export function PagedList<Row extends { id: string }>(props: Props<Row>) {
-  const { list, renderRow, onScrolledTo, ifEmpty, ...rest } = props;
+  const { list, renderRow, onScrolledTo, ifEmpty, testID } = props;
   const { key, rows, offset, total, jumpCount, jumpedTo } = list;
+
+  const listRef = useRef<FlashListRef<PagedItem<Row>>>(null);
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [key]);
+  useScrollToTop(listRef);
 
   // As long as it has been scrolled, and no longer: FlashList lays out every item it is given.
   const end = offset + rows.length;
@@ -44,11 +48,11 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>) {
 
   return (
     <List
-      {...rest}
+      ref={listRef}
+      testID={testID}
       // Starting afresh draws one screen of rows, where `scrollToIndex` would draw four.
       key={jumpCount}
       initialScrollIndex={jumpedTo || undefined}
-      initialScrollIndexParams={JUST_BELOW_THE_TOP}
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}

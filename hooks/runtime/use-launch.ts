@@ -6,9 +6,10 @@ import { wipeIfPending } from '@/db/wipe';
 import { createReminderService } from '@/reminders';
 
 import type { Services } from '../services';
-import { readDateStyle, readWeekStart } from '../state/date-style';
+import { readDateStyle } from '../state/date-style';
 import { removeSharedCopies } from './files';
 import { registerServiceWorker } from './service-worker';
+import { readWeekStart } from './week-start';
 
 async function openServices(): Promise<Services> {
   const database = await openDatabase();
