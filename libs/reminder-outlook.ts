@@ -1,6 +1,6 @@
 import type { Dates } from './dates';
 import type { Project } from './project';
-import { decideReminderTime, exactTime, isNight, isRetimed } from './reminder-time';
+import { decideReminderTime, exactTime, isRetimed } from './reminder-time';
 import type { Silence } from './silence';
 
 const PASSED = 'Reminder time has passed';
@@ -62,7 +62,7 @@ export function describeReminder(
   const time = dates.dateTime(remindAt);
   const promise = `Reminds you ${time}${isTooLate ? ' instead.' : ''}`;
   lines.push(note(silence ? `Rings ${time} only if you allow notifications` : promise));
-  if (isUnsaved && !isTooLate && remindAt !== exact && !isNight(remindAt)) {
+  if (isUnsaved && !isTooLate && remindAt !== exact) {
     lines.push(note(`Moved from ${dates.time(exact)}, so as not to ring at night.`));
   }
   return { willRing: true, lines };

@@ -21,7 +21,7 @@ export function exactTime(deadline: string, offsetMin: number): number {
   return Date.parse(deadline) - offsetMin * millisecondsInMinute;
 }
 
-export function isNight(time: number): boolean {
+function isNight(time: number): boolean {
   const hour = new Date(time).getHours();
   return hour >= NIGHT.fromHour || hour < NIGHT.untilHour;
 }

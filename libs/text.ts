@@ -47,10 +47,16 @@ export function pluralize(count: number, one: string, many = `${one}s`): string 
   return `${count} ${count === 1 ? one : many}`;
 }
 
-const BRIEF_CHARACTERS = 40;
+/** A flag, or a character with its marks and whatever is joined to it. Hermes has no `Intl.Segmenter`. */
+const GRAPHEME =
+  /\p{Regional_Indicator}{2}|.(?:[\p{M}\p{Grapheme_Extend}\p{Emoji_Modifier}]|\u200D.)*/gu;
+
+export const graphemesOf = (name: string) => name.match(GRAPHEME) ?? [];
+
+export function shorten(name: string, mostGraphemes: number): string {
+  const kept = graphemesOf(name).slice(0, mostGraphemes).join('');
+  return kept === name ? name : `${kept.trimEnd()}…`;
+}
 
 /** A name in quotes, cut short so that the sentence around it stays in view. */
-export function quoteBriefly(name: string): string {
-  const start = Array.from(name).slice(0, BRIEF_CHARACTERS).join('');
-  return start === name ? `“${name}”` : `“${start.trimEnd()}…”`;
-}
+export const quoteBriefly = (name: string) => `“${shorten(name, 40)}”`;

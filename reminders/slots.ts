@@ -29,9 +29,11 @@ export const summarySubject = (date: string) => SUMMARY + date;
 export const summaryDateOf = ({ subject }: Slot) =>
   subject.startsWith(SUMMARY) ? subject.slice(SUMMARY.length) : null;
 
+/** The device should have delivered it over a minute ago. */
+export const isHeldUp = ({ fireAt }: Slot) => fireAt < Date.now() - 60_000;
+
 /** A summary speaks as of its time. Once a minute has turned, a pass must word it afresh. */
-export const isStaleSummary = (slot: Slot) =>
-  summaryDateOf(slot) !== null && slot.fireAt < Date.now() - 60_000;
+export const isStaleSummary = (slot: Slot) => summaryDateOf(slot) !== null && isHeldUp(slot);
 
 export const projectIdOf = (slot: Slot) =>
   slot.subject === OVERFLOW || summaryDateOf(slot) ? null : slot.subject;

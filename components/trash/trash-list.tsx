@@ -34,7 +34,7 @@ export function TrashList(props: Props) {
       renderRow={(item) => (
         <TrashRow
           project={item}
-          onRestore={() => void takeOutOfTrash(item)}
+          onTakeOut={() => void takeOutOfTrash(item)}
           onDelete={() => void askAndDelete(item)}
         />
       )}

@@ -9,9 +9,9 @@ import { spacing } from '@/constants/theme';
 import type { TrashedProject } from '@/db/trash';
 import { useDates } from '@/hooks/state/use-dates';
 
-type Props = { project: TrashedProject; onRestore: () => void; onDelete: () => void };
+type Props = { project: TrashedProject; onTakeOut: () => void; onDelete: () => void };
 
-export function TrashRow({ project, onRestore, onDelete }: Props) {
+export function TrashRow({ project, onTakeOut, onDelete }: Props) {
   const deleted = useDates().dateTime(project.deletedAt);
   return (
     <View testID="trash-row" style={[cardStyles.surface, styles.row]}>
@@ -27,7 +27,7 @@ export function TrashRow({ project, onRestore, onDelete }: Props) {
         <Text variant="detail" color="secondary">{`Deleted ${deleted}`}</Text>
       </Touchable>
       <View style={styles.actions}>
-        <TextButton label="Restore" onPress={onRestore} />
+        <TextButton label="Restore" onPress={onTakeOut} />
         <TextButton label="Delete forever" color="danger" onPress={onDelete} />
       </View>
     </View>

@@ -25,7 +25,7 @@ describe('a failure at any statement leaves all of the write or none of it', () 
     complete: ({ database, ids }) => setCompleted(database, ids.Open, true),
     undo: ({ database, change }) => undoChange(database, change),
     trash: ({ database, ids }) => moveToTrash(database, ids.Open),
-    restore: ({ database, ids }) => takeOutOfTrash(database, ids.Binned),
+    takeOutOfTrash: ({ database, ids }) => takeOutOfTrash(database, ids.Binned),
     deleteForever: ({ database, ids }) => deleteForever(database, ids.Binned),
     emptyTrash: ({ database }) => emptyTrash(database),
     renameCategory: ({ database }) => renameCategory(database, categoryId('Design'), 'Art'),

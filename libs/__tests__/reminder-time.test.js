@@ -110,7 +110,7 @@ describe('a reminder stored for Wednesday 09:00, whose exact time is 23:59,', ()
     expect(linesAt(at('03 10:00'), silence)).toEqual(['note: Reminder time has passed']);
   });
 
-  test('is not said to avoid the night in a zone where it does not', () => {
+  test('is told as it is stored after a trip, with no word of the night', () => {
     const now = at('01 10:00');
     travelTo('Asia/Tokyo');
     expect(linesAt(now, null)).toEqual(['note: Reminds you Wed, Mar 3, 23:00']);

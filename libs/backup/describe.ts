@@ -1,10 +1,9 @@
-import { pluralize } from '../text';
+import { pluralize, quoteBriefly } from '../text';
 import type { SettingsRecord } from './format';
 import { wouldLoseNotes, type MergePlan } from './merge';
-import { COPY_MARK, shorten } from './names';
+import { COPY_MARK } from './names';
 
 const MOST_NAMED = 3;
-const LONGEST_NAME = 40;
 
 const VERBS = {
   planned: { add: 'add', replace: 'replace', take: 'take' },
@@ -24,7 +23,7 @@ function listOf(items: string[]): string {
 
 function naming(heading: string, names: string[]): string | null {
   if (names.length === 0) return null;
-  const items = names.slice(0, MOST_NAMED).map((name) => `“${shorten(name, LONGEST_NAME)}”`);
+  const items = names.slice(0, MOST_NAMED).map(quoteBriefly);
   if (names.length > MOST_NAMED) items.push(`${names.length - MOST_NAMED} more`);
   return `${heading}: ${listOf(items)}.`;
 }

@@ -67,9 +67,10 @@ function joinCategories(fromFile: CategoryRecord[], held: Category[]) {
 function planProject(plan: MergePlan, fromFile: ProjectRecord, here: StoredProject | undefined) {
   if (!here) return void plan.added.push(fromFile);
 
+  const differs = (field: keyof ProjectRecord) => fromFile[field] !== here[field];
   if (fromFile.updatedAt > here.updatedAt) {
     plan.replaced.push({ before: here, after: { ...fromFile, deletedAt: here.deletedAt } });
-  } else if (CONTENT.some((field) => fromFile[field] !== here[field])) {
+  } else if (here.updatedAt > fromFile.updatedAt && CONTENT.some(differs)) {
     plan.leftAlone.newerHere.push(here.name);
   }
   if (here.deletedAt && !fromFile.deletedAt) plan.leftAlone.inTrashHere.push(here.name);

@@ -5,6 +5,7 @@ import { phone } from '@/test/fakes/phone';
 
 import { Planner } from '../planning/planner';
 import { Reconciler } from '../reconciling/reconciler';
+import { hasCome, slotOf } from '../slots';
 import { World } from './world';
 
 fixTheClock();
@@ -16,7 +17,7 @@ const WEIGHTS = {
   rename: 2,
   completeOrReopen: 3,
   trash: 2,
-  restore: 1,
+  takeOutOfTrash: 1,
   delete: 1,
   toggle: 2,
   toggleSummary: 1,
@@ -50,7 +51,10 @@ const step = fc.record({
 
 // Chance alone seldom keeps a project closed over its reminder's time, and no longer.
 const absence = fc
-  .tuple(step, fc.constantFrom(['completeOrReopen', 'completeOrReopen'], ['trash', 'restore']))
+  .tuple(
+    step,
+    fc.constantFrom(['completeOrReopen', 'completeOrReopen'], ['trash', 'takeOutOfTrash']),
+  )
   .map(([one, [close, open]]) => [close, 'waitForNext', open].map((kind) => ({ ...one, kind })));
 const steps = fc
   .array(fc.oneof({ weight: 15, arbitrary: step }, absence), { minLength: 8, maxLength: 18 })
@@ -96,11 +100,23 @@ describe('the model catches a reconciler that', () => {
     return upcoming.call(this, now, 60);
   }
 
+  const { dismissOutdated } = Reconciler.prototype;
+  function keepingWhatHasRung(tray, ...rest) {
+    const fromTheFuture = tray.filter((id) => !hasCome(slotOf(id)));
+    return dismissOutdated.call(this, fromTheFuture, ...rest);
+  }
+
   test.each([
     ['forgets late reminders', Planner, 'late', async () => [], 'Nothing is lost'],
     ['ignores the cap', Planner, 'upcoming', ignoringTheCap, 'What is pending'],
     ['cancels nothing', Reconciler, 'cancelOutdated', () => {}, /What is pending|still wanted/],
-    ['leaves the tray', Reconciler, 'dismissOutdated', () => {}, 'The tray holds no finished work'],
+    [
+      'leaves the tray',
+      Reconciler,
+      'dismissOutdated',
+      keepingWhatHasRung,
+      'The tray holds no finished work',
+    ],
   ])('%s', async (_, { prototype }, method, broken, rule) => {
     jest.spyOn(prototype, method).mockImplementation(broken);
     expect(await brokenRule()).toMatch(rule);

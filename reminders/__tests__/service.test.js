@@ -138,6 +138,16 @@ describe('a reminder that is due but not yet delivered', () => {
     expect(phone.rungTitles).toEqual(['Late']);
   });
 
+  test('is shown by any pass once it is over a minute late, and only once', async () => {
+    const { reminders } = await launchWith([at(1)]);
+    setClock(10);
+    await reminders.reconcile();
+    expect(phone.rungTitles).toEqual(['Logo']);
+    await reminders.reconcile();
+    await phone.deliverDue();
+    expect(phone.rungTitles).toEqual(['Logo']);
+  });
+
   test('is shown at once, in its new words, when an edit outdates it', async () => {
     const { edit } = await launchWith([at(1)]);
     setClock(2);

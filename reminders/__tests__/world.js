@@ -186,7 +186,7 @@ export class World {
       return moveToTrash(this.database, one.id);
     });
 
-  restore = ({ target }) =>
+  takeOutOfTrash = ({ target }) =>
     this.change(target, true, (one) => {
       this.bringBack(one, 'trashedAt');
       return takeOutOfTrash(this.database, one.id);

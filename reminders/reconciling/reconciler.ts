@@ -3,6 +3,7 @@ import type { ReminderDevice } from '../devices/types';
 import type { Planner } from '../planning/planner';
 import {
   hasCome,
+  isHeldUp,
   keyOf,
   slotOf,
   summaryDateOf,
@@ -70,7 +71,9 @@ export class Reconciler {
     for (const id of pending) {
       const key = keyOf(id);
       // Android lists even one that it failed to arm.
-      if (plan.get(key)?.id === id && !this.unarmed.has(key)) continue;
+      const isArmed = plan.get(key)?.id === id && !this.unarmed.has(key);
+      // One that is held up is shown now. Left pending, a tap and its Undo would lose it.
+      if (isArmed && !isHeldUp(slotOf(id))) continue;
       if (await attempts.succeeds(() => scheduler.cancel(id))) pending.delete(id);
     }
   }

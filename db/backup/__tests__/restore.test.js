@@ -291,6 +291,9 @@ test('categories join by id, then by name, and keep the name that they have here
   expect(await readProject(database, LOGO.id)).toMatchObject({ categoryName: 'Art' });
   expect(await readProject(database, MENU.id)).toMatchObject({ categoryName: 'ÉDITION' });
   expect((await readFirstPage(createSearch(database), 'art')).counts.all).toBe(1);
+
+  await renameCategory(database, stored('categories')[0].id, 'Print');
+  expect((await preview(database, FIXTURE)).leftAlone.newerHere).toEqual([]);
 });
 
 test('two names that are alike only in upper case stay two categories', async () => {
