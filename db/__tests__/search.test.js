@@ -246,6 +246,27 @@ describe('guesses', () => {
     }
   });
 
+  test.each(['tax', 'menu', 'label', 'survey'])('any one slip in "%s" is mended', async (word) => {
+    const search = await searcher(named(`${word} kit`));
+    const typos = [...word].flatMap((letter, at) => {
+      const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+      const ends = [
+        after,
+        `q${after}`,
+        `q${letter}${after}`,
+        after.charAt(0) + letter + after.slice(1),
+      ];
+      return ends
+        .map((end) => before + end)
+        .filter((typo) => typo.length > 2 && !word.includes(typo));
+    });
+    const readings = typos.flatMap((typo) => [
+      [typo, word],
+      [`${typo} kit`, `${word} kit`],
+    ]);
+    await search.expectEach('reading', Object.fromEntries(readings));
+  });
+
   const findingNothing = (queries) => Object.fromEntries(queries.map((query) => [query, []]));
 
   test('what is too far from any project finds nothing', async () => {
@@ -450,6 +471,20 @@ describe('the word list', () => {
     await createProject(search.database, projectInput({ name: 'Balloon' }));
     expect((await search('baloon')).guesses).toEqual(['Balloon']);
     expect(slices).toHaveLength(1);
+  });
+
+  test('leaves a search one statement to run, until text is written', async () => {
+    const search = await searcher(named('Balloon'));
+    await search.engine.prepare();
+    const statements = watchSql(/select/);
+    expect((await search('baloon')).guesses).toEqual(['Balloon']);
+    expect(statements).toHaveLength(1);
+  });
+
+  test('does not take a project for a match because it has left out one of its words', async () => {
+    const search = await searcher([{ name: 'Balloon' }, { name: 'Key', notes: 'k'.repeat(41) }]);
+    await search.engine.prepare();
+    await search.expectEach('matches', { balloon: ['Balloon'], kkk: ['Key'] });
   });
 
   test('is not relied on while it is several slices behind, and catches up by itself', async () => {

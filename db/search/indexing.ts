@@ -12,8 +12,14 @@ const advanceRevisions = compiled<{ count: number }, [last: number]>((value) => 
   return sql`update ${revisions} set ${last} = ${last} + ${value('count')} returning ${last}`;
 });
 
+let textWrites = 0;
+
+/** Changes whenever searched text is written, so that most searches need not ask what is new. */
+export const countTextWrites = () => textWrites;
+
 /** Sets aside `count` revisions, and returns the number just before them. */
 async function takeRevisions({ run }: Session, count: number): Promise<number> {
+  textWrites++;
   const [row] = await advanceRevisions(run, { count });
   return row![0] - count;
 }

@@ -1,5 +1,6 @@
 import type { ListView } from '@/libs/listing';
 import { narrow } from '@/libs/search/candidates';
+import { wordsOf } from '@/libs/search/spacing';
 import type { WordList } from '@/libs/search/word-list';
 import type { Word } from '@/libs/search/words';
 
@@ -28,7 +29,10 @@ export async function readMatches(
   const mayBeClose = words.some(({ meanings }) =>
     meanings.some(({ terms, fact }) => fact || terms[0]!.text !== view.phrase),
   );
-  const sought: Sought = { view, words: mayBeClose ? words : [], group: 'close' };
+  // The list is exact about a run of letters and digits, unless it has left text out.
+  const isListExact = list?.partlyListed.length === 0 && wordsOf(view.phrase)[0] === view.phrase;
+  const areAllMatches = !mayBeClose && (!candidates || isListExact);
+  const sought: Sought = { view, words: mayBeClose ? words : [], group: 'close', areAllMatches };
   if (candidates) return rank(session, sought, candidates, page);
 
   const scanned = await scan(session, view, sought.words, page);

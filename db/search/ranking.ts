@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { ListedProject, ListView } from '@/libs/listing';
 import { byFilter, type Priority, type Status } from '@/libs/project';
 import type { Holders } from '@/libs/search/holders';
-import { anywhere } from '@/libs/search/term';
+import { anywhere, type Term } from '@/libs/search/term';
 import type { Word } from '@/libs/search/words';
 
 import { compiled } from '../connection/compiled';
@@ -14,9 +14,9 @@ import { onPage, SORT_COLUMNS } from '../lists';
 import { basicFields, type Page } from '../rows';
 import { projects } from '../schema';
 import { findingOf, type Finding } from './findings';
-import { literal, scoreAt, scoreOfTerm, WEIGHT } from './scores';
+import { literal, scoreAt, scoreOfTerm, strongCases, WEIGHT } from './scores';
 import { projectsAt } from './source';
-import { prominentText } from './terms';
+import { fits, prominentText } from './terms';
 import { isListed, phrase, shapeOf, totalsOf, viewValues } from './view';
 import type { Totals, ViewShape, ViewValues } from './view';
 import {
@@ -42,12 +42,32 @@ export const NO_HITS: Ranked = {
 };
 
 /** What is sought, and the group of the rows that hold its words but not its phrase. */
-export type Sought = { view: ListView; words: Word[]; group: WordGroup };
+export type Sought = {
+  view: ListView;
+  words: Word[];
+  group: WordGroup;
+  /** Whether every candidate is known to hold the phrase, so that no notes need be searched. */
+  areAllMatches?: boolean;
+};
 
-const SCORES: Record<WordGroup, SQL> = {
-  close: scoreOfTerm(phrase, literal(WEIGHT.weakHit), scoreOfWords('close')),
+/** Scoring by words takes subqueries for each row, so a term that settles most rows is tried first. */
+const SCORES = {
+  match: scoreOfTerm(phrase, literal(WEIGHT.weakHit)),
+  close: scoreOfTerm(
+    phrase,
+    literal(WEIGHT.weakHit),
+    sql`when not ${fits(phrase('held'))} then ${scoreOfWords('close')}`,
+  ),
+  oneWordGuess: sql`case ${strongCases(phrase)} else ${scoreOfWords('guess')} end`,
   guess: scoreOfWords('guess'),
 };
+
+/** The likeliest meaning of a lone word, if it is one term. Its strong hits beat every other guess. */
+function likeliestTermOf({ words, group }: Sought): Term | undefined {
+  const meaning = group === 'guess' && words.length === 1 ? words[0]!.meanings[0] : undefined;
+  if (meaning?.terms.length === 1 && !meaning.fact) return meaning.terms[0];
+}
+
 const isByWords = sql`score >= ${literal(WEIGHT.notAMatch)}`;
 const hasWeakHit = sql`score % ${literal(WEIGHT.doubt)} >= ${literal(WEIGHT.weakHit)}`;
 const mayBeInNotes = sql`${hasWeakHit}
@@ -85,8 +105,8 @@ const row = sql<Json<Row>>`json_array(
 const selectRanked = compiled<
   ViewValues & WordValues & { candidates: Json<Holders> },
   [Json<Totals>, Json<Row[]>, poorHits: Json<Holders> | null],
-  [WordGroup, ...ViewShape]
->((value, group, filter, order, hasCategory) => {
+  [WordGroup, keyof typeof SCORES, ...ViewShape]
+>((value, group, scoring, filter, order, hasCategory) => {
   const columns = [
     ...[projects.seq, projects.revision, projects.done, projects.deadline, projects.priority],
     ...(order === 'priority' ? [projects.priorityOrder] : []),
@@ -97,13 +117,14 @@ const selectRanked = compiled<
   const hits = sql`scored as ${projects} where score < ${literal(WEIGHT.wordMissing)}`;
   const withProjects = (someHits: SQL) =>
     sql`(select seq, key, score from ${someHits}) as hit cross join ${projects} using (seq)`;
-  const sortKeys = order === 'best' ? BEST_MATCH : sql`${isByWords}, ${SORT_COLUMNS[order]}`;
+  const matchesFirst = group === 'close' ? sql`${isByWords},` : sql``;
+  const sortKeys = order === 'best' ? BEST_MATCH : sql`${matchesFirst} ${SORT_COLUMNS[order]}`;
   const paged = sql`${hits} and ${isListed(filter, hasCategory)}
     order by ${sortKeys} ${onPage}`;
   return sql`
     with ${wordTables},
     scored as materialized (
-      select ${SCORES[group]} + ${projects.done} * ${literal(WEIGHT.completed)} as score,
+      select ${SCORES[scoring]} + ${projects.done} * ${literal(WEIGHT.completed)} as score,
         key, ${sql.join(columns, sql`, `)}
       from ${projectsAt(value('candidates'))} where ${untrashed})
     select (select ${totalsOf(hasCategory)} from ${hits}) as totals,
@@ -121,19 +142,26 @@ export async function rank(
 ): Promise<Ranked> {
   if (candidates.length === 0) return NO_HITS;
   const { view, words, group } = sought;
-  const values = Object.assign(viewValues(view, page), wordValues(words, group, candidates), {
+  const likeliest = likeliestTermOf(sought);
+  const term = likeliest ?? anywhere(view.phrase);
+  const scoring = likeliest ? 'oneWordGuess' : sought.areAllMatches ? 'match' : group;
+  const values = Object.assign(viewValues(view, page, term), wordValues(words, group, candidates), {
     candidates: toJson(candidates),
   });
-  const [totals, rows, poorHits] = (await selectRanked(run, values, group, ...shapeOf(view)))[0]!;
+  const [totals, rows, poorHits] = (
+    await selectRanked(run, values, group, scoring, ...shapeOf(view))
+  )[0]!;
 
   // Most rows of a page hold the same meanings.
-  const term = anywhere(view.phrase);
   const findings = new Map<Json<HeldMeanings> | null, Finding>();
-  findings.set(null, { terms: [term], inNotes: term });
+  findings.set(null, { terms: [term], facts: [], inNotes: term });
+  // Without a JIT, destructuring an array costs a call for each element.
   function toListed(sent: Row): ListedProject {
-    const [id, name, clientName, categoryName, priority, deadline, status, held, notes] = sent;
-    if (!findings.has(held)) findings.set(held, findingOf(group, words, fromJson(held!)));
-    const { terms, facts, leftOut, inNotes } = findings.get(held)!;
+    const { 0: id, 1: name, 2: clientName, 3: categoryName, 4: priority } = sent;
+    const { 5: deadline, 6: status, 7: held, 8: notes } = sent;
+    let finding = findings.get(held);
+    if (!finding) findings.set(held, (finding = findingOf(group, words, fromJson(held!))));
+    const { terms, facts, leftOut, inNotes } = finding;
     return {
       id,
       name,
@@ -142,7 +170,7 @@ export async function rank(
       priority,
       deadline,
       status,
-      group: held ? group : 'match',
+      group: held || likeliest ? group : 'match',
       terms,
       facts,
       leftOut,

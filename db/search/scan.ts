@@ -90,6 +90,10 @@ export async function scan({ run }: Session, view: ListView, typed: Word[], page
   };
   const hitTest = needed.length === 0 ? 'phrase' : /^\d|\d$/.test(view.phrase) ? 'either' : 'words';
   const [totals, ...hits] = (await selectHits(run, values, hitTest, ...shapeOf(view)))[0]!;
-  const enough = hits.find((some) => fromJson(some).length > page.offset + page.limit);
-  return { totals: fromJson(totals), candidates: fromJson(enough ?? hits.at(-1)!) };
+  let candidates: Holders = [];
+  for (const some of hits) {
+    candidates = fromJson(some);
+    if (candidates.length > page.offset + page.limit) break;
+  }
+  return { totals: fromJson(totals), candidates };
 }

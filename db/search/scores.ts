@@ -47,29 +47,34 @@ export const scoreAt = (place: Place) => PLACES.indexOf(place) * WEIGHT.place;
 const fieldFits = (field: ProminentField, term: TermSql, pattern: keyof Patterns) =>
   fits(term(pattern), projects[searchColumn(field)]);
 
-/**
- * The score of a term's best place, plus `weakness` if that is weak. Unless a score is given
- * `ifAbsent`, a term that is in no other field is taken to be in the notes.
- */
-export function scoreOfTerm(term: TermSql, weakness: SQLWrapper, ifAbsent?: SQL): SQL {
-  const strong = (place: Place) => literal(scoreAt(place));
-  const weak = (place: Place) => sql`${strong(place)} + ${weakness}`;
-  const scoreOfWord = (field: ProminentField) =>
+const strong = (place: Place) => literal(scoreAt(place));
+
+/** The `when` clauses that score a term at the start of a word in one of `fields`. */
+export function strongCases(term: TermSql, fields: readonly ProminentField[] = PROMINENT_FIELDS) {
+  const scoreIn = (field: ProminentField) =>
     field !== 'name'
       ? strong(`word in ${field}`)
       : sql`case when not ${fieldFits(field, term, 'fieldStart')} then ${strong('word in name')}
           when ${fieldFits(field, term, 'wholeField')} then ${strong('whole name')}
           else ${strong('start of name')} end`;
-  const strongCases = PROMINENT_FIELDS.map(
-    (field) => sql`when ${fieldFits(field, term, 'wordStart')} then ${scoreOfWord(field)}`,
+  return sql.join(
+    fields.map((field) => sql`when ${fieldFits(field, term, 'wordStart')} then ${scoreIn(field)}`),
+    sql` `,
   );
+}
+
+/**
+ * The score of a term's best place, plus `weakness` if that is weak. Unless the clause `whenAbsent`
+ * applies, a term that is in no other field is taken to be in the notes.
+ */
+export function scoreOfTerm(term: TermSql, weakness: SQLWrapper, whenAbsent = sql``): SQL {
+  const weak = (place: Place) => sql`${strong(place)} + ${weakness}`;
   // Word starts cost more to look for, so the fields before the first hit are spared.
   const cases = PROMINENT_FIELDS.map(
     (field, index) => sql`when ${fieldFits(field, term, 'held')} then
-      case ${sql.join(strongCases.slice(index), sql` `)} else ${weak(`inside ${field}`)} end`,
+      case ${strongCases(term, PROMINENT_FIELDS.slice(index))} else ${weak(`inside ${field}`)} end`,
   );
-  if (ifAbsent) cases.push(sql`when not ${fits(term('held'))} then ${ifAbsent}`);
-  return sql`case ${sql.join(cases, sql` `)} else ${weak('only in notes')} end`;
+  return sql`case ${sql.join(cases, sql` `)} ${whenAbsent} else ${weak('only in notes')} end`;
 }
 
 /** Quick tests for the best places. Unless completed, a project that passes beats all that fail. */

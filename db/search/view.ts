@@ -20,8 +20,8 @@ export const shapeOf = (view: ListView): ViewShape => [
 ];
 
 export type ViewValues = ListValues & Patterns;
-export const viewValues = (view: ListView, page: Page): ViewValues =>
-  Object.assign(listValues(view, page), patternsOf(anywhere(view.phrase)));
+export const viewValues = (view: ListView, page: Page, term = anywhere(view.phrase)): ViewValues =>
+  Object.assign(listValues(view, page), patternsOf(term));
 
 /** Without the cast, SQLite would plan the statement again for each new pattern. */
 export const phrase: TermSql = (name) => sql`cast(${placeholders<Patterns>()(name)} as text)`;

@@ -8,6 +8,7 @@ import { compiled } from '../connection/compiled';
 import type { Database, Session } from '../connection/database';
 import { fromJson, jsonArray, jsonObject, type Json } from '../connection/json';
 import { projects } from '../schema';
+import { countTextWrites } from './indexing';
 import { literal } from './scores';
 import { everyProject } from './source';
 import { prominentText as prominent } from './terms';
@@ -22,7 +23,6 @@ const STALE_ALLOWANCE = 100;
 type Revised = ListedText & { revision: number };
 
 const latestRevision = sql`select coalesce(max(${projects.revision}), 0) as latest from ${everyProject}`;
-const selectLatest = compiled<Record<never, never>, [number]>(() => latestRevision);
 
 const selectCountUpTo = compiled<{ revision: number }, [number]>(
   (value) => sql`
@@ -62,13 +62,13 @@ export function keepWordList(database: Database) {
   let list = new WordList();
   let lastRead = 0;
   let isBuilt = false;
+  let writesSeen = 0;
   let catchingUp: Promise<void> | null = null;
 
   /** Reads one slice at most, and returns whether the list is then up to date. */
   async function advance({ run }: Session, bytes: number): Promise<boolean> {
     if (isBuilt) {
-      const [latest] = (await selectLatest(run, {}))[0]!;
-      if (lastRead >= latest) return true;
+      if (writesSeen === countTextWrites()) return true;
       const [current] = (await selectCountUpTo(run, { revision: lastRead }))[0]!;
       if (list.size - current > current + STALE_ALLOWANCE) {
         list = new WordList();
@@ -81,6 +81,7 @@ export function keepWordList(database: Database) {
       list.add(revised.revision, revised);
       lastRead = revised.revision;
     }
+    writesSeen = countTextWrites();
     return (isBuilt = lastRead >= latest);
   }
 

@@ -4,7 +4,7 @@ export type Holders = readonly number[];
 const NONE: Holders = [];
 
 export function inAny(lists: Holders[]): Holders {
-  const filled = lists.filter(({ length }) => length > 0);
+  const filled = [...new Set(lists)].filter(({ length }) => length > 0);
   return filled.length > 1 ? [...new Set(NONE.concat(...filled))] : (filled[0] ?? NONE);
 }
 

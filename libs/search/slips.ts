@@ -29,29 +29,38 @@ const STRAY_DIGIT = /^\D+\d\D+$/;
 const numberIn = (word: string) => word.replace(/[^\d.]/g, '');
 const isNumber = (word: string) => numberIn(word) === word;
 
-function adjacentSwaps(word: string): string[] {
-  const swaps: string[] = [];
-  for (let at = 1; at < word.length; at++) {
-    swaps.push(word.slice(0, at - 1) + word.charAt(at) + word.charAt(at - 1) + word.slice(at + 1));
-  }
-  return swaps;
+const swappedAt = (word: string, at: number) =>
+  word.slice(0, at - 1) + word.charAt(at) + word.charAt(at - 1) + word.slice(at + 1);
+
+const adjacentSwaps = (word: string) =>
+  Array.from({ length: word.length - 1 }, (_, index) => swappedAt(word, index + 1));
+
+const mayBeMended = (typed: string) => typed.length <= LONGEST_TYPED && !isNumber(typed);
+
+/** One slip leaves a half of `typed` untouched, unless it swaps the letters where the halves meet. */
+function wordsSharingHalf(list: WordList, typed: string, isWhole: boolean): string[] {
+  if (!mayBeMended(typed)) return [];
+  const cut = Math.ceil(typed.length / 2);
+  return list
+    .wordsStarting(typed.slice(0, cut))
+    .concat(
+      list.wordsStarting(swappedAt(typed, cut)),
+      list.wordsWithAt(typed.slice(cut), cut - 1, cut + 1, isWhole),
+    );
 }
 
-/**
- * The words that share a piece with `typed`. It is cut into one piece more than it may have slips,
- * with a letter left out between them, so that one piece is sure to be untouched.
- */
-function wordsSharingPiece(list: WordList, typed: string, slips: number, isWhole: boolean) {
-  if (typed.length > LONGEST_TYPED || isNumber(typed)) return [];
-  const cut = (index: number) => Math.floor((index * (typed.length + 1)) / (slips + 1));
-  let words = list.wordsStarting(typed.slice(0, cut(1) - 1));
-  for (let index = 1; index <= slips; index++) {
-    const piece = typed.slice(cut(index), cut(index + 1) - 1);
-    // The last untouched piece has at most `index` slips before it, to shift it by a letter each.
-    const [first, last] = [cut(index) - index, cut(index) + index];
-    words = words.concat(list.wordsWithAt(piece, first, last, isWhole && index === slips));
-  }
-  return words;
+/** With a letter left out between the thirds of `typed`, two slips leave one of them untouched. */
+function wordsSharingThird(list: WordList, typed: string): string[] {
+  if (!mayBeMended(typed)) return [];
+  const second = Math.floor((typed.length + 1) / 3);
+  const third = Math.floor((2 * (typed.length + 1)) / 3);
+  // Each slip before a piece may shift it by a letter.
+  return list
+    .wordsStarting(typed.slice(0, second - 1))
+    .concat(
+      list.wordsWithAt(typed.slice(second, third - 1), second - 1, second + 1, false),
+      list.wordsWithAt(typed.slice(third), third - 2, third + 2, true),
+    );
 }
 
 /** Fuse is slow per word, so it sees only those whose length and letters could be in reach. */
@@ -106,13 +115,13 @@ export function hasStrayLetter(typed: string, word: string): boolean {
 export function wordsOneSlipAway(list: WordList, typed: string): string[] {
   // Any two letters are one change away from some word, so they may only be swapped.
   if (typed.length < FEWEST_LETTERS) return isNumber(typed) ? [] : adjacentSwaps(typed);
-  return inReach(wordsSharingPiece(list, typed, 1, true), typed, 1);
+  return inReach(wordsSharingHalf(list, typed, true), typed, 1);
 }
 
 export function wordsTwoSlipsAway(list: WordList, typed: string): string[] {
   if (typed.length < SHORTEST_WITH_TWO_SLIPS) return [];
   // Two more letters at one end are a word of their own: "itpolicy" is not "policy".
-  const nearby = wordsSharingPiece(list, typed, 2, true).filter(
+  const nearby = wordsSharingThird(list, typed).filter(
     (word) => word !== typed.slice(2) && word !== typed.slice(0, -2),
   );
   return inReach(nearby, typed, 2);
@@ -123,7 +132,7 @@ export function beginningsOneSlipAway(list: WordList, typed: string): string[] {
   if (typed.length < SHORTEST_BEGINNING) return wordsOneSlipAway(list, typed);
   const letters = letterBits(typed);
   const shortest = Math.max(typed.length - 1, SHORTEST_BEGINNING);
-  const longest = wordsSharingPiece(list, typed, 1, false).map((word) =>
+  const longest = wordsSharingHalf(list, typed, false).map((word) =>
     word.slice(0, typed.length + 1),
   );
   const beginnings = [...new Set(longest)].filter((one) =>
