@@ -46,21 +46,23 @@ export function takeOutOfTrash(database: Database, id: string): Promise<void> {
   );
 }
 
-async function erase(database: Database, condition: SQL | undefined): Promise<void> {
-  await database.write(async (session) => {
+/** Returns the ids of what it erased. */
+async function erase(database: Database, condition: SQL | undefined): Promise<string[]> {
+  const erased = await database.write(async (session) => {
     const { orm } = session;
     const erasedIds = orm.select({ id: projects.id }).from(projects).where(condition);
     await orm.delete(drafts).where(inArray(drafts.projectId, erasedIds));
-    await orm.delete(projects).where(condition);
     await markWipePending(session);
+    return orm.delete(projects).where(condition).returning({ id: projects.id });
   });
   await wipeIfPending(database);
+  return erased.map(({ id }) => id);
 }
 
-export function deleteForever(database: Database, id: string): Promise<void> {
+export function deleteForever(database: Database, id: string): Promise<string[]> {
   return erase(database, and(eq(projects.id, id), trashed));
 }
 
-export function emptyTrash(database: Database): Promise<void> {
+export function emptyTrash(database: Database): Promise<string[]> {
   return erase(database, trashed);
 }

@@ -91,7 +91,7 @@ test('a tile shows its list from the top, though the list was scrolled', async (
   await app.scrollTo(3000);
   await expect(app.rows.filter({ hasText: /Project 42\D/ })).toBeInViewport();
   await app.tap('tab-dashboard');
-  await app.tap('tile-urgent');
+  await app.tap('tile-total');
   await expect(app.rows.filter({ hasText: /Project 0\D/ })).toBeInViewport();
 });
 
@@ -112,6 +112,15 @@ test('all of 5,000 projects can be scrolled to, with fewer than 60 rows mounted'
   });
   expect(mostMounted).toBeGreaterThan(5);
   expect(mostMounted).toBeLessThan(60);
+});
+
+test('Enter presses a tick, a chip and a tab', async ({ app, page }) => {
+  await app.open('/projects', numbered(2));
+  await app.tick('Project 1').press('Enter');
+  await page.getByTestId('filter-completed').press('Enter');
+  await app.expectRows(['Project 1']);
+  await page.getByTestId('tab-trash').press('Enter');
+  await expect(page).toHaveURL('/trash');
 });
 
 test('markup and right-to-left text are shown and found as text', async ({ app, page }) => {
@@ -137,6 +146,22 @@ test.describe('a new project is in view after Save', () => {
     const snackbarTop = (await app.button('New project').boundingBox()).y - SNACKBAR_ROOM;
     await expect.poll(() => bottomOf(app.row(name))).toBeLessThanOrEqual(snackbarTop);
   }
+
+  test('and the rows above it then scroll evenly, up to the top', async ({ app, page }) => {
+    await app.open('/', many);
+    await app.create({ name: 'Middle', date: '2027-03-05' });
+    await expectUncovered(app, 'Middle');
+    await app.pause();
+    const { y } = await app.row('Middle').boundingBox();
+    for (let step = 1; step <= 10; step++) {
+      await app.list.evaluate((list) => (list.scrollTop -= 40));
+      await app.nextFrames();
+      expect((await app.row('Middle').boundingBox()).y).toBeCloseTo(y + step * 40, -1);
+    }
+    await app.tap('tab-projects');
+    await expect(app.row('Project 0')).toBeInViewport();
+    await expect(page.getByRole('heading', { name: 'Today' })).toBeInViewport({ ratio: 1 });
+  });
 
   test('thousands of rows down, at the very end and back at the top', async ({ app }) => {
     await app.open('/', many);

@@ -138,6 +138,16 @@ test.describe('half a second after a tap, another in the same place', () => {
     await expect(app.button('Delete Unit 1')).toBeVisible();
   });
 
+  test('does not press the Undo that drops under the finger', async ({ app, finger }) => {
+    await app.open('/projects', numbered(3));
+    await finger.tap(app.tick('Project 2'));
+    await finger.tap(app.tick('Project 0'), { afterMs: 100 });
+    await expect(app.snackbar).toHaveCount(2);
+    const place = await centreOf(app.button('Undo').last());
+    await tapTwice({ app, finger }, place, app.text('Completed 1'));
+    await expect(app.tick('Project 2')).toBeChecked();
+  });
+
   test('does not throw the switch beneath a dialog', async ({ app, page, finger }) => {
     await app.open('/settings');
     const reminders = page.getByRole('switch', { name: 'Reminders' });

@@ -8,9 +8,7 @@ export default function TrashScreen() {
   return (
     <TabScreen
       title="Trash"
-      action={
-        loaded && loaded.total > 0 && <EmptyTrashButton rows={loaded.rows} total={loaded.total} />
-      }
+      action={loaded && loaded.total > 0 && <EmptyTrashButton total={loaded.total} />}
     >
       {loaded && <TrashList list={loaded} onScrolledTo={onScrolledTo} />}
     </TabScreen>

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
 
-import { revealProjectAtom, showFilterAtom } from '@/hooks/state/list';
+import { openFilterAtom, revealProjectAtom } from '@/hooks/state/list';
 import type { Filter } from '@/libs/project';
 
 export function useOpenList() {
-  const showFilter = useSetAtom(showFilterAtom);
+  const showFilter = useSetAtom(openFilterAtom);
   const revealProject = useSetAtom(revealProjectAtom);
   return {
     openFilter(filter: Filter) {

@@ -29,6 +29,16 @@ export function DeadlineField({ form }: { form: Form }) {
   return (
     <Field label="Deadline">
       <DeadlineInputs date={date} time={time} isInvalid={!!error} onChange={form.change} />
+      <ChipGroup label="Quick dates">
+        {QUICK_DATES.map(({ days, ...chip }) => (
+          <Chip
+            key={days}
+            {...chip}
+            isSelected={date === dateAfter(now, days)}
+            onPress={() => form.change({ date: dateAfter(now, days) })}
+          />
+        ))}
+      </ChipGroup>
       {error && <Message tone="error">{error}</Message>}
       {deadline !== null && isTimeSkipped(time, deadline) && (
         <Message tone="warning">
@@ -41,16 +51,6 @@ export function DeadlineField({ form }: { form: Form }) {
       {deadline !== null && isOverTenYearsAhead(deadline, now) && (
         <Message tone="warning">This deadline is more than ten years ahead</Message>
       )}
-      <ChipGroup label="Quick dates">
-        {QUICK_DATES.map(({ days, ...chip }) => (
-          <Chip
-            key={days}
-            {...chip}
-            isSelected={date === dateAfter(now, days)}
-            onPress={() => form.change({ date: dateAfter(now, days) })}
-          />
-        ))}
-      </ChipGroup>
     </Field>
   );
 }

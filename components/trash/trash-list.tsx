@@ -24,7 +24,7 @@ export function TrashList(props: Props) {
       message: `“${name}” will be deleted. This cannot be undone.`,
       acceptLabel: 'Delete forever',
     });
-    if (isAccepted) await deleteForever(id).then(() => withdrawUndos([id]), showWriteFailure);
+    if (isAccepted) await deleteForever(id).then(withdrawUndos, showWriteFailure);
   }
 
   return (

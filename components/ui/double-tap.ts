@@ -35,9 +35,9 @@ function repeats(first: Tap, tap: Tap): boolean {
  * moved another row or button under the finger by then.
  */
 export function isSecondTap(event: GestureResponderEvent): boolean {
-  const tap = toTap(event);
-  // A press from a keyboard or a screen reader is no touch, and has no place.
-  if (!tap.x && !tap.y) return false;
+  // A press from a keyboard or a screen reader has no place, and in a browser no native event.
+  const tap = 'nativeEvent' in event ? toTap(event) : undefined;
+  if (!tap?.x && !tap?.y) return false;
   if (lastTap && repeats(lastTap, tap)) return true;
   lastTap = tap;
   return false;

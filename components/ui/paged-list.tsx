@@ -10,6 +10,8 @@ import { cardStyles } from './card';
 import { List } from './list';
 
 const AT_ONCE = { minimumViewTime: 0 };
+// The end of the row above shows that the list goes on.
+const JUST_BELOW_THE_TOP = { viewOffset: -40 };
 
 /** A row that is not held is its position. */
 type PagedItem<Row> = Row | number;
@@ -27,8 +29,10 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>) {
   const { key, rows, offset, total, jumpCount, jumpedTo } = list;
 
   const listRef = useRef<FlashListRef<PagedItem<Row>>>(null);
-  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [key]);
-  useScrollToTop(listRef);
+  // Not animated, which would read and draw every row on the way.
+  const toTop = useRef({ scrollToTop: () => listRef.current?.scrollToTop({ animated: false }) });
+  useLayoutEffect(() => toTop.current.scrollToTop(), [key]);
+  useScrollToTop(toTop);
 
   // As long as it has been scrolled, and no longer: FlashList lays out every item it is given.
   const end = offset + rows.length;
@@ -53,8 +57,12 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>) {
       // Starting afresh draws one screen of rows, where `scrollToIndex` would draw four.
       key={jumpCount}
       initialScrollIndex={jumpedTo || undefined}
+      initialScrollIndexParams={JUST_BELOW_THE_TOP}
+      // The rows that a jump passed are rarely as tall as was guessed. So the view is held as they are
+      // drawn, by position, which no write can move.
+      maintainVisibleContentPosition={{ disabled: jumpedTo === 0 }}
+      keyExtractor={jumpedTo === 0 ? keyOf : positionKey}
       data={items}
-      keyExtractor={keyOf}
       renderItem={renderItem}
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={({ viewableItems: [first] }) => {
@@ -66,6 +74,8 @@ export function PagedList<Row extends { id: string }>(props: Props<Row>) {
 }
 
 const keyOf = (item: PagedItem<{ id: string }>) => (typeof item === 'number' ? `${item}` : item.id);
+
+const positionKey = (_: unknown, position: number) => `${position}`;
 
 const styles = StyleSheet.create({
   unread: { height: 88, marginBottom: spacing.sm + 2 },

@@ -38,7 +38,7 @@ function Snackbar({ snackbar: { id, subject, message, action } }: { snackbar: Sh
         <Text variant="callout" role="alert" style={styles.message}>
           {message}
         </Text>
-        {action && <TextButton label={action.label} color="text" isBold onPress={act} />}
+        {action && <TextButton label={action.label} color="text" isBold isGuarded onPress={act} />}
       </View>
     </Swipeable>
   );

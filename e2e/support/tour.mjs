@@ -61,4 +61,5 @@ export async function tour(app, visit) {
   await app.button('Rename Development').click();
   await stop('settings-categories', page.getByText(/^Can't delete/));
   await app.button('Back').click();
+  await expect(page).toHaveURL('/');
 }

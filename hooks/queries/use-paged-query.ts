@@ -1,5 +1,5 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { PAGE_SIZE, type Page } from '@/db/rows';
 
@@ -21,13 +21,14 @@ const NO_JUMPS: Jumps = { count: 0, findPosition: async () => 0 };
 export type Paged<Result> = Result &
   Page & {
     key: string;
-    /** How many jumps came before it, and where the last led if the list is still there. */
+    /** How many jumps came before it, and where the last led; 0 if that was in another list. */
     jumpCount: number;
     jumpedTo: number;
   };
 
-/** With no page, it is wherever the last jump leads. */
-type Place = { key: string; jumpCount: number; page?: Page };
+/** Until the list is scrolled after a jump, its read finds out `at`. */
+type Place = { key: string; jumpCount: number; at?: { page: Page; jumpedTo: number } };
+const TOP = { page: pageAround(0), jumpedTo: 0 };
 
 /**
  * A list of which only the rows around the view are held, so that a write costs the same however far
@@ -38,9 +39,9 @@ export function usePagedQuery<Result>(
   read: ((page: Page) => Promise<Result>) | undefined,
   { count: jumpCount, findPosition } = NO_JUMPS,
 ) {
-  const [place, setPlace] = useState<Place>({ key, jumpCount: 0, page: pageAround(0) });
+  const [place, setPlace] = useState<Place>({ key, jumpCount: 0, at: TOP });
   if (place.jumpCount !== jumpCount) setPlace({ key, jumpCount });
-  else if (place.key !== key) setPlace({ key, jumpCount, page: pageAround(0) });
+  else if (place.key !== key) setPlace({ key, jumpCount, at: TOP });
 
   const { data: loaded } = useQuery({
     queryKey: [STORED, place],
@@ -48,23 +49,20 @@ export function usePagedQuery<Result>(
       ? skipToken
       : async ({ client, queryKey }): Promise<Paged<Result>> => {
           const earlier = client.getQueryData<Paged<Result>>(queryKey);
-          const jumpedTo = place.page ? 0 : (earlier?.jumpedTo ?? (await findPosition()));
-          const page = place.page ?? pageAround(jumpedTo);
+          const jumpedTo = (place.at ?? earlier)?.jumpedTo ?? (await findPosition());
+          const page = place.at?.page ?? pageAround(jumpedTo);
           return { ...(await read(page)), ...page, key, jumpCount, jumpedTo };
         },
     placeholderData: keepPreviousData,
   });
   const isCurrent = loaded?.key === key && loaded.jumpCount === jumpCount;
 
-  const { offset, limit } = place.page ?? loaded ?? {};
-  const onScrolledTo = useCallback(
-    (position: number) => {
-      const page = pageAround(position);
-      const isElsewhere = page.offset !== offset || page.limit !== limit;
-      if (isCurrent && isElsewhere) setPlace((current) => ({ ...current, page }));
-    },
-    [isCurrent, offset, limit],
-  );
+  function onScrolledTo(position: number) {
+    if (!isCurrent) return;
+    const [held, page] = [place.at?.page ?? loaded, pageAround(position)];
+    if (page.offset === held.offset && page.limit === held.limit) return;
+    setPlace({ key, jumpCount, at: { page, jumpedTo: loaded.jumpedTo } });
+  }
 
   return { loaded, isCurrent, onScrolledTo };
 }

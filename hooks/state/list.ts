@@ -9,7 +9,7 @@ const DEBOUNCE_MS = 200;
 export const filterAtom = atom<Filter>('all');
 export const categoryAtom = atom<CategoryChoice>('all');
 
-/** How often the list has been asked to bring a project into view, and which was the last. */
+/** How often the list has been asked to move, and to which project last. None is its top. */
 export const revealsAtom = atom<{ count: number; lastId?: string }>({ count: 0 });
 
 /** A sort that was picked and is not in the database yet. */
@@ -60,6 +60,12 @@ export const showFilterAtom = atom(null, (_, set, filter: Filter) => {
   set(searchNowAtom, '');
   set(filterAtom, filter);
   set(categoryAtom, 'all');
+});
+
+/** As `showFilterAtom`, from the top even if that list is open already. */
+export const openFilterAtom = atom(null, (_, set, filter: Filter) => {
+  set(showFilterAtom, filter);
+  set(revealsAtom, ({ count }) => ({ count: count + 1 }));
 });
 
 /** Shows every project, with this one in view. With no `sort`, the list keeps its own. */
