@@ -22,13 +22,15 @@ type AddNew = (spelling: string) => number;
 /** Words tied by single signs, as spaced out: "o ' brien", "5 , 000", "e - mail". */
 const COMPOUNDS = / [^ ]+(?: [-'.,/_&:@] [^ ]+)+/g;
 
-// Pairs of letters share a fixed set of slots, so that no script makes the index large.
+// Runs of letters share a fixed set of slots, so that no script makes the index large.
 const SLOTS = 8191;
-const ANYWHERE = -2;
 
 /** The slot of the pair at index `at` of `text`, for words that have it at `place`. */
 const slotOf = (text: string, at: number, place: number) =>
-  ((text.charCodeAt(at) * 97 + text.charCodeAt(at + 1)) * 13 + place) % SLOTS;
+  ((text.charCodeAt(at) * 97 + text.charCodeAt(at + 1)) * 53 + place) % SLOTS;
+
+/** The slot of the three letters from `at`, for words that have them anywhere. */
+const slotOfTriple = (text: string, at: number) => slotOf(text, at, text.charCodeAt(at + 2));
 
 /** The distinct words of all projects, each with the revisions that hold it. */
 export class WordList {
@@ -42,7 +44,7 @@ export class WordList {
   /** "e-mail", under the word "email". */
   private readonly compounds = new Map<string, string[]>();
   private readonly words: string[] = [];
-  /** "tax", in the slots of " t", "ta", "ax" and "x " at their places, and of "ta" and "ax" anywhere. */
+  /** "tax", in the slots of " t", "ta", "ax" and "x " at their places, and of "tax" anywhere. */
   private readonly wordsBySlot = new Array<string[] | undefined>(SLOTS);
 
   constructor(private readonly budgets = BUDGETS) {
@@ -103,7 +105,7 @@ export class WordList {
       const edged = ` ${word} `;
       for (let at = 0; at <= word.length; at++) {
         this.putInSlot(word, slotOf(edged, at, at - 1));
-        if (at > 0 && at < word.length) this.putInSlot(word, slotOf(edged, at, ANYWHERE));
+        if (at < word.length - 2) this.putInSlot(word, slotOfTriple(word, at));
       }
     }
     return BYTES.word + word.length * BYTES.wordLetter;
@@ -115,11 +117,13 @@ export class WordList {
     else if (words[words.length - 1] !== word) words.push(word);
   }
 
-  /** Few words, among which are all with `piece` at `place`. A space stands for a word's edge. */
-  private mayHave(piece: string, place: number): string[] {
+  /** Few words, among which are all with `piece`, at `place` if given. A space is a word's edge. */
+  private mayHave(piece: string, place?: number): string[] {
+    const isAnywhere = place === undefined;
     let fewest = this.words;
-    for (let at = 0; at < piece.length - 1; at++) {
-      const words = this.wordsBySlot[slotOf(piece, at, place === ANYWHERE ? place : place + at)];
+    for (let at = 0; at < piece.length - (isAnywhere ? 2 : 1); at++) {
+      const slot = isAnywhere ? slotOfTriple(piece, at) : slotOf(piece, at, place + at);
+      const words = this.wordsBySlot[slot];
       if (!words) return [];
       if (words.length < fewest.length) fewest = words;
     }
@@ -127,7 +131,7 @@ export class WordList {
   }
 
   wordsWith(piece: string): string[] {
-    return this.mayHave(piece, ANYWHERE).filter((word) => word.includes(piece));
+    return this.mayHave(piece).filter((word) => word.includes(piece));
   }
 
   wordsStarting(piece: string): string[] {
