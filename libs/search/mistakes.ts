@@ -5,8 +5,9 @@ import {
   beginningsOneSlipAway,
   FEWEST_LETTERS,
   hasStrayLetter,
-  inReach,
+  oneSlipFrom,
   SHORTEST_BEGINNING,
+  twoSlipsFrom,
   wordsOneSlipAway,
   wordsTwoSlipsAway,
 } from './slips';
@@ -121,10 +122,10 @@ function asFactWords(letters: string, slips: Slips): Variant[] {
   if (letters.length < FEWEST_LETTERS || FACT_WORDS.includes(letters)) return [asTyped];
   const begun = FACT_WORDS.filter((word) => word.startsWith(letters));
   // Too many words are one stray letter from the shortest: "set" is not "sat", nor "mark" "mar".
-  const near = inReach(FACT_WORDS, letters, 1).filter(
+  const near = oneSlipFrom(letters, FACT_WORDS).filter(
     (word) => word.length > FEWEST_LETTERS || !hasStrayLetter(letters, word),
   );
-  const farther = slips === 2 ? inReach(LONG_FACT_WORDS, letters, 2) : [];
+  const farther = slips === 2 ? twoSlipsFrom(letters, LONG_FACT_WORDS) : [];
   return [
     asTyped,
     ...begun.map((text) => ({ text, doubt: DOUBT.halfTyped })),

@@ -63,37 +63,51 @@ function wordsSharingThird(list: WordList, typed: string): string[] {
     );
 }
 
-/** Fuse is slow per word, so it sees only those whose length and letters could be in reach. */
-function mayBeInReach(candidates: string[], typed: string, slips: number): string[] {
-  const letters = letterBits(typed);
-  const shortest = Math.max(typed.length - slips, FEWEST_LETTERS);
-  const longest = typed.length + slips;
+/** One digit off is another number, not a misspelling. */
+function withSameNumber(words: string[], typed: string): string[] {
   const numbers = STRAY_DIGIT.test(typed) ? [numberIn(typed), ''] : [numberIn(typed)];
-  const sized = candidates.filter(({ length }) => length >= shortest && length <= longest);
-  return [...new Set(sized)].filter((word) => {
-    // A slip that shortens a word brings in no letter, and one that lengthens it takes none out.
-    const growth = typed.length - word.length;
-    const bits = letterBits(word);
-    return (
-      hasAtMostBits(letters & ~bits, growth < 0 ? slips + growth : slips) &&
-      hasAtMostBits(bits & ~letters, growth > 0 ? slips - growth : slips) &&
-      word !== typed &&
-      // One digit off is another number, not a misspelling.
-      numbers.includes(numberIn(word))
-    );
-  });
+  return [...new Set(words)].filter((word) => numbers.includes(numberIn(word)));
 }
 
-/** The `candidates` that so many slips can turn into `typed`. */
-export function inReach(candidates: string[], typed: string, slips: number): string[] {
-  const nearby = mayBeInReach(candidates, typed, slips);
+/** The `candidates` that one slip can turn into `typed`: after the first difference, the rest agrees. */
+export function oneSlipFrom(typed: string, candidates: string[]): string[] {
+  const shortest = Math.max(typed.length - 1, FEWEST_LETTERS);
+  const near = candidates.filter((word) => {
+    if (word.length < shortest || word.length > typed.length + 1 || word === typed) return false;
+    let at = 0;
+    while (word[at] === typed[at]) at++;
+    const rest = typed.slice(word.length > typed.length ? at : at + 1);
+    return word.endsWith(rest) || (word[at] === typed[at + 1] && word === swappedAt(typed, at + 1));
+  });
+  return withSameNumber(near, typed);
+}
+
+/** Fuse is slow per word, so it sees only those whose length and letters could be in reach. */
+function mayBeTwoSlipsFrom(typed: string, candidates: string[]): string[] {
+  const letters = letterBits(typed);
+  const near = candidates.filter((word) => {
+    const growth = typed.length - word.length;
+    if (Math.abs(growth) > 2 || word === typed) return false;
+    // A slip that shortens a word brings in no letter, and one that lengthens it takes none out.
+    const bits = letterBits(word);
+    return (
+      hasAtMostBits(letters & ~bits, 2 + Math.min(growth, 0)) &&
+      hasAtMostBits(bits & ~letters, 2 - Math.max(growth, 0))
+    );
+  });
+  return withSameNumber(near, typed);
+}
+
+/** The `candidates` that two slips can turn into `typed`. */
+export function twoSlipsFrom(typed: string, candidates: string[]): string[] {
+  const nearby = mayBeTwoSlipsFrom(typed, candidates);
   if (nearby.length === 0) return [];
   // The spaces anchor both ends, which makes Fuse compare whole words.
   const pattern = ` ${typed} `;
   const fuse = new Fuse(
     nearby.map((word) => ` ${word} `),
     {
-      threshold: (slips + 0.5) / pattern.length,
+      threshold: 2.5 / pattern.length,
       ignoreLocation: true,
       ignoreFieldNorm: true,
       isCaseSensitive: true,
@@ -102,8 +116,7 @@ export function inReach(candidates: string[], typed: string, slips: number): str
   );
   const matched = new Set(fuse.search(pattern).map(({ refIndex }) => refIndex));
   // Fuse counts two swapped letters as two edits; to a typist they are one slip.
-  const swaps = adjacentSwaps(typed);
-  const swapped = slips === 1 ? swaps : swaps.flatMap((one) => inReach(nearby, one, slips - 1));
+  const swapped = adjacentSwaps(typed).flatMap((one) => oneSlipFrom(one, nearby));
   return nearby.filter((word, index) => matched.has(index) || swapped.includes(word));
 }
 
@@ -115,7 +128,7 @@ export function hasStrayLetter(typed: string, word: string): boolean {
 export function wordsOneSlipAway(list: WordList, typed: string): string[] {
   // Any two letters are one change away from some word, so they may only be swapped.
   if (typed.length < FEWEST_LETTERS) return isNumber(typed) ? [] : adjacentSwaps(typed);
-  return inReach(wordsSharingHalf(list, typed, true), typed, 1);
+  return oneSlipFrom(typed, wordsSharingHalf(list, typed, true));
 }
 
 export function wordsTwoSlipsAway(list: WordList, typed: string): string[] {
@@ -124,20 +137,16 @@ export function wordsTwoSlipsAway(list: WordList, typed: string): string[] {
   const nearby = wordsSharingThird(list, typed).filter(
     (word) => word !== typed.slice(2) && word !== typed.slice(0, -2),
   );
-  return inReach(nearby, typed, 2);
+  return twoSlipsFrom(typed, nearby);
 }
 
 /** As `wordsOneSlipAway`, and also the beginnings of words: "northw" for "norhtw". */
 export function beginningsOneSlipAway(list: WordList, typed: string): string[] {
   if (typed.length < SHORTEST_BEGINNING) return wordsOneSlipAway(list, typed);
-  const letters = letterBits(typed);
-  const shortest = Math.max(typed.length - 1, SHORTEST_BEGINNING);
-  const longest = wordsSharingHalf(list, typed, false).map((word) =>
-    word.slice(0, typed.length + 1),
-  );
-  const beginnings = [...new Set(longest)].filter((one) =>
-    hasAtMostBits(letters & ~letterBits(one), 1),
-  );
-  const cutTo = (length: number) => beginnings.map((one) => one.slice(0, length));
-  return inReach(cutTo(typed.length).concat(beginnings, cutTo(shortest)), typed, 1);
+  const words = wordsSharingHalf(list, typed, false);
+  const cutTo = (length: number) => words.map((word) => word.slice(0, length));
+  const shorter = typed.length > SHORTEST_BEGINNING ? cutTo(typed.length - 1) : [];
+  return oneSlipFrom(typed, [
+    ...new Set(cutTo(typed.length).concat(cutTo(typed.length + 1), shorter)),
+  ]);
 }
