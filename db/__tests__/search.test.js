@@ -222,6 +222,8 @@ describe('guesses', () => {
     ['landing-page', 'landing page', 'Landing page'],
     ['landng-page', 'landing page', 'Landing page'],
     ['landing-pages', 'landing page', 'Landing page'],
+    ['landng-pages', 'landing page', 'Landing page'],
+    ['statment-of-work', 'statement of work', 'Statement of work'],
     ['acme/lgoo', 'acme logo', 'Logo redesign'],
     ['obrien', 'o’brien', 'Node.js e-mail'],
     ['obrian', 'o’brien', 'Node.js e-mail'],

@@ -8,7 +8,7 @@ import {
   type Omission,
 } from '@/libs/search/guess';
 import { except, inAny, type Holders } from '@/libs/search/holders';
-import { withMistakes, type Slips } from '@/libs/search/mistakes';
+import { partedAtSigns, withMistakes, type Slips } from '@/libs/search/mistakes';
 import { readingOf } from '@/libs/search/reading';
 import type { WordList } from '@/libs/search/word-list';
 import { readWords, type Word } from '@/libs/search/words';
@@ -63,6 +63,11 @@ export async function readGuesses(
   const mayBeChance = guesses.poorHits && mayHaveWrongWord(list, query.words);
   if (guesses.countInAll === 0 || mayBeChance) {
     readPage = await guessWith(2, query, list, listed);
+    guesses = await readPage(page);
+  }
+  const parted = guesses.countInAll === 0 && partedAtSigns(query.words);
+  if (parted && sayEnough(parted, query.view.phrase)) {
+    readPage = await guessWith(1, { ...query, words: parted }, list, listed);
     guesses = await readPage(page);
   }
 

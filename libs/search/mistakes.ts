@@ -16,7 +16,15 @@ import { asBeginning, asInflected, asPieceOf, asWord } from './spellings';
 import { mendedSplits, splits } from './splits';
 import { anywhere, asWholeNumber, atWordStart, indexOfTerm, textsOf } from './term';
 import type { WordList } from './word-list';
-import { DOUBT, factsIn, isDigits, type Meaning, type Variant, type Word } from './words';
+import {
+  DOUBT,
+  factsIn,
+  isDigits,
+  readWords,
+  type Meaning,
+  type Variant,
+  type Word,
+} from './words';
 
 /** How many slips one word may have. */
 export type Slips = 1 | 2;
@@ -31,6 +39,12 @@ const NAMING_SIGNS = /[+#]$/;
 const LONG_FACT_WORDS = FACT_WORDS.filter(({ length }) => length >= 8);
 
 const piecesIn = (text: string) => piecesOf(text.replace(POSSESSIVE, ''));
+
+/** `words` as if their signs were spaces, so that each part may have a slip. Null if none parts. */
+export function partedAtSigns(words: Word[]): Word[] | null {
+  const pieces = words.map(({ text }) => piecesIn(text));
+  return pieces.some(({ length }) => length > 1) ? readWords(pieces.flat().join(' ')) : null;
+}
 
 /** The last word may be only half typed. */
 function withoutSlips(list: WordList, letters: string, isLast: boolean): Meaning[] {
