@@ -40,9 +40,13 @@ const project = (platform) => ({
   // Each look-up of a global in Jest's sandbox is a slow call; React and Drizzle make millions.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'String', 'Symbol'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-  transform: { '^(?!.*node_modules).*\\.tsx?$': withReactCompiler(platform) },
+  transform: {
+    '/node_modules/(fast-check|pure-rand|@faker-js)/': '<rootDir>/test/esm-transform.js',
+    '^(?!.*node_modules).*\\.tsx?$': withReactCompiler(platform),
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 });

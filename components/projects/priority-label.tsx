@@ -13,7 +13,7 @@ export function PriorityLabel({ priority, isDimmed = false, isFound }: Props) {
   const color = isDimmed ? 'placeholder' : PRIORITY_COLORS[priority];
   return (
     <View style={styles.label}>
-      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+      <View style={[styles.dot, styles[color]]} />
       <Text variant={isDimmed ? 'detail' : 'caption'} color={color}>
         <Marked text={PRIORITY_LABELS[priority]} isFound={isFound} />
       </Text>
@@ -24,4 +24,8 @@ export function PriorityLabel({ priority, isDimmed = false, isFound }: Props) {
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
+  secondary: { backgroundColor: colors.secondary },
+  high: { backgroundColor: colors.high },
+  warning: { backgroundColor: colors.warning },
+  placeholder: { backgroundColor: colors.placeholder },
 });
