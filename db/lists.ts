@@ -82,14 +82,17 @@ export async function readPlainList(
   };
 }
 
-const selectPosition = compiled<{ id: string }, [number], [Sort]>(
-  (value, sort) => sql`
-    select position from (
-      select ${projects.seq}, row_number() over (order by ${SORT_COLUMNS[sort]}) - 1 as position
-      from ${projects} where ${untrashed})
-    where seq = (select ${projects.seq} from ${projects} where ${projects.id} = ${value('id')})
-    limit 1`,
-);
+const selectPosition = compiled<{ id: string }, [number], [Sort]>((value, sort) => {
+  const keys =
+    sort === 'updated' ? sql`${projects.updatedAt}, ${projects.seq}` : SORT_COLUMNS[sort];
+  const comeBefore = sort === 'updated' ? sql`>` : sql`<`;
+  const project = sql`from ${projects} where ${projects.id} = ${value('id')} and ${untrashed}`;
+  return sql`
+    select (
+      select count(*) from ${projects}
+      where ${untrashed} and (${keys}) ${comeBefore} (select ${keys} ${project}))
+    ${project}`;
+});
 
 /** A project's index in the whole list, or null if it is not listed. */
 export async function readPosition({ run }: Session, id: string, sort: Sort) {

@@ -64,6 +64,11 @@ export function keepWordList(database: Database) {
   let isBuilt = false;
   let writesSeen = 0;
   let catchingUp: Promise<void> | null = null;
+  let lastSlice: Revised[] = [];
+
+  function addLastSlice() {
+    for (const revised of lastSlice.splice(0)) list.add(revised.revision, revised);
+  }
 
   /** Reads one slice at most, and returns whether the list is then up to date. */
   async function advance({ run }: Session, bytes: number): Promise<boolean> {
@@ -76,13 +81,15 @@ export function keepWordList(database: Database) {
       }
     }
     const values = { after: lastRead, bytes, rows: bytes / LEAST_BYTES_PER_ROW };
-    const [slice, latest] = (await selectSlice(run, values, list.takesNotes))[0]!;
-    for (const revised of fromJson(slice)) {
-      list.add(revised.revision, revised);
-      lastRead = revised.revision;
-    }
+    const reading = selectSlice(run, values, list.takesNotes);
+    addLastSlice(); // While SQLite's thread reads the next.
+    const [slice, latest] = (await reading)[0]!;
+    lastSlice = fromJson(slice);
+    lastRead = lastSlice.at(-1)?.revision ?? lastRead;
     writesSeen = countTextWrites();
-    return (isBuilt = lastRead >= latest);
+    isBuilt = lastRead >= latest;
+    if (isBuilt) addLastSlice();
+    return isBuilt;
   }
 
   /** Runs `job` once the list has caught up. Other reads and writes take turns meanwhile. */
