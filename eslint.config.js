@@ -78,7 +78,7 @@ const layering = Object.entries(REFUSED_IN).map(([folder, refused]) => {
 });
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', 'android', 'ios', 'drizzle', '.expo'] },
+  { ignores: ['dist', 'build', 'android', 'ios', 'drizzle', '.expo', 'test-results'] },
   expo,
   ...layering,
   // The type checker does this, and is not misled by a package's re-exports.
