@@ -15,7 +15,7 @@ export const categories = sqliteTable('categories', {
   name: text('name').notNull(),
   /** What makes two names one category. */
   key: text('key').notNull().unique(),
-  /** What categories are sorted and found by. */
+  /** What categories are found by. */
   foldedName: text('folded_name').notNull(),
   createdAt: text('created_at').notNull(),
 });

@@ -8,7 +8,7 @@ export const queryClient = new QueryClient({
     queries: {
       networkMode: 'always', // Otherwise reads pause whenever the device is offline.
       retry: false,
-      staleTime: Infinity, // Only a write or a passing deadline changes an answer.
+      staleTime: Infinity, // Only a write, a passing deadline or a new date changes an answer.
       gcTime: 0, // The database is the cache: a query goes when its last screen closes.
       // With nothing to show, the error screen takes over. A failed refresh keeps the screen.
       throwOnError: (_, query) => query.state.data === undefined,
